@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLocalization } from '../../hooks/useLocalization';
+import { IconButton } from '../Button';
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
+import { ConfirmSheet, type Confirmation } from './ConfirmSheet';
+import { Sheet } from './Sheet';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  hint?: string;
+  onPress: () => unknown;
+  /** Marks the action as destructive and asks before running it. */
+  confirmation?: Confirmation;
+  /** Disables the action and is shown below its label. */
+  disabledReason?: string;
+}
+
+interface MenuButtonProps {
+  title: string;
+  /** Read by screen readers. Distinguishes several menus on one screen. */
+  label?: string;
+  actions: MenuAction[];
+}
+
+export function MenuButton({ title, label, actions }: MenuButtonProps): ReactElement {
+  const { t } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
+  const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
+
+  function selectAction(action: MenuAction): unknown {
+    setIsOpen(false);
+    return action.confirmation ? setPendingAction(action) : action.onPress();
+  }
+
+  function renderAction(action: MenuAction): ReactElement {
+    const rowProps = { title: action.label, icon: action.icon };
+    return action.disabledReason ? (
+      <ListRow key={action.label} {...rowProps} tone="neutral" subtitle={action.disabledReason} />
+    ) : (
+      <ListRow
+        key={action.label}
+        {...rowProps}
+        tone={action.confirmation ? 'error' : 'success'}
+        subtitle={action.hint}
+        trailing={null}
+        onPress={() => selectAction(action)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={label ?? t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <View>{actions.map(renderAction)}</View>
+        </Sheet>
+      )}
+      {pendingAction?.confirmation && (
+        <ConfirmSheet
+          {...pendingAction.confirmation}
+          onConfirm={pendingAction.onPress}
+          onClose={() => setPendingAction(null)}
+        />
+      )}
+    </>
+  );
+}

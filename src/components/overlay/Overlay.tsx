@@ -1,0 +1,78 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { useTheme } from '../../theme/themes';
+
+const OverlayCountContext = createContext<((countChange: number) => void) | null>(null);
+
+/** Renders the overlays of one screen above it and hides the screen from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const { tw } = useTheme();
+  const [overlayCount, setOverlayCount] = useState(0);
+  const changeCount = useCallback(
+    (countChange: number) => setOverlayCount(count => count + countChange),
+    [],
+  );
+  return (
+    <OverlayCountContext value={changeCount}>
+      <PortalProvider>
+        <View aria-hidden={overlayCount > 0} collapsable={false} style={tw`flex-1`}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OverlayCountContext>
+  );
+}
+
+interface OverlayProps {
+  /** Called by the back button of Android. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the screen while mounted. It is not a native `Modal`, because iOS cannot present a second
+ * modal, the share sheet or the document picker while one is being dismissed. `children` receive
+ * only the contexts above the `OverlayHost`.
+ */
+export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  const { tw } = useTheme();
+  const changeCount = useRequiredContext(OverlayCountContext, 'OverlayCountContext');
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    changeCount(1);
+    return () => changeCount(-1);
+  }, [changeCount]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()).remove;
+    }
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={tw`absolute inset-0 overflow-hidden`}>
+        {children}
+      </View>
+    </Portal>
+  );
+}

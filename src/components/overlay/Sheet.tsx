@@ -1,0 +1,80 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../theme/themes';
+import { MOTION_DURATION_MS } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { AppText } from '../AppText';
+import { IconButton } from '../Button';
+import { Overlay } from './Overlay';
+
+const SLIDE_DISTANCE = 48;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useLocalization();
+  const { tw } = useTheme();
+  const { hasTwoColumns } = useLayout();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        tw.style('flex-1 items-center', hasTwoColumns ? 'justify-center' : 'justify-end'),
+        { paddingTop: insets.top + 16 },
+      ]}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        onPress={onClose}
+        style={tw`absolute inset-0 bg-scrim`}
+      />
+      <Animated.View
+        style={[
+          tw.style(
+            'w-full shrink bg-sheet',
+            hasTwoColumns ? 'mb-4 max-w-120 rounded-hero' : 'rounded-t-hero',
+          ),
+          slideStyle,
+        ]}>
+        <View style={tw`flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3`}>
+          <AppText role="heading" variant="subheading" numberOfLines={3} style={tw`flex-1`}>
+            {title}
+          </AppText>
+          <IconButton icon="xmark" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={tw`grow-0`}
+          contentContainerStyle={[
+            tw`gap-3 px-5`,
+            { paddingBottom: 20 + (hasTwoColumns ? 0 : insets.bottom) },
+          ]}>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Open while mounted: at the bottom edge on phones, centred on tablets. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}

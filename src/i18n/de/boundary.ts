@@ -1,0 +1,3 @@
+import type { boundary as english } from '../en/boundary';
+
+export const boundary: typeof english = {};

@@ -1,0 +1,3 @@
+import type { lotForm as english } from '../en/lotForm';
+
+export const lotForm: typeof english = {};

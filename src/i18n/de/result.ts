@@ -1,0 +1,3 @@
+import type { result as english } from '../en/result';
+
+export const result: typeof english = {};
