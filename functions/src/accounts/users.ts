@@ -1,0 +1,57 @@
+import { randomBytes } from 'node:crypto';
+import { setTimeout as waitMs } from 'node:timers/promises';
+import type { UserRecord } from 'firebase-admin/auth';
+import { getErrorCode } from '../../../src/domain/getErrorCode';
+import { auth, firestore, getUserDocument } from '../firebaseAdmin';
+
+/** Firebase compares whole seconds, so a revocation spares the sessions of its own second. */
+const REVOCATION_RESOLUTION_MS = 1000;
+
+async function createOrGetUser(email: string): Promise<UserRecord> {
+  try {
+    return await auth.createUser({ email, emailVerified: true });
+  } catch (error) {
+    if (getErrorCode(error) === 'auth/email-already-exists') {
+      return auth.getUserByEmail(email);
+    }
+    throw error;
+  }
+}
+
+/**
+ * Anyone can register an address with a password through Firebase's public sign-up API. That
+ * password and its sessions must be revoked before the account becomes verified.
+ */
+async function claimUnverifiedUser(userId: string): Promise<void> {
+  await auth.updateUser(userId, { password: randomBytes(48).toString('base64') });
+  await waitMs(REVOCATION_RESOLUTION_MS);
+  await auth.revokeRefreshTokens(userId);
+  await auth.updateUser(userId, { emailVerified: true });
+}
+
+function createMissingProfile(userId: string, email: string): Promise<void> {
+  const document = getUserDocument(userId);
+  return firestore.runTransaction(async transaction => {
+    if (!(await transaction.get(document)).exists) {
+      transaction.create(document, { email, displayName: '', createdAt: new Date().toISOString() });
+    }
+  });
+}
+
+/** Returns the id of the verified user of `email`, whose ownership the caller has proved. */
+export async function provisionUser(email: string): Promise<string> {
+  const user = await createOrGetUser(email);
+  if (!user.emailVerified) {
+    await claimUnverifiedUser(user.uid);
+  }
+  await createMissingProfile(user.uid, email);
+  return user.uid;
+}
+
+export async function deleteUserWithData(userId: string): Promise<void> {
+  // The data is deleted first, so that the user can still retry after a failure.
+  await firestore.recursiveDelete(getUserDocument(userId));
+  await auth.deleteUser(userId);
+  // Other devices could write until the user was deleted.
+  await firestore.recursiveDelete(getUserDocument(userId));
+}
