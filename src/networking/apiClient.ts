@@ -2,8 +2,8 @@ import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { strFromU8 } from 'fflate';
 import type { ApiErrorBody } from '../domain/api/errorCodes';
 import type { Clock } from '../platform/clock';
+import { runWithTimeout, TimeoutError } from '../platform/runWithTimeout';
 import { ApiError, type ApiErrorKind } from './ApiError';
-import { runWithTimeout } from './runWithTimeout';
 
 export const DEFAULT_REQUEST_TIMEOUT_MS = 30_000;
 
@@ -109,6 +109,8 @@ export function createApiClient({ httpClient, tokenSource, clock }: ApiClientOpt
     return runWithTimeout<Body>(clock, timeoutMs, signal => {
       const config = { ...bodyConfig, url: endpointName, params: query, signal };
       return userId === null ? sendHttpRequest(config) : sendUserRequest(config, userId);
+    }).catch(error => {
+      throw error instanceof TimeoutError ? new ApiError('unreachable', error.message) : error;
     });
   }
 

@@ -1,4 +1,5 @@
 import { getErrorCode } from '../../domain/getErrorCode';
+import { TimeoutError } from '../../platform/runWithTimeout';
 import { ApiError } from '../ApiError';
 
 export type AuthErrorReason =
@@ -58,6 +59,9 @@ const REASONS_BY_ERROR_CODE: Record<string, AuthErrorReason | undefined> = {
 export function convertToAuthError(error: unknown): AuthError {
   if (error instanceof AuthError) {
     return error;
+  }
+  if (error instanceof TimeoutError) {
+    return new AuthError('unreachable', error.message);
   }
   const errorCode = error instanceof ApiError ? (error.code ?? error.kind) : getErrorCode(error);
   return new AuthError(REASONS_BY_ERROR_CODE[errorCode ?? ''] ?? 'unexpected', String(error));

@@ -17,8 +17,8 @@ import {
 import type { VerifyCodeResponse } from '../../domain/api/accountRequests';
 import type { Language } from '../../domain/settings';
 import type { Clock } from '../../platform/clock';
+import { runWithTimeout } from '../../platform/runWithTimeout';
 import { DEFAULT_REQUEST_TIMEOUT_MS, type ApiClient } from '../apiClient';
-import { runWithTimeout } from '../runWithTimeout';
 import type { AuthClient, AuthUser, Credentials } from './authClient';
 import { AuthError, convertToAuthError } from './AuthError';
 import { getSignedInUser } from './firebaseSession';
