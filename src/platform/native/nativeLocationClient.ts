@@ -1,0 +1,104 @@
+import { Platform } from 'react-native';
+import Geolocation, {
+  type GeoCoordinates,
+  type GeoError,
+  type GeoPosition,
+  type GeoWatchOptions,
+  PositionError,
+} from 'react-native-geolocation-service';
+import type { CancelTimer, Clock } from '../clock';
+import type { LocationClient, LocationFailure, PhoneFix } from '../locationClient';
+
+const KMH_PER_MPS = 3.6;
+const RESTART_DELAY_MS = 2000;
+const MAX_FIX_AGE_MS = 3000;
+
+const WATCH_OPTIONS: GeoWatchOptions = {
+  accuracy: { android: 'high', ios: 'best' },
+  distanceFilter: 0,
+  interval: 1000,
+  fastestInterval: 500,
+  // GPS alone is sufficient, so do not require Google's network-based location.
+  showLocationDialog: false,
+  forceRequestLocation: true,
+  showsBackgroundLocationIndicator: true,
+};
+
+interface Watcher {
+  onFix(fix: PhoneFix): void;
+  onFailure(failure: LocationFailure): void;
+}
+
+/** An unknown speed or heading is -1 on iOS and 0 on Android. */
+function convertToFix({ latitude, longitude, accuracy, speed, heading }: GeoCoordinates): PhoneFix {
+  const unknownHeading = Platform.OS === 'ios' ? -1 : 0;
+  return {
+    lat: latitude,
+    lng: longitude,
+    accuracyM: accuracy,
+    speedKmh: speed === null || speed < 0 ? null : speed * KMH_PER_MPS,
+    headingDeg: heading === unknownHeading ? null : heading,
+  };
+}
+
+function classifyError({ code, message }: GeoError): LocationFailure {
+  if (code === PositionError.PERMISSION_DENIED) {
+    return 'permissionDenied';
+  }
+  // iOS also uses POSITION_UNAVAILABLE for a missing fix; only the message differs.
+  const areServicesOff =
+    code === PositionError.POSITION_UNAVAILABLE &&
+    (Platform.OS === 'android' || message.includes('turned off'));
+  return areServicesOff ? 'servicesOff' : 'unavailable';
+}
+
+/** All watchers share one native watch, which the library can restart only when it has no other. */
+export function createNativeLocationClient(clock: Clock): LocationClient {
+  const watchers = new Set<Watcher>();
+  let watchId = 0;
+  let cancelRestart: CancelTimer | null = null;
+
+  function handlePosition({ coords, timestamp }: GeoPosition): void {
+    // iOS starts with its cached position. Android's timestamp can come from another clock.
+    const isCached = Platform.OS === 'ios' && clock.getUnixTimeMs() - timestamp > MAX_FIX_AGE_MS;
+    if (coords.accuracy > 0 && !isCached) {
+      watchers.forEach(watcher => watcher.onFix(convertToFix(coords)));
+    }
+  }
+
+  function handleError(error: GeoError): void {
+    // An Android watch that failed to start stays inactive; an iOS watch recovers by itself.
+    if (Platform.OS === 'android') {
+      cancelRestart?.();
+      cancelRestart = clock.startTimeout(() => {
+        stopWatch();
+        startWatch();
+      }, RESTART_DELAY_MS);
+    }
+    watchers.forEach(watcher => watcher.onFailure(classifyError(error)));
+  }
+
+  function startWatch(): void {
+    watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+  }
+
+  function stopWatch(): void {
+    cancelRestart?.();
+    Geolocation.clearWatch(watchId);
+  }
+
+  return {
+    watchLocation(onFix, onFailure) {
+      const watcher = { onFix, onFailure };
+      watchers.add(watcher);
+      if (watchers.size === 1) {
+        startWatch();
+      }
+      return () => {
+        if (watchers.delete(watcher) && watchers.size === 0) {
+          stopWatch();
+        }
+      };
+    },
+  };
+}
