@@ -1,1 +1,2 @@
 export * from './accounts/endpoints';
+export * from './sync/endpoints';

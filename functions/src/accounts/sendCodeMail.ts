@@ -41,9 +41,11 @@ function isRecipientRejection({ command, responseCode = 0 }: SmtpError): boolean
 
 export async function sendCodeMail(email: string, code: string, language: Language): Promise<void> {
   const { subject, instruction, validity, warning } = MAIL_TEXTS[language];
+  const url = smtpUrl.value();
   const transport = createTransport({
-    url: smtpUrl.value(),
-    requireTLS: true,
+    url,
+    // By default, nodemailer sends in plain text when the server offers no STARTTLS.
+    requireTLS: !url.includes('requireTLS=false'),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
