@@ -71,6 +71,7 @@ export const MAP_COLORS = {
   below: '#FBBF24',
   onTarget: '#34D399',
   above: '#1D4ED8',
+  targetMissed: '#7E22CE',
   notMeasured: '#9CA3AF',
 };
 

@@ -1,0 +1,134 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { createLocalProjection } from '../../domain/geometry/localProjection';
+import type { Point } from '../../domain/geometry/types';
+import type { MapView } from '../../domain/grid/cellClasses';
+import type { Cell, LotGeometry } from '../../domain/grid/types';
+import type { LotLocation } from '../../domain/records';
+import { buildLegend } from '../../graphics/map/legend';
+import { getLotBounds } from '../../graphics/map/lotBounds';
+import type { RollerPose } from '../../graphics/map/rollerPose';
+import { buildPolygonPath, toScreenPoint, type Viewport } from '../../graphics/map/viewport';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useSetting } from '../../hooks/useSetting';
+import type { LotCompaction } from '../../storage/compaction/types';
+import { useTheme } from '../../theme/themes';
+import { CellLayer } from './CellLayer';
+import { DrawingNotice } from './DrawingNotice';
+import { LaneLayer } from './LaneLayer';
+import { MapCanvas, type MapFrameProps } from './MapCanvas';
+import { MapLegend } from './MapLegend';
+import { MarkerLayer, type MapMarker } from './MarkerLayer';
+import { OutlinePath } from './OutlinePath';
+import { RollerShape } from './RollerShape';
+
+const MIN_SELECTION_SIZE = 14;
+
+export interface MapSelection {
+  point: Point;
+  location: LotLocation;
+  /** Null where nothing is covered. */
+  cell: Cell | null;
+}
+
+interface LotMapProps extends MapFrameProps {
+  compaction: LotCompaction;
+  view: MapView;
+  roller?: RollerPose | null;
+  markers?: readonly MapMarker[];
+  selectedPoint?: Point | null;
+  onSelect?: (selection: MapSelection) => void;
+}
+
+function buildSelectionPath(viewport: Viewport, geometry: LotGeometry, point: Point): string {
+  const { cellWidthM, cellHeightM } = geometry;
+  const center = toScreenPoint(viewport, {
+    x: (Math.floor(point.x / cellWidthM) + 0.5) * cellWidthM,
+    y: (Math.floor(point.y / cellHeightM) + 0.5) * cellHeightM,
+  });
+  const width = Math.max(cellWidthM * viewport.scaleX, MIN_SELECTION_SIZE);
+  const height = Math.max(cellHeightM * viewport.scaleY, MIN_SELECTION_SIZE);
+  return `M${center.x - width / 2} ${center.y - height / 2}h${width}v${height}h${-width}Z`;
+}
+
+export function LotMap({
+  compaction,
+  view,
+  roller,
+  markers = [],
+  selectedPoint,
+  onSelect,
+  topContent,
+  ...frameProps
+}: LotMapProps): ReactElement {
+  const localization = useLocalization();
+  const { tw, colors } = useTheme();
+  const thresholds = useSetting('colorThresholds');
+  const [isDrawing, setIsDrawing] = useState(false);
+  const { lot, geometry, grid } = compaction;
+  const legend = useMemo(
+    () => buildLegend({ view, lot, thresholds }, localization),
+    [view, lot, thresholds, localization],
+  );
+  const projection = useMemo(() => lot.boundary && createLocalProjection(lot.boundary[0]), [lot]);
+
+  function selectPoint(point: Point): void {
+    const column = Math.floor(point.x / geometry.cellWidthM);
+    const row = Math.floor(point.y / geometry.cellHeightM);
+    onSelect?.({
+      point,
+      location: geometry.unprojectPoint(point),
+      cell: grid.getCell(column, row),
+    });
+  }
+
+  function renderShapes(viewport: Viewport): ReactElement {
+    const outlinePath = geometry.outline && buildPolygonPath(viewport, geometry.outline);
+    return (
+      <>
+        {outlinePath && <Path d={outlinePath} fill={colors.card} fillOpacity={0.7} />}
+        <CellLayer
+          compaction={compaction}
+          view={view}
+          viewport={viewport}
+          onBusyChange={setIsDrawing}
+        />
+        {outlinePath && <OutlinePath testID="lotOutline" pathData={outlinePath} />}
+        {lot.mode === 'lane' && <LaneLayer compaction={compaction} viewport={viewport} />}
+        <MarkerLayer markers={markers} viewport={viewport} />
+        {selectedPoint && (
+          <OutlinePath
+            testID="selectedCell"
+            pathData={buildSelectionPath(viewport, geometry, selectedPoint)}
+          />
+        )}
+        {roller && <RollerShape pose={roller} viewport={viewport} />}
+      </>
+    );
+  }
+
+  return (
+    <MapCanvas
+      label={localization.t('map.label', { lotName: lot.name, viewName: legend.title })}
+      contentBounds={getLotBounds(compaction)}
+      unprojectPoint={projection?.unprojectPoint}
+      followedPoint={roller?.point}
+      isLaneMap={lot.mode === 'lane'}
+      onTap={onSelect && selectPoint}
+      renderShapes={renderShapes}
+      topContent={
+        <>
+          {topContent}
+          {isDrawing && <DrawingNotice />}
+        </>
+      }
+      footer={
+        <View style={tw`border-t border-outline bg-card px-2.5 pb-1.5 pt-2`}>
+          <MapLegend legend={legend} />
+        </View>
+      }
+      {...frameProps}
+    />
+  );
+}
