@@ -1,6 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Machine } from '../domain/records';
 import type { Sample } from '../domain/sample';
+import type { Advertisement } from '../platform/bluetoothClient';
+import type { SourceStatus } from '../receiver/measurementSource';
+import type { MachineIdentity } from '../receiver/sentences';
 
 /** Only `linkLost` resumes without the user. `interrupted` follows a restart of the app. */
 export type PauseReason = 'manual' | 'linkLost' | 'storageFull' | 'interrupted';
@@ -14,11 +17,18 @@ export type CabWarning = 'drumJump' | 'coldAsphalt' | 'tooFast' | 'noFurtherGain
 export type RecorderFailure =
   'notConnected' | 'permissionMissing' | 'otherLotActive' | 'serviceUnavailable' | 'storageFull';
 
+export type Peripheral = Pick<Advertisement, 'peripheralId' | 'name'>;
+
 export interface ConnectionState {
   /** Recording with the GPS of the phone counts as `connected`. */
-  status: 'disconnected' | 'connecting' | 'connected' | 'reconnecting';
+  status: SourceStatus;
+  /** Null while disconnected, and with the GPS of the phone alone. */
+  peripheral: Peripheral | null;
   /** Null until the receiver or the user has supplied the machine settings. */
   machine: Machine | null;
+  /** The settings that the receiver reports. The user cannot change them. */
+  identity: MachineIdentity | null;
+  hasMachineReadings: boolean;
 }
 
 export interface ActiveRecording {
@@ -52,13 +62,18 @@ export interface LiveState {
   recordingTimeS: number;
 }
 
-/** Commands never reject. They resolve to null on success. */
-export interface Recorder {
+export interface RecorderStores {
   store: StoreApi<RecorderState>;
   liveStore: StoreApi<LiveState>;
+}
+
+/** The asynchronous commands run one at a time and resolve to null on success. */
+export interface Recorder extends RecorderStores {
+  /** Resumes the active session if it belongs to the lot. */
   startRecording(lotId: string): Promise<RecorderFailure | null>;
   pauseRecording(): void;
   resumeRecording(): Promise<RecorderFailure | null>;
+  /** Also disconnects the machine. */
   stopRecording(): Promise<RecorderFailure | null>;
   selectLane(laneIndex: number): void;
   /** Also confirms the distance. */
@@ -66,4 +81,6 @@ export interface Recorder {
   confirmLaneDistance(): void;
   flipDirection(): void;
   dismissRemoteEnd(): void;
+  /** Pauses the session, flushes its samples and disconnects the machine. */
+  dispose(): Promise<void>;
 }

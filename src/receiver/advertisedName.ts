@@ -1,0 +1,14 @@
+import type { MachineType } from '../domain/records';
+
+export const ROLLER_NAME_PREFIXES: Record<MachineType, string> = {
+  tandem: 'RLM-T-',
+  compactor: 'RLM-C-',
+};
+
+/** Returns null for a plain GNSS receiver. */
+export function getAdvertisedMachineType(advertisedName: string | null): MachineType | null {
+  if (advertisedName?.startsWith(ROLLER_NAME_PREFIXES.tandem)) {
+    return 'tandem';
+  }
+  return advertisedName?.startsWith(ROLLER_NAME_PREFIXES.compactor) ? 'compactor' : null;
+}

@@ -1,0 +1,118 @@
+import type { PlatformServices } from '../platform/platformServices';
+import type { Unsubscribe } from '../platform/subscription';
+import { MeasurementDecoder, type DecoderListener } from './MeasurementDecoder';
+import { ReceiverLink } from './ReceiverLink';
+
+const TICK_INTERVAL_MS = 250;
+
+export type SourceStatus = 'disconnected' | 'connecting' | 'connected' | 'reconnecting';
+
+export type SourcePlatform = Pick<
+  PlatformServices,
+  'bluetoothClient' | 'clock' | 'device' | 'locationClient'
+>;
+
+export interface SourceListener extends Omit<DecoderListener, 'onValidData'> {
+  onStatusChange(status: SourceStatus): void;
+  /** Called on each timer tick and platform event: the moment to evaluate timeouts. */
+  onTick(): void;
+}
+
+export interface MeasurementSource {
+  /** Replaces the current source. A null `peripheralId` selects the location of the phone alone. */
+  openSource(peripheralId: string | null): void;
+  closeSource(): void;
+}
+
+export function createMeasurementSource(
+  { bluetoothClient, clock, device, locationClient }: SourcePlatform,
+  listener: SourceListener,
+): MeasurementSource {
+  const link = new ReceiverLink(bluetoothClient, clock, {
+    onBytes(bytes) {
+      decoder.addBytes(bytes);
+      checkTimeouts();
+    },
+    onLinkLost() {
+      decoder.endStream();
+      setStatus('reconnecting');
+    },
+  });
+  let decoder = createDecoder();
+  let status: SourceStatus = 'disconnected';
+  let eventSubscriptions: Unsubscribe[] = [];
+  let stopRadioWatch: Unsubscribe | null = null;
+
+  function createDecoder(): MeasurementDecoder {
+    return new MeasurementDecoder(clock, {
+      ...listener,
+      onValidData() {
+        link.confirmValidData();
+        setStatus('connected');
+      },
+    });
+  }
+
+  function setStatus(nextStatus: SourceStatus): void {
+    if (nextStatus !== status) {
+      status = nextStatus;
+      listener.onStatusChange(status);
+    }
+  }
+
+  function checkTimeouts(): void {
+    decoder.checkTimeouts();
+    link.checkDeadline();
+    listener.onTick();
+  }
+
+  /** The location watch runs with every source, because it keeps iOS from suspending the app. */
+  function subscribeToEvents(): Unsubscribe[] {
+    return [
+      clock.startInterval(checkTimeouts, TICK_INTERVAL_MS),
+      device.watchForeground(checkTimeouts),
+      locationClient.watchLocation(fix => {
+        checkTimeouts();
+        if (status === 'connected') {
+          decoder.addPhoneFix(fix);
+        }
+      }, checkTimeouts),
+    ];
+  }
+
+  function connectPeripheral(peripheralId: string): void {
+    link.connectPeripheral(peripheralId);
+    stopRadioWatch = bluetoothClient.watchRadioState(radioState => {
+      if (radioState === 'on') {
+        link.retryAttempt();
+      }
+    });
+  }
+
+  function disconnectPeripheral(): void {
+    link.disconnectPeripheral();
+    stopRadioWatch?.();
+    stopRadioWatch = null;
+    decoder = createDecoder();
+  }
+
+  return {
+    openSource(peripheralId) {
+      disconnectPeripheral();
+      setStatus('connecting');
+      if (eventSubscriptions.length === 0) {
+        eventSubscriptions = subscribeToEvents();
+      }
+      if (peripheralId === null) {
+        setStatus('connected');
+      } else {
+        connectPeripheral(peripheralId);
+      }
+    },
+    closeSource() {
+      disconnectPeripheral();
+      eventSubscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      setStatus('disconnected');
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import type { Clock } from '../platform/clock';
+import type { MeasurementTime } from '../receiver/measurement';
+
+/** A measurement that is older by more than this follows a step of the receiver clock. */
+const MAX_DUPLICATE_AGE_MS = 2000;
+
+/** Assigns strictly increasing timestamps to the samples of one session. */
+export class SampleTimeline {
+  private monotonicOffsetMs: number;
+  private receiverOffsetMs = 0;
+
+  /**
+   * @param deviceTimestampMs Timestamp of the last sample of this device, or 0.
+   * @param lastTimestampMs Timestamp of the last sample of this session, or 0.
+   */
+  constructor(
+    clock: Clock,
+    deviceTimestampMs: number,
+    private lastTimestampMs: number,
+  ) {
+    const startTimeMs = Math.max(clock.getUnixTimeMs(), deviceTimestampMs + 1);
+    this.monotonicOffsetMs = startTimeMs - clock.getMonotonicMs();
+  }
+
+  /** Returns null for a measurement that repeats an epoch. */
+  assignTimestamp({ receiverTimeMs, receivedAtMs }: MeasurementTime): number | null {
+    if (receiverTimeMs === null) {
+      this.lastTimestampMs = this.extrapolateTimestamp(receivedAtMs);
+      return this.lastTimestampMs;
+    }
+    if (receiverTimeMs > this.lastTimestampMs) {
+      this.receiverOffsetMs = 0;
+    }
+    const ageMs = this.lastTimestampMs - (receiverTimeMs + this.receiverOffsetMs);
+    if (ageMs > MAX_DUPLICATE_AGE_MS) {
+      this.receiverOffsetMs = this.extrapolateTimestamp(receivedAtMs) - receiverTimeMs;
+    } else if (ageMs >= 0) {
+      return null;
+    }
+    this.lastTimestampMs = receiverTimeMs + this.receiverOffsetMs;
+    this.monotonicOffsetMs = this.lastTimestampMs - receivedAtMs;
+    return this.lastTimestampMs;
+  }
+
+  private extrapolateTimestamp(receivedAtMs: number): number {
+    return Math.max(this.lastTimestampMs + 1, Math.round(receivedAtMs + this.monotonicOffsetMs));
+  }
+}

@@ -1,0 +1,24 @@
+import { mean } from 'simple-statistics';
+import type { LotLocation } from '../domain/records';
+import type { LotCompaction } from '../storage/compaction/types';
+
+/** The change of a single cell is dominated by measurement noise. */
+const NEIGHBOR_OFFSETS = [-2, -1, 0, 1, 2];
+
+/** The mean stiffness change over the last pass of the cells around `location`, in its lane if any. */
+export function calculateLocalGainPct(
+  { geometry, grid }: Pick<LotCompaction, 'geometry' | 'grid'>,
+  location: LotLocation,
+): number | null {
+  const { x, y } = geometry.projectLocation(location);
+  const column = Math.floor(x / geometry.cellWidthM);
+  const row = Math.floor(y / geometry.cellHeightM);
+  const columnOffsets = geometry.mode === 'lane' ? [0] : NEIGHBOR_OFFSETS;
+  const changesPct = columnOffsets
+    .flatMap(columnOffset =>
+      NEIGHBOR_OFFSETS.map(rowOffset => grid.getCell(column + columnOffset, row + rowOffset)),
+    )
+    .map(cell => cell?.lastPassChangePct ?? null)
+    .filter(changePct => changePct !== null);
+  return changesPct.length === 0 ? null : mean(changesPct);
+}
