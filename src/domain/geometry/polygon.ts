@@ -36,6 +36,11 @@ export function calculatePolygonArea(polygon: readonly Point[]): number {
   return Math.abs(doubleArea) / 2;
 }
 
+/** The x of the line through `start` and `end` at `y`. */
+export function interpolateX(start: Point, end: Point, y: number): number {
+  return start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+}
+
 /**
  * The x of each intersection of `polygon` with the horizontal line at `y`, unordered. An edge
  * includes its lower end only, so polygons that share an edge never both contain a point.
@@ -45,8 +50,9 @@ export function listCrossings(polygon: readonly Point[], y: number): number[] {
   let start = polygon[polygon.length - 1];
   for (let index = 0; index < polygon.length; index++) {
     const end = polygon[index];
-    if (start.y > y !== end.y > y) {
-      crossings.push(start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y));
+    const isEndAbove = end.y > y;
+    if (start.y > y !== isEndAbove) {
+      crossings.push(isEndAbove ? interpolateX(start, end, y) : interpolateX(end, start, y));
     }
     start = end;
   }

@@ -19,6 +19,8 @@ export interface LotGeometry {
 export interface Cell {
   column: number;
   row: number;
+  /** On lane lots, only the share of the segment that the drum covers. */
+  areaM2: number;
   passCount: number;
   firstStiffness: number | null;
   lastStiffness: number | null;
@@ -35,7 +37,7 @@ export interface Cell {
 export interface CellTile {
   readonly tileColumn: number;
   readonly tileRow: number;
-  /** Increases whenever a cell of the tile changes. */
+  /** Increases whenever a cell changes. Tiles of any grid with equal revisions have equal cells. */
   readonly revision: number;
 }
 

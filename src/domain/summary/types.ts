@@ -26,8 +26,8 @@ export interface SessionSummary {
   isStiffnessIgnored: boolean;
 }
 
-/** Percentages are unrounded, on a 0..100 scale. Null means not measured or not applicable. */
-export interface LotSummary {
+/** Figures over the covered cells. Percentages are unrounded, on a 0..100 scale. */
+export interface CellSummary {
   coveredCellCount: number;
   coveredAreaM2: number;
   cellCountByPassCount: Record<number, number>;
@@ -43,14 +43,22 @@ export interface LotSummary {
   tempC: Statistics | null;
   stiffnessChangePct: Statistics | null;
   lastPassChangePct: Statistics | null;
+}
+
+/** Figures over the samples. */
+export interface SampleSummary {
   speedKmh: Statistics | null;
   frequencyHz: Statistics | null;
   amplitudeMm: Statistics | null;
   jumpPct: Statistics | null;
-  passEvaluations: PassEvaluation[];
   sampleCount: number;
   recordingTimeS: number;
   medianAccuracyM: number | null;
   /** Sessions that are not excluded, in order of their first sample. */
   sessions: SessionSummary[];
+}
+
+/** Null means not measured or not applicable. */
+export interface LotSummary extends CellSummary, SampleSummary {
+  passEvaluations: PassEvaluation[];
 }

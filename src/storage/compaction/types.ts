@@ -37,6 +37,8 @@ export interface ReplayFrame {
 export interface LotReplay {
   /** Length of the timeline, which omits the gaps between samples. */
   durationS: number;
+  /** The position on the timeline up to which a seek includes the samples until `timestampMs`. */
+  getElapsedS(timestampMs: number): number;
   /** Concurrent calls are serialized. */
   seekTime(elapsedS: number): Promise<ReplayFrame>;
 }
@@ -49,5 +51,5 @@ export interface CompactionService {
   loadLot(lotId: string): Promise<LotCompaction>;
   /** Writes to the sample file and updates the open lot. It accepts samples during a rebuild. */
   openLiveWriter(session: Session): SampleWriter;
-  openReplay(lotId: string): Promise<LotReplay>;
+  openReplay(lotId: string, onProgress?: (progressRatio: number) => void): Promise<LotReplay>;
 }

@@ -1,5 +1,6 @@
 import type { Sample } from '../../domain/sample';
 import type { Unsubscribe } from '../../platform/subscription';
+import type { BlockCursor } from '../blocks/blockReader';
 
 export interface SampleWriter {
   /** Buffers the sample until the next `flushSamples`. */
@@ -14,6 +15,20 @@ export interface SampleReader {
   getDamagedBlockCount(): number;
 }
 
+/** The position `sampleOffset` samples after `block`. */
+export interface SampleCursor {
+  block: BlockCursor;
+  sampleOffset: number;
+}
+
+export interface SampleBatch {
+  /** Empty when the session has no further sample yet. */
+  samples: Sample[];
+  nextCursor: SampleCursor;
+  /** From the start of the file. */
+  damagedBlockCount: number;
+}
+
 /**
  * One append-only file per session. A missing file is an empty session. Sync replicates a file
  * as byte ranges, so every prefix of a file is readable.
@@ -21,6 +36,10 @@ export interface SampleReader {
 export interface SampleStore {
   openWriter(sessionId: string): SampleWriter;
   openReader(sessionId: string): SampleReader;
+  /** Unlike `openReader`, it continues into the samples that are not flushed yet. */
+  readSamples(sessionId: string, cursor: SampleCursor): Promise<SampleBatch>;
+  /** False when the session has lost samples directly before `cursor`, as after a power loss. */
+  isCursorValid(sessionId: string, cursor: SampleCursor): Promise<boolean>;
   getByteCount(sessionId: string): Promise<number>;
   readFileBytes(sessionId: string, byteOffset: number, byteCount: number): Promise<Uint8Array>;
   /** Appends bytes that another device recorded and notifies `watchDownloads` listeners. */

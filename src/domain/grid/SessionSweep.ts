@@ -1,0 +1,131 @@
+import type { Point } from '../geometry/types';
+import { getValidStiffness, type Sample } from '../sample';
+import { calculateUnrolledWidthMm } from './cellArea';
+import { encodeStiffness, encodeTemperature, NOT_MEASURED, SPEED_SCALE } from './cellEncoding';
+import { advanceDrum, type DrumLayout, type DrumState } from './drumSwath';
+import { createRectangle } from './lotGeometry';
+import { rasterizeSwath } from './rasterizeSwath';
+import {
+  addRecentCell,
+  advanceRecentCells,
+  createRecentCells,
+  type RecentCells,
+} from './recentCells';
+import type { Pass } from './Tile';
+import {
+  advanceTravel,
+  createTravelState,
+  restartTravel,
+  type TravelState,
+  type TravelStep,
+} from './travelSteps';
+import type { LotGeometry } from './types';
+
+/** A longer interval between two samples or positions is a gap. */
+export const MAX_SAMPLE_INTERVAL_MS = 3000;
+
+export interface SweepSettings extends DrumLayout {
+  isStiffnessIgnored: boolean;
+}
+
+/** Plain JSON data, from which a sweep continues with the same result. */
+export interface SweepState {
+  settings: SweepSettings;
+  previousPositionMs: number;
+  travel: TravelState;
+  drum: DrumState;
+  recentCells: RecentCells;
+}
+
+/** `pass` is valid only during the call. */
+type PassListener = (column: number, row: number, pass: Pass) => void;
+
+export function createSweepState(settings: SweepSettings): SweepState {
+  return {
+    settings,
+    previousPositionMs: 0,
+    travel: createTravelState(),
+    drum: { forward: null, gearMismatchM: 0 },
+    recentCells: createRecentCells(),
+  };
+}
+
+export function isGap(sample: Sample, intervalMs: number): boolean {
+  return sample.isSegmentStart || intervalMs > MAX_SAMPLE_INTERVAL_MS || intervalMs < 0;
+}
+
+/** Converts the samples of one session to passes over cells. It updates `state` in place. */
+export class SessionSweep {
+  private readonly pass: Pass;
+
+  constructor(
+    private readonly state: SweepState,
+    private readonly geometry: LotGeometry,
+    private readonly onPass: PassListener,
+  ) {
+    const { drumWidthM } = state.settings;
+    this.pass = {
+      stiffnessCode: NOT_MEASURED,
+      temperatureCode: NOT_MEASURED,
+      speedCode: 0,
+      unrolledWidthMm:
+        geometry.mode === 'lane' ? calculateUnrolledWidthMm(geometry.cellWidthM, drumWidthM) : 0,
+    };
+  }
+
+  /** On lane lots x is 0, so that a lane change is no displacement. */
+  locateSample({ lat, lng, laneDistanceM }: Sample): Point | null {
+    if (this.geometry.mode === 'lane') {
+      return laneDistanceM === null ? null : { x: 0, y: laneDistanceM };
+    }
+    // Receivers without a fix report 0° N, 0° E.
+    const hasPosition = lat !== null && lng !== null && (lat !== 0 || lng !== 0);
+    return hasPosition ? this.geometry.projectLocation({ lat, lng }) : null;
+  }
+
+  /** `point` is the result of `locateSample`. */
+  addSample(sample: Sample, point: Point | null): void {
+    const { state } = this;
+    let intervalMs = sample.timestampMs - state.previousPositionMs;
+    if (isGap(sample, intervalMs)) {
+      restartTravel(state.travel, null);
+      advanceRecentCells(state.recentCells, Math.min(Math.abs(intervalMs), MAX_SAMPLE_INTERVAL_MS));
+      intervalMs = 0;
+    }
+    if (point !== null) {
+      state.previousPositionMs = sample.timestampMs;
+      const step = advanceTravel(state.travel, sample, point, intervalMs);
+      if (step !== null) {
+        this.sweepStep(step, sample);
+      }
+    }
+  }
+
+  private sweepStep(step: TravelStep, sample: Sample): void {
+    const { state, pass } = this;
+    if (step.isReversal) {
+      state.recentCells = createRecentCells();
+    }
+    advanceRecentCells(state.recentCells, step.durationMs);
+    const stiffness = state.settings.isStiffnessIgnored ? null : getValidStiffness(sample);
+    pass.stiffnessCode = encodeStiffness(stiffness);
+    pass.temperatureCode = encodeTemperature(sample.tempC);
+    pass.speedCode = Math.round((sample.speedKmh ?? 0) * SPEED_SCALE);
+    rasterizeSwath(this.createSwath(step, sample), this.geometry.cellWidthM, this.coverCell);
+  }
+
+  private createSwath(step: TravelStep, sample: Sample): Point[] {
+    const { mode, cellWidthM } = this.geometry;
+    if (mode === 'area') {
+      return advanceDrum(this.state.drum, step, sample, this.state.settings);
+    }
+    const leftX = (sample.laneIndex ?? 0) * cellWidthM;
+    return createRectangle({ x: leftX, y: step.start.y }, { x: leftX + cellWidthM, y: step.end.y });
+  }
+
+  private readonly coverCell = (column: number, row: number): void => {
+    if (addRecentCell(this.state.recentCells, column, row)) {
+      this.onPass(column, row, this.pass);
+    }
+  };
+}

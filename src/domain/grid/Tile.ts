@@ -1,0 +1,173 @@
+import type { CellTotals } from '../summary/cellTotals';
+import { calculateRolledAreaM2 } from './cellArea';
+import {
+  calculateChangePct,
+  decodeStiffness,
+  decodeTemperature,
+  NOT_MEASURED,
+  SPEED_SCALE,
+} from './cellEncoding';
+import { meetsTemperatureTarget, type CellTargets } from './cellTargets';
+import type { Cell, CellTile } from './types';
+
+export const TILE_SIZE_LOG2 = 5;
+/** Cells per side. A `cellIndex` counts the cells of a tile row by row. */
+export const TILE_SIZE = 1 << TILE_SIZE_LOG2;
+export const TILE_CELL_COUNT = TILE_SIZE * TILE_SIZE;
+
+/** The values that one pass gives to a cell, as codes of `cellEncoding`. */
+export interface Pass {
+  stiffnessCode: number;
+  temperatureCode: number;
+  speedCode: number;
+  unrolledWidthMm: number;
+}
+
+let latestRevision = 0;
+
+export class Tile implements CellTile {
+  revision = ++latestRevision;
+  /** True once a second grid references the tile. A shared tile must not change. */
+  isShared = false;
+  /** Cached by `getTileTotals`; reset on each change. */
+  totals: CellTotals | null = null;
+
+  readonly passCounts = new Uint16Array(TILE_CELL_COUNT);
+  readonly firstStiffnessCodes = new Uint32Array(TILE_CELL_COUNT);
+  /** From the last but one pass with a valid reading. */
+  readonly previousStiffnessCodes = new Uint32Array(TILE_CELL_COUNT);
+  readonly lastStiffnessCodes = new Uint32Array(TILE_CELL_COUNT);
+  readonly lastTemperatureCodes = new Uint16Array(TILE_CELL_COUNT);
+  readonly evaluatedTemperatureCodes = new Uint16Array(TILE_CELL_COUNT);
+  readonly speedCodeSums = new Uint32Array(TILE_CELL_COUNT);
+  /** Left by the widest drum: this width has no pass. */
+  readonly minUnrolledWidthsMm = new Uint16Array(TILE_CELL_COUNT);
+  /** Left by the narrowest drum up to the target pass: this width is not compliant. */
+  readonly maxUnrolledWidthsMm = new Uint16Array(TILE_CELL_COUNT);
+
+  constructor(
+    readonly tileColumn: number,
+    readonly tileRow: number,
+    readonly cellWidthM: number,
+  ) {}
+
+  listArrays(): (Uint16Array | Uint32Array)[] {
+    return [
+      this.passCounts,
+      this.firstStiffnessCodes,
+      this.previousStiffnessCodes,
+      this.lastStiffnessCodes,
+      this.lastTemperatureCodes,
+      this.evaluatedTemperatureCodes,
+      this.speedCodeSums,
+      this.minUnrolledWidthsMm,
+      this.maxUnrolledWidthsMm,
+    ];
+  }
+
+  cloneTile(): Tile {
+    const tile = new Tile(this.tileColumn, this.tileRow, this.cellWidthM);
+    const arrays = this.listArrays();
+    tile.listArrays().forEach((array, index) => array.set(arrays[index]));
+    return tile;
+  }
+
+  /** Returns the pass count of the cell, including `pass`. */
+  addPass(cellIndex: number, pass: Pass, targets: CellTargets): number {
+    const passCount = ++this.passCounts[cellIndex];
+    if (pass.stiffnessCode !== NOT_MEASURED) {
+      this.addStiffness(cellIndex, pass.stiffnessCode);
+    }
+    this.addTemperature(cellIndex, pass.temperatureCode, passCount, targets);
+    this.speedCodeSums[cellIndex] += pass.speedCode;
+    const { unrolledWidthMm } = pass;
+    if (passCount === 1 || unrolledWidthMm < this.minUnrolledWidthsMm[cellIndex]) {
+      this.minUnrolledWidthsMm[cellIndex] = unrolledWidthMm;
+    }
+    if (passCount <= targets.passCount && unrolledWidthMm > this.maxUnrolledWidthsMm[cellIndex]) {
+      this.maxUnrolledWidthsMm[cellIndex] = unrolledWidthMm;
+    }
+    this.revision = ++latestRevision;
+    this.totals = null;
+    return passCount;
+  }
+
+  getStiffnessChangePct(cellIndex: number): number | null {
+    return this.previousStiffnessCodes[cellIndex] === NOT_MEASURED
+      ? null
+      : calculateChangePct(this.firstStiffnessCodes[cellIndex], this.lastStiffnessCodes[cellIndex]);
+  }
+
+  getLastPassChangePct(cellIndex: number): number | null {
+    const previousCode = this.previousStiffnessCodes[cellIndex];
+    return previousCode === NOT_MEASURED
+      ? null
+      : calculateChangePct(previousCode, this.lastStiffnessCodes[cellIndex]);
+  }
+
+  getMeanSpeedKmh(cellIndex: number): number {
+    return this.speedCodeSums[cellIndex] / this.passCounts[cellIndex] / SPEED_SCALE;
+  }
+
+  readCell(cellIndex: number): Cell {
+    function decodeValue(
+      codes: ArrayLike<number>,
+      decode: (code: number) => number,
+    ): number | null {
+      return codes[cellIndex] === NOT_MEASURED ? null : decode(codes[cellIndex]);
+    }
+    return {
+      column: this.tileColumn * TILE_SIZE + (cellIndex % TILE_SIZE),
+      row: this.tileRow * TILE_SIZE + (cellIndex >> TILE_SIZE_LOG2),
+      areaM2: calculateRolledAreaM2(1, this.minUnrolledWidthsMm[cellIndex], this.cellWidthM),
+      passCount: this.passCounts[cellIndex],
+      firstStiffness: decodeValue(this.firstStiffnessCodes, decodeStiffness),
+      lastStiffness: decodeValue(this.lastStiffnessCodes, decodeStiffness),
+      stiffnessChangePct: this.getStiffnessChangePct(cellIndex),
+      lastPassChangePct: this.getLastPassChangePct(cellIndex),
+      lastTempC: decodeValue(this.lastTemperatureCodes, decodeTemperature),
+      evaluatedTempC: decodeValue(this.evaluatedTemperatureCodes, decodeTemperature),
+      meanSpeedKmh: this.getMeanSpeedKmh(cellIndex),
+    };
+  }
+
+  private addStiffness(cellIndex: number, code: number): void {
+    const previousCode = this.lastStiffnessCodes[cellIndex];
+    if (previousCode === NOT_MEASURED) {
+      this.firstStiffnessCodes[cellIndex] = code;
+    }
+    this.previousStiffnessCodes[cellIndex] = previousCode;
+    this.lastStiffnessCodes[cellIndex] = code;
+  }
+
+  /** From the target pass on, the first temperature in the window is final. */
+  private addTemperature(
+    cellIndex: number,
+    code: number,
+    passCount: number,
+    targets: CellTargets,
+  ): void {
+    const evaluatedCodes = this.evaluatedTemperatureCodes;
+    if (code === NOT_MEASURED) {
+      // A temperature from before the target pass cannot meet the target.
+      if (targets.hasTemperatureTarget && passCount === targets.passCount) {
+        evaluatedCodes[cellIndex] = NOT_MEASURED;
+      }
+      return;
+    }
+    this.lastTemperatureCodes[cellIndex] = code;
+    const isFinal =
+      targets.hasTemperatureTarget &&
+      passCount > targets.passCount &&
+      meetsTemperatureTarget(evaluatedCodes[cellIndex], targets);
+    if (!isFinal) {
+      evaluatedCodes[cellIndex] = code;
+    }
+  }
+}
+
+export function assertTile(tile: CellTile): asserts tile is Tile {
+  if (!(tile instanceof Tile)) {
+    throw new Error(`tile ${tile.tileColumn}:${tile.tileRow} does not come from listTiles`);
+  }
+}

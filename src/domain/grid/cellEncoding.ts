@@ -1,0 +1,35 @@
+// Cells store integer codes, so that sums and comparisons with a target are exact.
+
+/** The code of a stiffness or temperature that was not measured. */
+export const NOT_MEASURED = 0;
+
+export const STIFFNESS_SCALE = 100;
+export const TEMPERATURE_SCALE = 10;
+export const SPEED_SCALE = 100;
+
+const ZERO_CELSIUS_CODE = 2732;
+const MAX_TEMPERATURE_CODE = 0xffff;
+
+export function encodeStiffness(stiffness: number | null): number {
+  return stiffness === null ? NOT_MEASURED : Math.round(stiffness * STIFFNESS_SCALE) || 1;
+}
+
+export function decodeStiffness(code: number): number {
+  return code / STIFFNESS_SCALE;
+}
+
+export function encodeTemperature(tempC: number | null): number {
+  if (tempC === null) {
+    return NOT_MEASURED;
+  }
+  const code = Math.round(tempC * TEMPERATURE_SCALE) + ZERO_CELSIUS_CODE;
+  return code > 0 && code <= MAX_TEMPERATURE_CODE ? code : NOT_MEASURED;
+}
+
+export function decodeTemperature(code: number): number {
+  return (code - ZERO_CELSIUS_CODE) / TEMPERATURE_SCALE;
+}
+
+export function calculateChangePct(earlierValue: number, laterValue: number): number {
+  return ((laterValue - earlierValue) * 100) / earlierValue;
+}

@@ -1,0 +1,163 @@
+import { MAX_SAMPLE_INTERVAL_MS } from '../../domain/grid/SessionSweep';
+import { getTileTotals } from '../../domain/summary/cellTotals';
+import { getSweepSettings, type LotAccumulator } from '../../domain/summary/LotAccumulator';
+import type { YieldWhenDue } from '../../platform/timeSlicer';
+import type { SampleStore } from '../samples/types';
+import type { LotInputs } from './lotInputs';
+import {
+  isKeyBefore,
+  type MergeKey,
+  type MergePosition,
+  type MergeSnapshot,
+} from './mergeSnapshot';
+import { SampleSource } from './SampleSource';
+import type { LotCompaction } from './types';
+
+const SLICE_SAMPLE_COUNT = 250;
+/** Not 0, so that a seek can stop between the two samples around a gap. */
+export const GAP_TIMELINE_MS = 1;
+
+function findEarliest<T extends MergeKey>(keys: readonly T[], ignoredKey: T | null): T | null {
+  let earliest: T | null = null;
+  for (const key of keys) {
+    if (key !== ignoredKey && (earliest === null || isKeyBefore(key, earliest))) {
+      earliest = key;
+    }
+  }
+  return earliest;
+}
+
+/** Adds the samples of all sessions of a lot to a copy of a snapshot, in time order. */
+export class SampleMerger {
+  readonly lotDigest: number;
+  readonly accumulator: LotAccumulator;
+  /** The first position of the timeline and the first one after each gap that this merger passed. */
+  readonly timelineStarts: Pick<MergePosition, 'timestampMs' | 'timelineMs'>[] = [];
+  readonly sources: SampleSource[] = [];
+  position: MergePosition | null;
+  private readonly startPositionsById: MergeSnapshot['sourcePositionsById'];
+
+  constructor(
+    private readonly sampleStore: SampleStore,
+    public inputs: LotInputs,
+    snapshot: MergeSnapshot,
+  ) {
+    this.lotDigest = snapshot.lotDigest;
+    this.accumulator = snapshot.accumulator.cloneAccumulator();
+    this.position = snapshot.position;
+    this.startPositionsById = snapshot.sourcePositionsById;
+    this.setInputs(inputs);
+  }
+
+  /** Requires `canContinueSnapshot`. Every session is read again for new samples. */
+  setInputs(inputs: LotInputs): void {
+    this.inputs = inputs;
+    for (const { id, machineSettings } of inputs.sessions) {
+      if (!this.sources.some(source => source.sessionId === id)) {
+        const session = this.accumulator.openSession(
+          id,
+          getSweepSettings(inputs.lot, machineSettings),
+        );
+        this.sources.push(
+          new SampleSource(id, this.sampleStore, session, this.startPositionsById[id]),
+        );
+      }
+      this.notifySamples(id);
+    }
+  }
+
+  notifySamples(sessionId: string): void {
+    const source = this.sources.find(candidate => candidate.sessionId === sessionId);
+    if (source !== undefined) {
+      source.isAtEnd = false;
+    }
+  }
+
+  /** The earliest sample that precedes `position`. This merger adds no sample of its session. */
+  findLateKey(): MergeKey | null {
+    const lateSources = this.sources.filter(
+      source => source.hasSample() && isKeyBefore(source, this.position),
+    );
+    return findEarliest(lateSources, null);
+  }
+
+  /** Resolves to whether `applySlice` has a sample to add. */
+  async readSources(): Promise<boolean> {
+    for (const source of this.sources) {
+      if (source.needsRead()) {
+        await source.readBatch();
+      }
+    }
+    return this.sources.some(source => source.needsRead())
+      ? this.readSources()
+      : this.listReadySources().length > 0;
+  }
+
+  /**
+   * Adds a few milliseconds' worth of samples. A slice ends with the last sample of a batch.
+   * Returns false when the next sample is after `maxTimelineMs`.
+   */
+  applySlice(maxTimelineMs = Infinity): boolean {
+    const sources = this.listReadySources();
+    let source = findEarliest(sources, null);
+    let nextSource = findEarliest(sources, source);
+    for (let count = 0; count < SLICE_SAMPLE_COUNT && source?.hasSample(); count++) {
+      if (nextSource !== null && isKeyBefore(nextSource, source)) {
+        source = nextSource;
+        nextSource = findEarliest(sources, source);
+      }
+      if (!this.applySample(source, maxTimelineMs)) {
+        return false;
+      }
+    }
+    return true;
+  }
+
+  createSnapshot(): MergeSnapshot {
+    return {
+      lotDigest: this.lotDigest,
+      accumulator: this.accumulator.cloneAccumulator(),
+      position: this.position,
+      sourcePositionsById: Object.fromEntries(
+        this.sources.map(source => [source.sessionId, source.getPosition()]),
+      ),
+    };
+  }
+
+  /** Does in slices what `createSummary` would otherwise do in one block. */
+  async updateTileTotals(yieldWhenDue: YieldWhenDue): Promise<void> {
+    const { context, grid } = this.accumulator;
+    for (const tile of grid.listTiles().filter(({ totals }) => totals === null)) {
+      getTileTotals(tile, context.targets);
+      await yieldWhenDue();
+    }
+  }
+
+  async createCompaction(yieldWhenDue: YieldWhenDue): Promise<LotCompaction> {
+    await this.updateTileTotals(yieldWhenDue);
+    const { context, grid } = this.accumulator;
+    const summary = this.accumulator.createSummary();
+    return { lot: this.inputs.lot, geometry: context.geometry, grid, summary };
+  }
+
+  private listReadySources(): SampleSource[] {
+    return this.sources.filter(source => source.hasSample() && !isKeyBefore(source, this.position));
+  }
+
+  private applySample(source: SampleSource, maxTimelineMs: number): boolean {
+    const { position } = this;
+    const { timestampMs, sessionId } = source;
+    const intervalMs = position === null ? Infinity : timestampMs - position.timestampMs;
+    const isAfterGap = intervalMs > MAX_SAMPLE_INTERVAL_MS;
+    const stepMs = isAfterGap ? GAP_TIMELINE_MS : intervalMs;
+    const timelineMs = position === null ? 0 : position.timelineMs + stepMs;
+    if (timelineMs > maxTimelineMs) {
+      return false;
+    }
+    if (isAfterGap) {
+      this.timelineStarts.push({ timestampMs, timelineMs });
+    }
+    this.position = { timestampMs, sessionId, timelineMs, sample: source.applySample() };
+    return true;
+  }
+}
