@@ -4,6 +4,7 @@ import {
   closedObjectSchema,
   countSchema,
   createEnumSchema,
+  createFormatSchema,
   createIntegerSchema,
   createNumberSchema,
   createRequiredTextSchema,
@@ -21,7 +22,7 @@ import {
 import { lotSchema } from './lotSchema';
 import { MAX_SOFT_SPOT_COUNT, NUMBER_LIMITS, TEXT_LIMITS } from './recordLimits';
 import type { CollectionName, MachineSettings, RecordFields } from './records';
-import { reportFileKeySchema } from './reportFiles';
+import { isReportFileKey } from './reportFiles';
 
 const MAX_LANE_DISTANCE_M = 1_000_000;
 
@@ -109,8 +110,8 @@ export const RECORD_FIELD_SCHEMAS: { [C in CollectionName]: ObjectSchema<RecordF
     inputDigest: createTextSchema(TEXT_LIMITS.description),
     verdict: createEnumSchema(['met', 'notMet']).nullable(),
     lotCompliancePct: createNumberSchema({ min: 0, max: 100 }).nullable(),
-    fileUri: reportFileKeySchema,
-    remoteKey: reportFileKeySchema.nullable(),
+    fileUri: createFormatSchema(isReportFileKey),
+    remoteKey: createFormatSchema(isReportFileKey).nullable(),
     uploadState: createEnumSchema(['pending', 'uploaded', 'failed']),
   }),
 };

@@ -1,4 +1,4 @@
-import { createFormatSchema, isRecordId } from './fieldSchemas';
+import { isRecordId } from './fieldSchemas';
 
 /** The optional map image and the PDF, in transfer order: the PDF marks a report as complete. */
 export const REPORT_FILE_EXTENSIONS = ['png', 'pdf'] as const;
@@ -28,6 +28,6 @@ export function parseReportFileKey(key: string): { reportId: string; extension: 
   return { reportId, extension };
 }
 
-export const reportFileKeySchema = createFormatSchema(key =>
-  isRecordId(parseReportFileKey(key).reportId),
-);
+export function isReportFileKey(key: string): boolean {
+  return isRecordId(parseReportFileKey(key).reportId);
+}

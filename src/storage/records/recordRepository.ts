@@ -1,21 +1,10 @@
-import { listChildCollections } from '../../domain/collections';
+import { formatRecordKey, getParentKey } from '../../domain/recordKey';
 import type { CollectionName, RecordByCollection, RecordFields } from '../../domain/records';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/keyValueStore';
-import { createEmitter, type Unsubscribe } from '../../platform/subscription';
+import type { Unsubscribe } from '../../platform/subscription';
 import { generateId } from '../generateId';
-import { loadRecordTable, type RecordTable } from './recordTable';
-
-const RECORD_FORMAT_VERSION = 1;
-
-export interface RecordKey {
-  collection: CollectionName;
-  id: string;
-}
-
-export interface RecordChange extends RecordKey {
-  isDeleted: boolean;
-}
+import { loadRecordReplica, type RecordChange, type RecordReplica } from './recordReplica';
 
 /** Lists are unordered. Every write throws when the key-value store refuses it. */
 export interface RecordRepository {
@@ -39,7 +28,10 @@ export interface RecordRepository {
   hasActiveSession(collection: CollectionName, id: string): boolean;
   /** Deletes the record and its descendants. Throws when `hasActiveSession` is true. */
   deleteRecord(collection: CollectionName, id: string): void;
+  /** Reports local changes and those that sync applies. */
   watchChanges(listener: (change: RecordChange) => void): Unsubscribe;
+  /** The interface for sync. */
+  replica: RecordReplica;
 }
 
 interface RecordRepositoryOptions {
@@ -47,32 +39,13 @@ interface RecordRepositoryOptions {
   clock: Clock;
 }
 
-type RecordTables = { [C in CollectionName]: RecordTable<RecordByCollection[C]> };
-
-function loadRecordTables(store: KeyValueStore): RecordTables {
-  const storedKeys = store.listKeys();
-  function loadTable<C extends CollectionName>(collection: C): RecordTable<RecordByCollection[C]> {
-    return loadRecordTable(store, `records/v${RECORD_FORMAT_VERSION}/${collection}/`, storedKeys);
-  }
-  return {
-    projects: loadTable('projects'),
-    layers: loadTable('layers'),
-    lots: loadTable('lots'),
-    machines: loadTable('machines'),
-    sessions: loadTable('sessions'),
-    sessionExclusions: loadTable('sessionExclusions'),
-    spotTests: loadTable('spotTests'),
-    trainingRuns: loadTable('trainingRuns'),
-    reports: loadTable('reports'),
-  };
-}
-
 export function createRecordRepository({
   keyValueStore,
   clock,
 }: RecordRepositoryOptions): RecordRepository {
-  const tables = loadRecordTables(keyValueStore);
-  const changeEmitter = createEmitter<RecordChange>();
+  const replica = loadRecordReplica(keyValueStore);
+  const { tree } = replica;
+  const { tables } = tree;
 
   function getTimestamp(): string {
     return new Date(clock.getUnixTimeMs()).toISOString();
@@ -82,26 +55,17 @@ export function createRecordRepository({
     collection: C,
     record: RecordByCollection[C],
   ): RecordByCollection[C] {
-    tables[collection].putRecord(record);
-    changeEmitter.emitEvent({ collection, id: record.id, isDeleted: false });
+    const parentKey = getParentKey(collection, record);
+    // Sync can delete the parent while a form is open. An orphan would be invisible to the user.
+    if (parentKey !== null && tree.getRecord(parentKey) === undefined) {
+      throw new Error(`parent ${formatRecordKey(parentKey)} of record ${record.id} does not exist`);
+    }
+    replica.putLocalRecord({ collection, id: record.id, record });
     return record;
   }
 
-  /** Children precede their parent, so an interrupted deletion leaves no orphan. */
-  function listSubtreeKeys(collection: CollectionName, id: string): RecordKey[] {
-    const descendantKeys = listChildCollections(collection).flatMap(childCollection =>
-      tables[childCollection]
-        .listChildRecords(id)
-        .flatMap(child => listSubtreeKeys(childCollection, child.id)),
-    );
-    return [...descendantKeys, { collection, id }];
-  }
-
   function hasActiveSession(collection: CollectionName, id: string): boolean {
-    return listSubtreeKeys(collection, id).some(key => {
-      const session = key.collection === 'sessions' ? tables.sessions.getRecord(key.id) : undefined;
-      return session !== undefined && session.state !== 'completed';
-    });
+    return tree.listSessions({ collection, id }).some(session => session.state !== 'completed');
   }
 
   return {
@@ -125,11 +89,9 @@ export function createRecordRepository({
       if (hasActiveSession(collection, id)) {
         throw new Error(`record ${collection}/${id} has a session that is not completed`);
       }
-      for (const key of listSubtreeKeys(collection, id)) {
-        tables[key.collection].removeRecord(key.id);
-        changeEmitter.emitEvent({ ...key, isDeleted: true });
-      }
+      replica.deleteLocalSubtree({ collection, id });
     },
-    watchChanges: changeEmitter.addListener,
+    watchChanges: replica.watchChanges,
+    replica,
   };
 }
