@@ -27,6 +27,10 @@ export class AuthError extends Error {
   }
 }
 
+export function hasAuthErrorReason(error: unknown, reason: AuthErrorReason): boolean {
+  return error instanceof AuthError && error.reason === reason;
+}
+
 const REASONS_BY_ERROR_CODE: Record<string, AuthErrorReason | undefined> = {
   // Codes and kinds of ApiError.
   undeliverableEmail: 'undeliverableEmail',
