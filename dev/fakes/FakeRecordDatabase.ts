@@ -1,0 +1,53 @@
+import type { Commit, RecordDatabase, StoredRecord } from '../../functions/src/sync/types';
+import { formatRecordKey } from '../../src/domain/recordKey';
+import { createTaskQueue } from '../../src/platform/taskQueue';
+
+export class FakeRecordDatabase implements RecordDatabase {
+  /** In ascending order of `sequence`. */
+  private readonly recordsByKey = new Map<string, StoredRecord>();
+  private readonly obsoleteFileIds = new Set<string>();
+  private readonly enqueueCommit = createTaskQueue();
+  private lastSequence = 0;
+
+  async getRecords(keys: string[]): Promise<StoredRecord[]> {
+    return keys.flatMap(key => this.recordsByKey.get(key) ?? []);
+  }
+
+  async listChildRecords(parentKeys: string[]): Promise<StoredRecord[]> {
+    return this.listAllRecords().filter(
+      ({ parentKey }) => parentKey !== null && parentKeys.includes(parentKey),
+    );
+  }
+
+  async listChangedRecords(afterSequence: number, maxCount: number): Promise<StoredRecord[]> {
+    return this.listAllRecords()
+      .filter(({ sequence }) => sequence > afterSequence)
+      .slice(0, maxCount);
+  }
+
+  commitRecords<T extends Commit>(prepareCommit: (lastSequence: number) => Promise<T>): Promise<T> {
+    return this.enqueueCommit(async () => {
+      const commit = await prepareCommit(this.lastSequence);
+      this.lastSequence = commit.lastSequence;
+      for (const record of commit.records) {
+        this.recordsByKey.delete(formatRecordKey(record));
+        this.recordsByKey.set(formatRecordKey(record), record);
+      }
+      commit.obsoleteFileIds.forEach(fileId => this.obsoleteFileIds.add(fileId));
+      return commit;
+    });
+  }
+
+  async listObsoleteFileIds(): Promise<string[]> {
+    return Array.from(this.obsoleteFileIds);
+  }
+
+  async removeObsoleteFileId(fileId: string): Promise<void> {
+    this.obsoleteFileIds.delete(fileId);
+  }
+
+  /** Includes tombstones. */
+  listAllRecords(): StoredRecord[] {
+    return Array.from(this.recordsByKey.values());
+  }
+}

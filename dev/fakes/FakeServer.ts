@@ -1,0 +1,82 @@
+import { ValidationError } from 'yup';
+import { HttpError } from '../../functions/src/http/HttpError';
+import { pullEndpoint } from '../../functions/src/sync/pullEndpoint';
+import { pushEndpoint } from '../../functions/src/sync/pushEndpoint';
+import {
+  reportDownloadEndpoint,
+  reportRemovalEndpoint,
+  reportUploadEndpoint,
+} from '../../functions/src/sync/reportEndpoints';
+import {
+  sampleDownloadEndpoint,
+  sampleUploadEndpoint,
+} from '../../functions/src/sync/sampleEndpoints';
+import type { SyncEndpoint } from '../../functions/src/sync/types';
+import { HTTP_STATUS_BY_ERROR_CODE, type ApiErrorBody } from '../../src/domain/api/errorCodes';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeRecordDatabase } from './FakeRecordDatabase';
+
+const ENDPOINTS_BY_NAME: Record<string, SyncEndpoint<unknown>> = {
+  pushRecords: pushEndpoint,
+  pullRecords: pullEndpoint,
+  uploadSamples: sampleUploadEndpoint,
+  downloadSamples: sampleDownloadEndpoint,
+  uploadReportFile: reportUploadEndpoint,
+  downloadReportFile: reportDownloadEndpoint,
+  removeReportFile: reportRemovalEndpoint,
+};
+
+interface FakeUserData {
+  database: FakeRecordDatabase;
+  fileStore: FakeFileStore;
+}
+
+interface FakeRequest {
+  endpointName: string;
+  userId: string;
+  query: Record<string, string>;
+  /** A string is JSON. */
+  body: string | ArrayBuffer | undefined;
+}
+
+export interface FakeResponse {
+  status: number;
+  data: string | ArrayBuffer;
+}
+
+export function createErrorResponse(error: unknown): FakeResponse {
+  if (!(error instanceof HttpError || ValidationError.isError(error))) {
+    throw error;
+  }
+  const code = error instanceof HttpError ? error.code : 'invalidRequest';
+  const body: ApiErrorBody = { error: { code, message: error.message } };
+  return { status: HTTP_STATUS_BY_ERROR_CODE[code], data: JSON.stringify(body) };
+}
+
+/** Runs the handlers of the sync functions on in-memory data. */
+export class FakeServer {
+  private readonly dataByUserId = new Map<string, FakeUserData>();
+
+  getUserData(userId: string): FakeUserData {
+    const userData = this.dataByUserId.get(userId) ?? {
+      database: new FakeRecordDatabase(),
+      fileStore: new FakeFileStore(),
+    };
+    this.dataByUserId.set(userId, userData);
+    return userData;
+  }
+
+  async handleRequest({ endpointName, userId, query, body }: FakeRequest): Promise<FakeResponse> {
+    const { inputSchema, handleRequest } = ENDPOINTS_BY_NAME[endpointName];
+    const isJson = typeof body === 'string';
+    try {
+      const input = inputSchema.validateSync(isJson ? JSON.parse(body) : query, { strict: isJson });
+      const bodyBytes = isJson || body === undefined ? new Uint8Array() : new Uint8Array(body);
+      const result = await handleRequest({ ...this.getUserData(userId), userId, input, bodyBytes });
+      const data = result instanceof Uint8Array ? result.slice().buffer : JSON.stringify(result);
+      return { status: 200, data };
+    } catch (error) {
+      return createErrorResponse(error);
+    }
+  }
+}

@@ -1,0 +1,111 @@
+import type { RemoteRecord } from '../../domain/api/syncRequests';
+import { listChildCollections } from '../../domain/collections';
+import { getParentKey } from '../../domain/recordKey';
+import type { AnyRecord, Session } from '../../domain/records';
+import type { QueuedChange } from '../../storage/records/syncJournal';
+import { applyTombstone } from './applyTombstone';
+import { hasEqualFields, mergeRecords } from './mergeRecords';
+import { getRebaseOverrides, isChangeApplied, isSupersededVersion } from './queuedChanges';
+import { isOnServer, saveServerState } from './serverState';
+import type { SyncContext } from './types';
+
+type LiveRemoteRecord = RemoteRecord & { record: AnyRecord };
+
+/** Stores `record` as the successor of `remote`, and queues it when the two differ. */
+function storeVersion({ replica }: SyncContext, remote: LiveRemoteRecord, record: AnyRecord): void {
+  if (record === remote.record || hasEqualFields(record, remote.record)) {
+    replica.putRemoteRecord(remote, () => saveServerState(replica, remote));
+  } else {
+    replica.putLocalRecord({ ...remote, record }, getRebaseOverrides(remote));
+    saveServerState(replica, remote);
+  }
+}
+
+/** Only the recording device knows whether it still appends to a session. */
+function correctOwnSession({ replica }: SyncContext, remote: Session): Session {
+  const local = replica.tree.tables.sessions.getRecord(remote.id);
+  if (local?.state === 'recording' && remote.state === 'completed') {
+    return local;
+  }
+  return local === undefined && remote.state !== 'completed'
+    ? { ...remote, state: 'completed', endedAt: remote.updatedAt }
+    : remote;
+}
+
+function adoptRemoteVersion(context: SyncContext, remote: LiveRemoteRecord): void {
+  const { replica, storage } = context;
+  const { record } = remote;
+  const hasSurvivedLocalRemoval =
+    replica.tree.getRecord(remote) === undefined &&
+    isOnServer(replica, remote) &&
+    replica.journal.serverStates.getValue(remote)?.revision !== remote.revision;
+  if (hasSurvivedLocalRemoval && listChildCollections(remote.collection).length > 0) {
+    // Its unchanged descendants were removed with it, and they precede the cursor.
+    replica.journal.resetCursor();
+  }
+  const isOwnSession =
+    'installationId' in record && record.installationId === storage.installationId;
+  storeVersion(context, remote, isOwnSession ? correctOwnSession(context, record) : record);
+}
+
+function reconcileVersions(
+  context: SyncContext,
+  remote: LiveRemoteRecord,
+  change: QueuedChange,
+): void {
+  const { replica, storage } = context;
+  const isDeletion = change.kind === 'deletion';
+  // Machines and reports change without the user, which must not hold up their deletion.
+  const isRemoteChangeAutomatic = ['machines', 'reports'].includes(change.collection);
+  if (isSupersededVersion(change, remote) || (isDeletion && isRemoteChangeAutomatic)) {
+    replica.queueChange(change, { ...getRebaseOverrides(remote), kind: change.kind });
+    return;
+  }
+  const mergedRecord = isDeletion
+    ? null
+    : mergeRecords(change, remote.record, storage.installationId);
+  if (mergedRecord === null) {
+    replica.journal.queue.setValue(change, { ...change, conflict: remote, refusal: null });
+  } else {
+    storeVersion(context, remote, mergedRecord);
+  }
+}
+
+function applyLiveRecord(context: SyncContext, remote: LiveRemoteRecord): void {
+  const change = context.replica.journal.queue.getValue(remote);
+  if (change === undefined || isChangeApplied(change, remote)) {
+    adoptRemoteVersion(context, remote);
+    return;
+  }
+  saveServerState(context.replica, remote);
+  if (remote.revision > change.baseRevision) {
+    reconcileVersions(context, remote, change);
+  }
+}
+
+export function isParentMissing(
+  { replica }: SyncContext,
+  { collection, record }: RemoteRecord,
+): boolean {
+  const parentKey = record && getParentKey(collection, record);
+  return parentKey !== null && replica.tree.getRecord(parentKey) === undefined;
+}
+
+/**
+ * Reconciles a pulled record with the local one. It is idempotent, so a pull can be repeated after
+ * an interruption. The feed is ordered by last change, so a child can arrive before its parent.
+ */
+export function applyRemoteRecord(context: SyncContext, remote: RemoteRecord): void {
+  const { journal } = context.replica;
+  const { record } = remote;
+  if (isParentMissing(context, remote)) {
+    journal.deferredRecords.setValue(remote, remote);
+    return;
+  }
+  if (record === null) {
+    applyTombstone(context.replica, remote);
+  } else {
+    applyLiveRecord(context, { ...remote, record });
+  }
+  journal.deferredRecords.removeValue(remote);
+}

@@ -1,0 +1,94 @@
+import type { RemoteRecord } from '../../domain/api/syncRequests';
+import { formatRecordKey, type RecordKey } from '../../domain/recordKey';
+import type { QueuedChange } from '../../storage/records/syncJournal';
+import { applyRemoteRecord } from './applyRemoteRecord';
+import { getRebaseOverrides } from './queuedChanges';
+import type { ConflictSide, SyncContext } from './types';
+
+export function hasOwnActiveSession({ replica, storage }: SyncContext, key: RecordKey): boolean {
+  return replica.tree
+    .listSessions(key)
+    .some(
+      ({ installationId, state }) =>
+        installationId === storage.installationId && state !== 'completed',
+    );
+}
+
+function keepLocalVersion(
+  { replica }: SyncContext,
+  change: QueuedChange,
+  conflict: RemoteRecord,
+): void {
+  const baseCursor = replica.journal.getCursor();
+  replica.queueChange(change, { ...getRebaseOverrides(conflict), kind: change.kind, baseCursor });
+}
+
+function acceptRemoteDeletion(context: SyncContext, change: QueuedChange): void {
+  if (hasOwnActiveSession(context, change)) {
+    throw new Error(`record ${formatRecordKey(change)} has a session that is not completed`);
+  }
+  context.replica.deleteLocalSubtree(change);
+}
+
+function keepRemoteVersion(
+  context: SyncContext,
+  change: QueuedChange,
+  conflict: RemoteRecord,
+): void {
+  const { journal } = context.replica;
+  const remote = journal.deferredRecords.getValue(change) ?? conflict;
+  if (change.kind === 'deletion') {
+    // The descendants were removed from this device, and they precede the cursor.
+    journal.resetCursor();
+  }
+  // After an interruption, the next pull applies the deferred record.
+  journal.deferredRecords.setValue(change, remote);
+  journal.queue.removeValue(change);
+  applyRemoteRecord(context, remote);
+}
+
+/** Does nothing when a pull has already dissolved the conflict. */
+export function resolveConflict(
+  context: SyncContext,
+  key: RecordKey,
+  keptSide: ConflictSide,
+): void {
+  const change = context.replica.journal.queue.getValue(key);
+  if (!change?.conflict) {
+    return;
+  }
+  if (keptSide === 'local') {
+    keepLocalVersion(context, change, change.conflict);
+  } else if (change.conflict.record === null) {
+    acceptRemoteDeletion(context, change);
+  } else {
+    keepRemoteVersion(context, change, change.conflict);
+  }
+}
+
+export function retryRefusedChange({ replica }: SyncContext, key: RecordKey): void {
+  const change = replica.journal.queue.getValue(key);
+  if (change?.refusal) {
+    replica.queueChange(change, { kind: change.kind });
+  }
+}
+
+/** Only an edit has a version to return to. A session would lose the link to its unsent samples. */
+export function canDiscardChange({ collection, baseRecord }: QueuedChange): boolean {
+  return baseRecord !== null && collection !== 'sessions';
+}
+
+export function discardRefusedChange(context: SyncContext, key: RecordKey): void {
+  const change = context.replica.journal.queue.getValue(key);
+  if (change?.refusal && canDiscardChange(change)) {
+    const { collection, id, baseRevision: revision, baseRecord: record } = change;
+    keepRemoteVersion(context, change, {
+      collection,
+      id,
+      revision,
+      record,
+      operationIds: [],
+      sampleByteCount: 0,
+    });
+  }
+}
