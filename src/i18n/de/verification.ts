@@ -1,3 +1,70 @@
 import type { verification as english } from '../en/verification';
 
-export const verification: typeof english = {};
+export const verification: typeof english = {
+  title: 'Nachweis',
+  advisory: 'Hinweis',
+  status: {
+    passed: 'Erfüllt',
+    failed: 'Nicht erfüllt',
+    flagged: 'Prüfen',
+    notChecked: 'Nicht geprüft',
+  },
+  referenceKind: { plateLoadModulus: 'Verformungsmodul', density: 'Verdichtungsgrad' },
+  method: {
+    title: 'Arbeitsverfahren',
+    finding: '{{actual}} des Prüfloses sind im Ziel; gefordert sind {{required}}.',
+    noLaneLength: 'Ohne Spurlänge ist unbekannt, welcher Anteil des Prüfloses im Ziel ist.',
+    rule: 'Mindestens {{required}} des gesamten Prüfloses müssen alle Ziele erreichen.',
+  },
+  gain: {
+    title: 'Zuwachs',
+    increasing:
+      'Der letzte Übergang änderte die Steifigkeit um {{change}}. Weitere Übergänge können noch helfen.',
+    converged:
+      'Der letzte Übergang änderte die Steifigkeit um {{change}}. Weitere Übergänge helfen nicht.',
+    loosening:
+      'Der letzte Übergang änderte die Steifigkeit um {{change}}. Die Schicht lockert sich möglicherweise auf.',
+    notMeasured: 'Keine Stelle des Prüfloses hat Steifigkeitswerte aus zwei Übergängen.',
+    rule: 'Der mittlere Zuwachs im letzten Übergang soll unter {{gain}} liegen. Ein Abfall um mehr als {{loosening}} deutet auf Auflockerung hin.',
+  },
+  weakAreas: {
+    title: 'Schwachstellen',
+    area: 'Fläche',
+    minimum: 'Minimum',
+    location: 'Lage',
+    none: 'Keine Schwachstellen.',
+    found_one: '{{count}} Schwachstelle mit {{area}}.',
+    found_other: '{{count}} Schwachstellen, zusammen {{area}}.',
+    truncated: 'Die {{listedCount}} schwersten sind aufgeführt.',
+    notMeasured: 'Diese Prüfung braucht ein Steifigkeitsziel und Steifigkeitswerte.',
+    rule: 'Zusammenhängende Flächen ab {{area}} unter dem Steifigkeitsziel, geordnet nach Fläche × Unterschreitung.',
+  },
+  calibration: {
+    title: 'Kalibrierung',
+    passed:
+      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, erreicht das kalibrierte Ziel von {{target}}.',
+    failed:
+      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, verfehlt das kalibrierte Ziel von {{target}}.',
+    problem: {
+      tooFewSpotTests: '{{testCount}} von {{minTestCount}} nötigen Einzelprüfungen.',
+      noVariance:
+        'Die Einzelprüfungen unterscheiden sich nicht. Prüfen Sie weiche, mittlere und steife Stellen.',
+      weakCorrelation:
+        'Die Korrelation ist zu schwach: r beträgt {{correlation}}, nötig sind {{minCorrelation}}.',
+      noRequiredValue: 'Der geforderte Referenzwert wurde nicht eingegeben.',
+      targetNotPositive: 'Der geforderte Referenzwert ergibt kein Walzenziel über 0.',
+    },
+    rule: 'Ab {{minTestCount}} Einzelprüfungen und r ≥ {{minCorrelation}} muss die mittlere Steifigkeit − {{factor}} × Standardabweichung das kalibrierte Ziel erreichen.',
+    line: 'Ausgleichsgerade',
+    correlation: 'Korrelation r',
+    requiredValue: 'Geforderter Referenzwert',
+    rollerTarget: 'Kalibriertes Ziel',
+    lowerBound: 'Mittel − {{factor}} × Abweichung',
+  },
+  spotTests: {
+    title: 'Einzelprüfungen',
+    count_one: '{{count}} Einzelprüfung',
+    count_other: '{{count}} Einzelprüfungen',
+    rollerValue: 'Walzenwert',
+  },
+};

@@ -1,0 +1,65 @@
+import type { LayerKind, Lot, Verdict, VerificationRules } from '../records';
+import type { LotSummary } from '../summary/types';
+import { removeRoundingError } from '../units';
+import { evaluateCalibration, type Calibration } from './calibration';
+import type { CalibrationPair } from './regression';
+
+export type GainStatus = 'increasing' | 'converged' | 'loosening' | 'notMeasured';
+
+export interface VerificationInput {
+  lot: Lot;
+  layerKind: LayerKind;
+  summary: LotSummary;
+  spotTests: readonly CalibrationPair[];
+}
+
+export interface LotVerification {
+  /** Null on a lane lot without `laneLengthM`, as is `isMethodPassed`. */
+  verdict: Verdict | null;
+  isMethodPassed: boolean | null;
+  /** Null on asphalt, as is `calibration`. */
+  gain: GainStatus | null;
+  calibration: Calibration | null;
+}
+
+/** Returns null on a lane lot without `laneLengthM`. */
+export function checkMethod(lot: Lot, { lotCompliancePct }: LotSummary): boolean | null {
+  return lotCompliancePct === null
+    ? null
+    : removeRoundingError(lotCompliancePct) >= lot.requiredCompliancePct;
+}
+
+function classifyGain({ lastPassChangePct }: LotSummary, rules: VerificationRules): GainStatus {
+  if (lastPassChangePct === null) {
+    return 'notMeasured';
+  }
+  const meanChangePct = removeRoundingError(lastPassChangePct.mean);
+  if (meanChangePct < -rules.looseningLimitPct) {
+    return 'loosening';
+  }
+  return meanChangePct < rules.gainLimitPct ? 'converged' : 'increasing';
+}
+
+function decideVerdict(isMethodPassed: boolean, calibration: Calibration | null): Verdict {
+  const isCalibrationFailed = calibration?.isUsable === true && !calibration.isPassed;
+  return isMethodPassed && !isCalibrationFailed ? 'met' : 'notMet';
+}
+
+/** The only source of the verdict. Compaction gain and weak areas are advisory. */
+export function verifyLot({
+  lot,
+  layerKind,
+  summary,
+  spotTests,
+}: VerificationInput): LotVerification {
+  const rules = lot.verificationRules;
+  const isEarthwork = layerKind === 'earthwork';
+  const calibration = isEarthwork ? evaluateCalibration(spotTests, rules, summary) : null;
+  const isMethodPassed = checkMethod(lot, summary);
+  return {
+    verdict: isMethodPassed === null ? null : decideVerdict(isMethodPassed, calibration),
+    isMethodPassed,
+    gain: isEarthwork ? classifyGain(summary, rules) : null,
+    calibration,
+  };
+}

@@ -1,0 +1,161 @@
+import type { Lot, ReferenceKind, SpotTest } from '../../domain/records';
+import type { Calibration, UsableCalibration } from '../../domain/verification/calibration';
+import type { RegressionLine } from '../../domain/verification/regression';
+import { verifyLot } from '../../domain/verification/verifyLot';
+import { appendUnit, roundDecimals, type Formatter } from '../../i18n/formatter';
+import type { Localization } from '../../i18n/localization';
+import { formatLocation } from './formatLocation';
+import { formatStiffnessValue, getDecimalCount, STIFFNESS_DECIMAL_COUNT } from './limitFormatting';
+import { sortByTimestamp } from './sortByTimestamp';
+import type { Figure, LotResults } from './types';
+
+export const REFERENCE_UNITS: Record<ReferenceKind, string> = {
+  plateLoadModulus: 'MN/m²',
+  density: '%',
+};
+
+export interface SpotTestRow {
+  spotTest: SpotTest;
+  number: number;
+  location: string;
+  referenceValue: string;
+  rollerValue: string;
+}
+
+export interface CalibrationFigures {
+  figures: Figure[];
+  referenceLabel: string;
+  rollerLabel: string;
+  spotTestRows: SpotTestRow[];
+}
+
+export function formatReferenceValue(value: number | null, lot: Lot, formatter: Formatter): string {
+  return appendUnit(
+    formatter.formatSetting(value),
+    REFERENCE_UNITS[lot.verificationRules.referenceKind],
+  );
+}
+
+function formatCorrelation(line: RegressionLine | null, lot: Lot, formatter: Formatter): string {
+  const coefficient = line?.correlationCoefficient ?? null;
+  const limit = lot.verificationRules.minCorrelationCoefficient;
+  return formatter.formatNumber(coefficient, getDecimalCount(coefficient, [limit], 3));
+}
+
+function formatEquation({ intercept, slope }: RegressionLine, formatter: Formatter): string {
+  const operator = slope < 0 ? '−' : '+';
+  const slopeText = formatter.formatNumber(Math.abs(slope), 4);
+  return `y = ${formatter.formatNumber(intercept, 2)} ${operator} ${slopeText} x`;
+}
+
+/** A failed comparison is rounded outward, so that its two sides never print as equal. */
+function formatComparison(
+  { lowerStiffnessBound, rollerTarget, isPassed }: UsableCalibration,
+  lot: Lot,
+  formatter: Formatter,
+): { bound: string; target: string } {
+  function formatSide(value: number | null, roundOutward: (value: number) => number): string {
+    const round = isPassed ? Math.round : roundOutward;
+    const roundedValue = value && roundDecimals(value, STIFFNESS_DECIMAL_COUNT, round);
+    return appendUnit(
+      formatter.formatNumber(roundedValue, STIFFNESS_DECIMAL_COUNT),
+      lot.stiffnessUnit,
+    );
+  }
+  return {
+    bound: formatSide(lowerStiffnessBound, Math.floor),
+    target: formatSide(rollerTarget, Math.ceil),
+  };
+}
+
+export function describeCalibration(
+  calibration: Calibration,
+  { lot, spotTests }: LotResults,
+  { t, formatter }: Localization,
+): string {
+  if (calibration.isUsable) {
+    const outcome = calibration.isPassed ? 'passed' : 'failed';
+    return t(`verification.calibration.${outcome}`, formatComparison(calibration, lot, formatter));
+  }
+  return t(`verification.calibration.problem.${calibration.problem}`, {
+    testCount: spotTests.length,
+    minTestCount: lot.verificationRules.minSpotTestCount,
+    correlation: formatCorrelation(calibration.line, lot, formatter),
+    minCorrelation: formatter.formatSetting(lot.verificationRules.minCorrelationCoefficient),
+  });
+}
+
+export function describeCalibrationRule(lot: Lot, { t, formatter }: Localization): string {
+  const rules = lot.verificationRules;
+  return t('verification.calibration.rule', {
+    minTestCount: rules.minSpotTestCount,
+    minCorrelation: formatter.formatSetting(rules.minCorrelationCoefficient),
+    factor: formatter.formatSetting(rules.standardDeviationFactor),
+  });
+}
+
+function createLineFigures(
+  line: RegressionLine,
+  lot: Lot,
+  { t, formatter }: Localization,
+): Figure[] {
+  return [
+    { label: t('verification.calibration.line'), value: formatEquation(line, formatter) },
+    {
+      label: t('verification.calibration.correlation'),
+      value: formatCorrelation(line, lot, formatter),
+    },
+  ];
+}
+
+function createTargetFigures(
+  calibration: UsableCalibration,
+  lot: Lot,
+  { t, formatter }: Localization,
+): Figure[] {
+  const { requiredReferenceValue, standardDeviationFactor } = lot.verificationRules;
+  const { bound, target } = formatComparison(calibration, lot, formatter);
+  const factor = formatter.formatSetting(standardDeviationFactor);
+  return [
+    {
+      label: t('verification.calibration.requiredValue'),
+      value: formatReferenceValue(requiredReferenceValue, lot, formatter),
+    },
+    { label: t('verification.calibration.rollerTarget'), value: target },
+    { label: t('verification.calibration.lowerBound', { factor }), value: bound },
+  ];
+}
+
+/** Spot tests are numbered in the order of their creation. */
+export function createSpotTestRows(
+  { lot, spotTests }: Pick<LotResults, 'lot' | 'spotTests'>,
+  localization: Localization,
+): SpotTestRow[] {
+  const { formatter } = localization;
+  return sortByTimestamp(spotTests, 'createdAt').map((spotTest, index) => ({
+    spotTest,
+    number: index + 1,
+    location: formatLocation(spotTest.location, localization),
+    referenceValue: formatter.formatSetting(spotTest.referenceValue),
+    rollerValue: formatStiffnessValue(spotTest.rollerValue, lot, formatter),
+  }));
+}
+
+export function createCalibrationFigures(
+  results: LotResults,
+  localization: Localization,
+): CalibrationFigures {
+  const { t } = localization;
+  const { lot } = results;
+  const { referenceKind } = lot.verificationRules;
+  const { calibration } = verifyLot(results);
+  return {
+    figures: [
+      ...(calibration?.line ? createLineFigures(calibration.line, lot, localization) : []),
+      ...(calibration?.isUsable ? createTargetFigures(calibration, lot, localization) : []),
+    ],
+    referenceLabel: `${t(`verification.referenceKind.${referenceKind}`)}, ${REFERENCE_UNITS[referenceKind]}`,
+    rollerLabel: `${t('verification.spotTests.rollerValue')}, ${lot.stiffnessUnit}`,
+    spotTestRows: createSpotTestRows(results, localization),
+  };
+}
