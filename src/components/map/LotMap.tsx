@@ -10,20 +10,22 @@ import { buildLegend } from '../../graphics/map/legend';
 import { getLotBounds } from '../../graphics/map/lotBounds';
 import type { RollerPose } from '../../graphics/map/rollerPose';
 import { buildPolygonPath, toScreenPoint, type Viewport } from '../../graphics/map/viewport';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { useTheme } from '../../theme/themes';
 import { CellLayer } from './CellLayer';
-import { DrawingNotice } from './DrawingNotice';
 import { LaneLayer } from './LaneLayer';
 import { MapCanvas, type MapFrameProps } from './MapCanvas';
 import { MapLegend } from './MapLegend';
+import { MapPill } from './MapPill';
 import { MarkerLayer, type MapMarker } from './MarkerLayer';
 import { OutlinePath } from './OutlinePath';
 import { RollerShape } from './RollerShape';
 
 const MIN_SELECTION_SIZE = 14;
+const DRAWING_NOTICE_DELAY_MS = 400;
 
 export interface MapSelection {
   point: Point;
@@ -66,6 +68,7 @@ export function LotMap({
   const { tw, colors } = useTheme();
   const thresholds = useSetting('colorThresholds');
   const [isDrawing, setIsDrawing] = useState(false);
+  const isDrawingSlowly = useDelayedFlag(isDrawing, DRAWING_NOTICE_DELAY_MS);
   const { lot, geometry, grid } = compaction;
   const legend = useMemo(
     () => buildLegend({ view, lot, thresholds }, localization),
@@ -120,7 +123,7 @@ export function LotMap({
       topContent={
         <>
           {topContent}
-          {isDrawing && <DrawingNotice />}
+          {isDrawingSlowly && <MapPill>{localization.t('map.drawing')}</MapPill>}
         </>
       }
       footer={

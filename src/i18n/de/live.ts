@@ -1,3 +1,122 @@
 import type { live as english } from '../en/live';
 
-export const live: typeof english = {};
+export const live: typeof english = {
+  status: {
+    ready: 'Startbereit',
+    notConnected: 'Nicht verbunden',
+    recording: 'Zeichnet auf',
+    manual: 'Pausiert',
+    linkLost: 'Verbindet neu',
+    storageFull: 'Speicher voll',
+    interrupted: 'Unterbrochen',
+  },
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Weiter',
+  stop: 'Stopp',
+  connect: 'Verbinden',
+  openRecording: 'Zur Aufzeichnung',
+  openConnection: 'Verbindung zur Walze',
+  openResult: 'Zwischenergebnis zeigen',
+  noRoller: 'Keine Walze',
+  noGps: 'Kein GPS',
+  gps: 'GPS',
+  darkTheme: 'Zum dunklen Design wechseln',
+  lightTheme: 'Zum hellen Design wechseln',
+  lotDone: 'fertig',
+  areaRolled: 'gewalzt',
+  cellDetails: 'Werte an dieser Stelle',
+  stopSheet: {
+    title: 'Aufzeichnung beenden?',
+    message: 'Alles ist gespeichert. Sie können dieses Los später weiter aufzeichnen.',
+    confirm: 'Aufzeichnung beenden',
+  },
+  failure: {
+    otherLotActive: 'Beenden Sie zuerst die Aufzeichnung des anderen Loses.',
+    serviceUnavailable:
+      'Das Gerät hat die Aufzeichnung im Hintergrund nicht erlaubt. Versuchen Sie es erneut.',
+    storageFull:
+      'Der Speicher des Geräts ist voll. Geben Sie Platz frei und versuchen Sie es erneut.',
+  },
+  banner: {
+    otherLotActive: {
+      title: 'Ein anderes Los wird aufgezeichnet',
+      detail: 'Beenden Sie zuerst jene Aufzeichnung.',
+    },
+    remotelyEnded: {
+      title: 'Von anderem Gerät beendet',
+      detail: 'Ihre Übergänge sind gespeichert.',
+    },
+    storageFull: {
+      title: 'Speicher voll',
+      detail: 'Bisheriges bleibt erhalten. Platz freigeben, dann weiter.',
+    },
+    interrupted: {
+      title: 'Aufzeichnung unterbrochen',
+      detail: 'Alles ist gespeichert. Fortsetzen oder beenden.',
+    },
+    linkLost: {
+      title: 'Verbindung verloren',
+      detail: 'Wird neu verbunden… Danach geht es von selbst weiter.',
+    },
+    reconnecting: { title: 'Verbindung verloren', detail: 'Wird neu verbunden…' },
+    manual: { title: 'Pausiert', detail: 'Übergänge zählen nicht.' },
+    searching: { title: 'Warten auf GPS', detail: 'Es braucht freie Sicht zum Himmel.' },
+    lost: { title: 'GPS-Signal verloren', detail: 'Übergänge zählen so lange nicht.' },
+    poorAccuracy: {
+      title: 'GPS zu ungenau',
+      detail: 'Eingefärbt wird erst ab {{maxAccuracy}} Genauigkeit.',
+    },
+    drumJump: { title: 'Bandage springt', detail: 'Amplitude verringern.' },
+    coldAsphalt: { title: 'Asphalt zu kalt', detail: 'Vibration ausschalten.' },
+    tooFast: { title: 'Langsamer fahren', detail: 'Mit Vibration höchstens {{maxSpeed}}.' },
+    noFurtherGain: { title: 'Kein Zuwachs mehr', detail: 'Weitere Übergänge helfen hier nicht.' },
+    outsideLot: { title: 'Außerhalb des Loses', detail: 'Hier wird nichts eingefärbt.' },
+    outsideLane: { title: 'Außerhalb der Spur', detail: 'Falls nicht: Strecke korrigieren.' },
+  },
+  lanes: {
+    select: 'Spur wählen',
+    previous: 'Vorherige Spur',
+    next: 'Nächste Spur',
+    distance: 'Strecke',
+    distanceTitle: 'Strecke in der Spur',
+    distanceField: 'Strecke ab der Startlinie',
+    setDistance: 'Strecke übernehmen',
+    reset: 'Ich bin an der Startlinie',
+    flip: 'Richtung umkehren',
+    flipHint: 'Kehren Sie die Richtung um, wenn die Strecke falsch herum zählt.',
+    prompt: 'Sind Sie bei {{distance}}?',
+    confirmDistance: 'Ja',
+    correctDistance: 'Nein',
+    split: {
+      title: 'Die Spuren sind breiter als die Bandage',
+      message:
+        'Die Bandage ({{drumWidth}}) deckt {{share}} einer Spur ({{laneWidth}}) ab, und nur dieser Anteil zählt als gewalzt. Nach dem Start lassen sich die Spuren nicht mehr ändern.',
+      beyondLimits:
+        'Teilen ist nicht möglich: Ein Los hat höchstens {{maxLaneCount}} Spuren zu mindestens {{minLaneWidth}}.',
+      confirm: 'In {{laneCount}} Spuren zu {{laneWidth}} teilen',
+      keep: 'Mit diesen Spuren starten',
+    },
+  },
+  training: {
+    choiceTitle: 'Nach Gefühl walzen?',
+    choiceMessage:
+      'Eine Übungsfahrt blendet Karte und Werte aus. Markieren Sie, wo sich der Boden weich anfühlt, und vergleichen Sie danach mit der Messung.',
+    startHidden: 'Übungsfahrt starten',
+    startVisible: 'Mit Karte aufzeichnen',
+    title: 'Übungsfahrt',
+    hiddenMessage: 'Karte und Werte sind ausgeblendet. Alles wird gemessen.',
+    markSoftSpot: 'Hier ist es weich',
+    softSpotCount_one: '{{count}} Stelle markiert',
+    softSpotCount_other: '{{count}} Stellen markiert',
+    undoMark: 'Letzte Markierung entfernen',
+    estimateTitle: 'Was schätzen Sie?',
+    passQuestion: 'Wie viele Übergänge hat der größte Teil des Loses?',
+    fewerPasses: 'Weniger Übergänge',
+    morePasses: 'Mehr Übergänge',
+    readyQuestion: 'Erfüllt das Los die Sollwerte?',
+    ready: 'Fertig',
+    notReady: 'Noch nicht',
+    finish: 'Beenden und vergleichen',
+  },
+};
