@@ -1,0 +1,158 @@
+import { strToU8 } from 'fflate';
+import type { Lot } from '../../src/domain/records';
+import type { Sample } from '../../src/domain/sample';
+import type { CancelTimer, Clock } from '../../src/platform/clock';
+import type { FakeBluetoothClient } from '../fakes/FakeBluetoothClient';
+import type { FakeLocationClient } from '../fakes/FakeLocationClient';
+import type { FakePeripheral } from '../fakes/FakePeripheral';
+import {
+  encodeIdentitySentence,
+  encodePositionSentences,
+  encodeReadingSentence,
+} from './nmeaEncoder';
+import { DEFAULT_SEED, EPOCH_INTERVAL_MS, RollerRun } from './RollerRun';
+import {
+  SIMULATED_GNSS_RECEIVER,
+  SIMULATED_ROLLERS,
+  type SimulatedMachine,
+} from './simulatedMachines';
+
+const MACHINES = [SIMULATED_ROLLERS.tandem, SIMULATED_ROLLERS.compactor, SIMULATED_GNSS_RECEIVER];
+const EPOCHS_PER_SECOND = 1000 / EPOCH_INTERVAL_MS;
+const POOR_ACCURACY_M = 9;
+const PHONE_ACCURACY_M = 3;
+
+export interface SimulatorControls {
+  isSending: boolean;
+  isMoving: boolean;
+  positionQuality: 'rtk' | 'poor' | 'none';
+  /** Epochs per 100 ms of clock time. The receiver time runs ahead accordingly. */
+  speedFactor: number;
+}
+
+interface SiteSimulatorOptions {
+  clock: Clock;
+  bluetoothClient: FakeBluetoothClient;
+  /** Receives the fixes of a phone in the cab of a further roller. */
+  locationClient?: FakeLocationClient;
+}
+
+interface SimulatedReceiver {
+  machine: SimulatedMachine;
+  peripheral: FakePeripheral;
+  run: RollerRun | null;
+  /** Epochs since the link opened. */
+  epochCount: number;
+}
+
+function encodeEpoch({ machine, epochCount }: SimulatedReceiver, sample: Sample): Uint8Array {
+  const sentences = encodePositionSentences(sample);
+  if (machine.settings.dataSource === 'roller') {
+    sentences.push(encodeReadingSentence(sample));
+    if (epochCount % EPOCHS_PER_SECOND === 0) {
+      sentences.unshift(encodeIdentitySentence(machine.receiverId, machine.settings));
+    }
+  }
+  return strToU8(sentences.join(''));
+}
+
+/** Two rollers and a GNSS receiver. Each machine rolls the lot while the app is connected to it. */
+export class SiteSimulator {
+  readonly controls: SimulatorControls = {
+    isSending: true,
+    isMoving: true,
+    positionQuality: 'rtk',
+    speedFactor: 1,
+  };
+  private readonly receivers: SimulatedReceiver[];
+  private lot: Lot | null = null;
+  private phoneRun: RollerRun | null = null;
+  private phoneEpochCount = 0;
+  private cancelTimer: CancelTimer | null = null;
+  /** Receiver time, as the number of epoch intervals since the Unix epoch. */
+  private epochIndex = 0;
+
+  constructor(private readonly options: SiteSimulatorOptions) {
+    this.receivers = MACHINES.map(machine => ({
+      machine,
+      peripheral: options.bluetoothClient.addPeripheral(machine.advertisement),
+      run: null,
+      epochCount: 0,
+    }));
+  }
+
+  /** The machines send nothing before the first call. They keep rolling when the lot is the same. */
+  setLot(lot: Lot): void {
+    const isSameLot = lot.id === this.lot?.id;
+    this.lot = lot;
+    this.cancelTimer ??= this.options.clock.startInterval(() => this.runTick(), EPOCH_INTERVAL_MS);
+    if (!isSameLot) {
+      this.restartRuns();
+    }
+  }
+
+  /** Moves every machine to the start of the first strip. */
+  restartRuns(): void {
+    const { lot } = this;
+    for (const receiver of this.receivers) {
+      receiver.run = lot && new RollerRun(lot, receiver.machine, DEFAULT_SEED);
+    }
+    this.phoneRun = lot && new RollerRun(lot, SIMULATED_GNSS_RECEIVER, DEFAULT_SEED);
+  }
+
+  dropLinks(): void {
+    this.receivers.forEach(({ peripheral }) => peripheral.dropLink());
+  }
+
+  dispose(): void {
+    this.cancelTimer?.();
+  }
+
+  private runTick(): void {
+    const clockEpochIndex = Math.floor(this.options.clock.getUnixTimeMs() / EPOCH_INTERVAL_MS);
+    // Skipping epochs after a late timer would add lane distance that no machine has travelled.
+    if (this.receivers.every(receiver => receiver.epochCount === 0)) {
+      this.epochIndex = Math.max(this.epochIndex, clockEpochIndex - 1);
+    }
+    for (let count = 0; count < this.controls.speedFactor; count++) {
+      this.epochIndex++;
+      this.receivers.forEach(receiver => this.sendEpoch(receiver));
+    }
+    // Phone fixes are timed by the clock of the phone, so they cannot be sped up.
+    this.emitPhoneFix();
+  }
+
+  private sendEpoch(receiver: SimulatedReceiver): void {
+    if (receiver.run === null || !receiver.peripheral.isConnected()) {
+      receiver.epochCount = 0;
+      return;
+    }
+    const sample = this.generateSample(receiver.run);
+    if (this.controls.isSending) {
+      receiver.peripheral.sendBytes(encodeEpoch(receiver, sample));
+      receiver.epochCount++;
+    }
+  }
+
+  private emitPhoneFix(): void {
+    const { locationClient } = this.options;
+    if (this.phoneRun === null || !locationClient?.isWatching()) {
+      return;
+    }
+    const { lat, lng, accuracyM, speedKmh, headingDeg } = this.generateSample(this.phoneRun);
+    this.phoneEpochCount++;
+    if (lat !== null && lng !== null && this.phoneEpochCount % EPOCHS_PER_SECOND === 0) {
+      const phoneAccuracyM = Math.max(accuracyM ?? 0, PHONE_ACCURACY_M);
+      locationClient.emitFix({ lat, lng, accuracyM: phoneAccuracyM, speedKmh, headingDeg });
+    }
+  }
+
+  private generateSample(run: RollerRun): Sample {
+    const { isMoving, positionQuality } = this.controls;
+    const sample = run.generateSample(this.epochIndex * EPOCH_INTERVAL_MS, isMoving);
+    if (positionQuality === 'none') {
+      return { ...sample, lat: null, lng: null };
+    }
+    return positionQuality === 'poor' ? { ...sample, accuracyM: POOR_ACCURACY_M } : sample;
+  }
+}
