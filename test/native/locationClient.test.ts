@@ -19,7 +19,10 @@ beforeEach(() => {
   stopWatch = client.watchLocation(onFix, onFailure);
 });
 
-afterEach(() => stopWatch());
+afterEach(async () => {
+  stopWatch();
+  await clock.advanceTime(1000);
+});
 
 describeBothPlatforms(() => {
   test('replaces the default distance filter of 100 m and interval of 10 s', () => {
@@ -52,12 +55,22 @@ describeBothPlatforms(() => {
     expect(onFailure).toHaveBeenCalledWith('permissionDenied');
   });
 
-  test('stops the native watch only with the last watcher', () => {
+  test('stops the native watch only with the last watcher', async () => {
     client.watchLocation(jest.fn(), jest.fn())();
+    await clock.advanceTime(1000);
     expect(locationModule.stopObserving).not.toHaveBeenCalled();
 
     stopWatch();
+    await clock.advanceTime(1000);
     expect(locationModule.stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the native watch when a watcher is replaced immediately', async () => {
+    stopWatch();
+    stopWatch = client.watchLocation(onFix, onFailure);
+    await clock.advanceTime(1000);
+
+    expect(locationModule.stopObserving).not.toHaveBeenCalled();
   });
 });
 

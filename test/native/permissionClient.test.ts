@@ -62,6 +62,12 @@ describePlatform('ios', () => {
     expect(await client.requestPermission('bluetooth')).toBe('granted');
   });
 
+  test('Bluetooth is granted on a device without a radio', async () => {
+    system.statuses = { bluetooth: 'unavailable' };
+
+    expect(await client.checkPermission('bluetooth')).toBe('granted');
+  });
+
   test('reduced accuracy is approximate', async () => {
     system.accuracy = 'reduced';
 

@@ -13,6 +13,9 @@ const KMH_PER_MPS = 3.6;
 const RESTART_DELAY_MS = 2000;
 const MAX_FIX_AGE_MS = 3000;
 
+/** Android starts a watch asynchronously, and an earlier stop leaves the GPS on permanently. */
+const STOP_DELAY_MS = 1000;
+
 const WATCH_OPTIONS: GeoWatchOptions = {
   accuracy: { android: 'high', ios: 'best' },
   distanceFilter: 0,
@@ -55,8 +58,9 @@ function classifyError({ code, message }: GeoError): LocationFailure {
 /** All watchers share one native watch, which the library can restart only when it has no other. */
 export function createNativeLocationClient(clock: Clock): LocationClient {
   const watchers = new Set<Watcher>();
-  let watchId = 0;
+  let watchId: number | null = null;
   let cancelRestart: CancelTimer | null = null;
+  let cancelStop: CancelTimer | null = null;
 
   function handlePosition({ coords, timestamp }: GeoPosition): void {
     // iOS starts with its cached position. Android's timestamp can come from another clock.
@@ -79,24 +83,26 @@ export function createNativeLocationClient(clock: Clock): LocationClient {
   }
 
   function startWatch(): void {
-    watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    watchId ??= Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
   }
 
   function stopWatch(): void {
     cancelRestart?.();
-    Geolocation.clearWatch(watchId);
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
   }
 
   return {
     watchLocation(onFix, onFailure) {
       const watcher = { onFix, onFailure };
       watchers.add(watcher);
-      if (watchers.size === 1) {
-        startWatch();
-      }
+      cancelStop?.();
+      startWatch();
       return () => {
         if (watchers.delete(watcher) && watchers.size === 0) {
-          stopWatch();
+          cancelStop = clock.startTimeout(stopWatch, STOP_DELAY_MS);
         }
       };
     },

@@ -26,12 +26,9 @@ const ANDROID_SETTINGS_ACTIONS = {
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
+/** Bluetooth is `unavailable` where it needs no permission: before Android 12 or without a radio. */
 function convertStatus(status: PermissionStatus): PermissionState {
-  if (status === 'unavailable') {
-    // Android: this API level does not have the permission. iOS: a device policy restricts it.
-    return Platform.OS === 'android' ? 'granted' : 'blocked';
-  }
-  return status === 'limited' ? 'granted' : status;
+  return status === 'denied' || status === 'blocked' ? status : 'granted';
 }
 
 async function resolveAndroidState(
@@ -52,16 +49,16 @@ async function resolveAndroidState(
 }
 
 async function checkIosState(name: HardwarePermissionName): Promise<PermissionState> {
-  const state = convertStatus(await check(IOS_PERMISSIONS[name]));
-  if (name === 'location' && state === 'granted') {
+  const status = await check(IOS_PERMISSIONS[name]);
+  if (name === 'bluetooth' || status === 'denied') {
+    return convertStatus(status);
+  }
+  if (status === 'granted') {
     return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
   }
-  if (name === 'location' && state === 'blocked') {
-    // Only this call detects disabled location services. In this state it shows no prompt.
-    const result = await Geolocation.requestAuthorization('whenInUse');
-    return result === 'disabled' ? 'servicesOff' : 'blocked';
-  }
-  return state;
+  // Only this call detects disabled location services. In this state it shows no prompt.
+  const result = await Geolocation.requestAuthorization('whenInUse');
+  return result === 'disabled' ? 'servicesOff' : 'blocked';
 }
 
 export const nativePermissionClient: PermissionClient = {
