@@ -1,8 +1,54 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createSyncService } from '../../src/networking/sync/syncService';
+import { createAccountStorage } from '../../src/storage/accountStorage';
+import { seedRecordedProject } from '../fixtures/recordedProject';
+import { adminAuth, createVerifiedUser, type EmulatorUser } from './emulatorAdmin';
+import { createEmulatorClient } from './emulatorClient';
+
+const PASSWORD = 'rollmap-dev';
+
 export const TEST_LOGINS = {
-  empty: { email: 'empty@example.com', password: 'rollmap-dev', displayName: '' },
-  recorded: {
-    email: 'recorded@example.com',
-    password: 'rollmap-dev',
-    displayName: 'Site supervisor',
-  },
+  empty: { email: 'empty@example.com', password: PASSWORD },
+  recorded: { email: 'recorded@example.com', password: PASSWORD, displayName: 'Site supervisor' },
 };
+
+async function uploadRecordedProject({ id, email, password }: EmulatorUser): Promise<void> {
+  const { platform, backend } = createEmulatorClient();
+  await backend.authClient.signIn({ email, password });
+  const storage = createAccountStorage(platform, id);
+  await seedRecordedProject(storage);
+
+  const syncService = createSyncService({
+    platform,
+    storage,
+    backend,
+    queryClient: new QueryClient(),
+  });
+  syncService.start();
+  await syncService.syncNow();
+  await syncService.waitUntilIdle();
+  const { phase, pendingCount } = syncService.statusStore.getState();
+  syncService.stop();
+  await storage.stopBackgroundWork();
+  if (pendingCount > 0) {
+    throw new Error(`seeding ${email} ended in phase ${phase} with pendingCount ${pendingCount}`);
+  }
+}
+
+async function isUserMissing(email: string): Promise<boolean> {
+  const { users } = await adminAuth.getUsers([{ email }]);
+  return users.length === 0;
+}
+
+/**
+ * A created login gets a new user id, so a device that kept the data of an earlier emulator run
+ * never syncs it against a server that does not know its revisions.
+ */
+export async function createMissingTestLogins(): Promise<void> {
+  if (await isUserMissing(TEST_LOGINS.empty.email)) {
+    await createVerifiedUser(TEST_LOGINS.empty);
+  }
+  if (await isUserMissing(TEST_LOGINS.recorded.email)) {
+    await uploadRecordedProject(await createVerifiedUser(TEST_LOGINS.recorded));
+  }
+}

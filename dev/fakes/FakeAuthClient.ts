@@ -56,10 +56,11 @@ export class FakeAuthClient implements AuthClient {
 
   async signIn(credentials: Credentials): Promise<AuthUser> {
     await this.simulateNetwork();
-    const { id, email } = this.verifyCredentials(credentials);
+    const isNew = this.users.every(user => user.email !== credentials.email);
+    const { id } = this.verifyCredentials(credentials);
     this.isSignInRecent = true;
     this.setSignedInUserId(id);
-    return { id, email };
+    return { id, isNew };
   }
 
   async signOut(): Promise<void> {

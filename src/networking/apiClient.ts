@@ -8,7 +8,7 @@ import { ApiError, type ApiErrorKind } from './ApiError';
 export const DEFAULT_REQUEST_TIMEOUT_MS = 30_000;
 
 export interface ApiRequest {
-  /** The name under which functions/src/index.ts exports the function. */
+  /** The export name in functions/src/index.ts, or an absolute URL from `getUrl`. */
   endpointName: string;
   /**
    * The user on whose behalf the request is sent; null for a public endpoint. A request that

@@ -57,6 +57,17 @@ test('does not switch to a new user with the same address', async () => {
   expect(store.getState()).toMatchObject({ account: TEST_ACCOUNT, isSignInRequired: true });
 });
 
+test('ignores a session renewal that completes after the sign-out', async () => {
+  const store = launchStore();
+
+  const renewal = store.getState().signIn(CREDENTIALS);
+  store.getState().signOut();
+  await renewal;
+
+  expect(store.getState().account).toBeNull();
+  expect(authClient.signedInUserId).toBeNull();
+});
+
 test('stays signed out after a restart', () => {
   launchStore().getState().signOut();
 
@@ -109,6 +120,17 @@ test('removes the local data of an account that another device deleted', async (
 
   expect(removeAccountData).toHaveBeenCalledWith(TEST_ACCOUNT.id);
   expect(authClient.users).toEqual([]);
+});
+
+test('keeps a successor account when the local copy of a deleted account is deleted', async () => {
+  const store = launchStore();
+  authClient.users = [];
+  const successor = authClient.addUser({ ...TEST_ACCOUNT, id: 'user-2' }, TEST_PASSWORD);
+
+  await store.getState().deleteAccount(CREDENTIALS);
+
+  expect(removeAccountData.mock.calls).toEqual([[TEST_ACCOUNT.id]]);
+  expect(authClient.users).toEqual([successor]);
 });
 
 test('repeats a failed removal of local data at the next launch', async () => {

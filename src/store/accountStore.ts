@@ -69,8 +69,16 @@ export function createAccountStore({
   }
 
   async function signIn(credentials: Credentials): Promise<void> {
+    const isRenewal = store.getState().account !== null;
     const user = await authClient.signIn(credentials);
-    const account = store.getState().account ?? { ...user, displayName: '' };
+    if (isRenewal && store.getState().account === null) {
+      return endSession();
+    }
+    const account = store.getState().account ?? {
+      id: user.id,
+      email: credentials.email,
+      displayName: '',
+    };
     if (account.id !== user.id) {
       endSession();
       throw new AuthError('accountDeleted', `the address of userId ${account.id} has a new user`);
@@ -107,10 +115,15 @@ export function createAccountStore({
 
   async function deleteAccount(credentials: Credentials): Promise<void> {
     const localUserId = getAccount().id;
-    // The ids differ when the account was already deleted and a sign-in code created a new one.
     const user = await authClient.signIn(credentials);
-    await authClient.deleteAccount(user.id);
-    signOut();
+    // The ids differ when the account was already deleted. A successor with the same address is
+    // deleted only if this confirmation created it; otherwise it can hold newer work.
+    if (user.id === localUserId || user.isNew) {
+      await authClient.deleteAccount(user.id);
+    }
+    if (store.getState().account?.id === localUserId) {
+      signOut();
+    }
     registry.addDeletedUserId(localUserId);
     await removeAccountData(localUserId);
   }

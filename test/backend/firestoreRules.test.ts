@@ -16,6 +16,7 @@ const USER_PATHS = [
   PROFILE_PATH,
   ...COLLECTION_NAMES.map(collection => `${PROFILE_PATH}/records/${collection}.record-1`),
   `${PROFILE_PATH}/sync/head`,
+  `${PROFILE_PATH}/obsoleteFiles/file-1`,
   `${PROFILE_PATH}/files/file-1`,
   `${PROFILE_PATH}/files/file-1/parts/0`,
 ];

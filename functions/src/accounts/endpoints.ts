@@ -35,7 +35,8 @@ export const verifySignInCode = createPublicEndpoint(
     const email = normalizeEmail(input.email);
     await enforceRateLimit('hourlyAttemptsPerNetwork', callerNetwork);
     await consumeSignInCode(email, input.code);
-    return { customToken: await auth.createCustomToken(await provisionUser(email)) };
+    const { user, isNewUser } = await provisionUser(email);
+    return { customToken: await auth.createCustomToken(user.uid), isNewUser };
   },
 );
 

@@ -7,12 +7,17 @@ import { auth, firestore, getUserDocument } from '../firebaseAdmin';
 /** Firebase compares whole seconds, so a revocation spares the sessions of its own second. */
 const REVOCATION_RESOLUTION_MS = 1000;
 
-async function createOrGetUser(email: string): Promise<UserRecord> {
+interface ProvisionedUser {
+  user: UserRecord;
+  isNewUser: boolean;
+}
+
+async function createOrGetUser(email: string): Promise<ProvisionedUser> {
   try {
-    return await auth.createUser({ email, emailVerified: true });
+    return { user: await auth.createUser({ email, emailVerified: true }), isNewUser: true };
   } catch (error) {
     if (getErrorCode(error) === 'auth/email-already-exists') {
-      return auth.getUserByEmail(email);
+      return { user: await auth.getUserByEmail(email), isNewUser: false };
     }
     throw error;
   }
@@ -38,14 +43,14 @@ function createMissingProfile(userId: string, email: string): Promise<void> {
   });
 }
 
-/** Returns the id of the verified user of `email`, whose ownership the caller has proved. */
-export async function provisionUser(email: string): Promise<string> {
-  const user = await createOrGetUser(email);
+/** Ensures a verified user and a profile for `email`, whose ownership the caller has proved. */
+export async function provisionUser(email: string): Promise<ProvisionedUser> {
+  const { user, isNewUser } = await createOrGetUser(email);
   if (!user.emailVerified) {
     await claimUnverifiedUser(user.uid);
   }
   await createMissingProfile(user.uid, email);
-  return user.uid;
+  return { user, isNewUser };
 }
 
 export async function deleteUserWithData(userId: string): Promise<void> {

@@ -16,4 +16,5 @@ export const deleteAccountRequestSchema = object({}).noUnknown();
 
 export interface VerifyCodeResponse {
   customToken: string;
+  isNewUser: boolean;
 }

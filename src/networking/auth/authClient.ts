@@ -1,8 +1,11 @@
-import type { Account } from '../../domain/account';
 import type { Language } from '../../domain/settings';
 import type { Unsubscribe } from '../../platform/subscription';
 
-export type AuthUser = Pick<Account, 'id' | 'email'>;
+export interface AuthUser {
+  id: string;
+  /** Whether this sign-in created the account. */
+  isNew: boolean;
+}
 
 export type Credentials = { email: string; password: string } | { email: string; code: string };
 

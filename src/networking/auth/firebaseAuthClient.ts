@@ -5,7 +5,6 @@ import {
   signOut,
   updatePassword,
   type Auth,
-  type UserCredential,
 } from 'firebase/auth';
 import {
   doc,
@@ -52,22 +51,26 @@ export function createFirebaseAuthClient({
     await apiClient.postJson({ endpointName: 'sendSignInCode', userId: null }, { email, language });
   }
 
-  async function exchangeCredentials(credentials: Credentials): Promise<UserCredential> {
-    if ('password' in credentials) {
-      return signInWithEmailAndPassword(auth, credentials.email, credentials.password);
-    }
+  async function signInWithCode(email: string, code: string): Promise<AuthUser> {
     const request = { endpointName: 'verifySignInCode', userId: null };
-    const { customToken } = await apiClient.postJson<VerifyCodeResponse>(request, credentials);
-    return signInWithCustomToken(auth, customToken);
+    const response = await apiClient.postJson<VerifyCodeResponse>(request, { email, code });
+    const { user } = await signInWithCustomToken(auth, response.customToken);
+    return { id: user.uid, isNew: response.isNewUser };
   }
 
-  async function signIn(credentials: Credentials): Promise<AuthUser> {
-    const { user } = await exchangeCredentials(credentials);
+  async function signInWithPassword(email: string, password: string): Promise<AuthUser> {
+    const { user } = await signInWithEmailAndPassword(auth, email, password);
     if (!user.emailVerified) {
       await signOut(auth);
       throw new AuthError('unverifiedEmail');
     }
-    return { id: user.uid, email: credentials.email };
+    return { id: user.uid, isNew: false };
+  }
+
+  function signIn(credentials: Credentials): Promise<AuthUser> {
+    return 'code' in credentials
+      ? signInWithCode(credentials.email, credentials.code)
+      : signInWithPassword(credentials.email, credentials.password);
   }
 
   async function getProfileDocument(userId: string): Promise<DocumentReference> {

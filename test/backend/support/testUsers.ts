@@ -1,30 +1,15 @@
 import { createVerifiedUser } from '../../../dev/backend/emulatorAdmin';
-import { createEmulatorBackend } from '../../../dev/backend/emulatorBackend';
+import { createEmulatorClient } from '../../../dev/backend/emulatorClient';
 import {
   EMULATOR_API_KEY,
   getAuthEmulatorUrl,
   getFunctionsEmulatorUrl,
 } from '../../../dev/backend/emulatorConfig';
-import { FakeDevice } from '../../../dev/fakes/FakeDevice';
-import { FakeFileSystem } from '../../../dev/fakes/FakeFileSystem';
-import { createFakeStoreOpener } from '../../../dev/fakes/FakeKeyValueStore';
-import { systemClock } from '../../../src/platform/systemClock';
-
-export function createSignedOutClient() {
-  const platform = {
-    clock: systemClock,
-    device: new FakeDevice(),
-    fileSystem: new FakeFileSystem(),
-    openKeyValueStore: createFakeStoreOpener(),
-  };
-  const backend = createEmulatorBackend({ platform, isOnline: () => platform.device.isOnline });
-  return { platform, backend };
-}
 
 /** Passing the `user` of an earlier call simulates a second device. */
 export async function signInTestUser(existingUser?) {
   const user = existingUser ?? (await createVerifiedUser());
-  const client = createSignedOutClient();
+  const client = createEmulatorClient();
   await client.backend.authClient.signIn({ email: user.email, password: user.password });
   return { ...client, user };
 }
