@@ -16,11 +16,11 @@ export interface CellRange {
   maxRow: number;
 }
 
-function getTileKey(column: number, row: number): number {
+export function getTileKey(column: number, row: number): number {
   return (row >> TILE_SIZE_LOG2) * TILE_KEY_STRIDE + (column >> TILE_SIZE_LOG2);
 }
 
-function getCellIndex(column: number, row: number): number {
+export function getCellIndex(column: number, row: number): number {
   return (row & TILE_OFFSET_MASK) * TILE_SIZE + (column & TILE_OFFSET_MASK);
 }
 

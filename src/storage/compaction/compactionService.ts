@@ -35,6 +35,10 @@ export function createCompactionService(
   const liveSessions = createLiveSessions(registry, sampleStore, clock);
   let progressTimeMs = -Infinity;
 
+  function hasSessions(lotId: string): boolean {
+    return repository.listChildRecords('sessions', lotId).length > 0;
+  }
+
   function updateProgress(inputs: LotInputs, { lot, summary }: LotCompaction): void {
     const localStates = inputs.sessions
       .filter(({ id }) => isLocalSession(id))
@@ -43,7 +47,7 @@ export function createCompactionService(
       localStates.includes('recording') &&
       progressTable.getInputDigest(lot.id) !== undefined &&
       clock.getMonotonicMs() - progressTimeMs < LIVE_PROGRESS_INTERVAL_MS;
-    if (inputs.sessions.length > 0 && !isThrottled) {
+    if (hasSessions(lot.id) && !isThrottled) {
       progressTimeMs = clock.getMonotonicMs();
       const { coveredAreaM2, lotCompliancePct } = summary;
       const entry = {
@@ -60,7 +64,7 @@ export function createCompactionService(
 
   function invalidateProgress(lotId: string): void {
     progressTable.removeEntry(lotId);
-    if (repository.listChildRecords('sessions', lotId).length > 0) {
+    if (hasSessions(lotId)) {
       refresher.requestRefresh(lotId);
     }
   }
