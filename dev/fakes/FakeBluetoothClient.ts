@@ -15,6 +15,8 @@ interface ScanListener {
 
 export class FakeBluetoothClient implements BluetoothClient {
   scanStartCount = 0;
+  /** When false, a scan does not find the peripherals that were added before it. */
+  isAdvertisingEnabled = true;
   private radioState: RadioState = 'on';
   private readonly radioStateEmitter = createEmitter<RadioState>();
   private readonly peripheralsById = new Map<string, FakePeripheral>();
@@ -32,7 +34,7 @@ export class FakeBluetoothClient implements BluetoothClient {
     const listener = { onAdvertisement, onError };
     this.scanStartCount++;
     this.scanListeners.add(listener);
-    if (this.radioState === 'on') {
+    if (this.radioState === 'on' && this.isAdvertisingEnabled) {
       this.peripheralsById.forEach(peripheral => onAdvertisement(peripheral.advertisement));
     }
     return () => {

@@ -12,3 +12,10 @@ export function getAdvertisedMachineType(advertisedName: string | null): Machine
   }
   return advertisedName?.startsWith(ROLLER_NAME_PREFIXES.compactor) ? 'compactor' : null;
 }
+
+/** Removes the prefix that encodes the machine type. */
+export function getDisplayName(advertisedName: string | null): string | null {
+  const machineType = getAdvertisedMachineType(advertisedName);
+  const prefixLength = machineType === null ? 0 : ROLLER_NAME_PREFIXES[machineType].length;
+  return advertisedName?.slice(prefixLength).trim() || null;
+}

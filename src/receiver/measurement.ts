@@ -1,8 +1,7 @@
 import type { LatLng } from '../domain/geometry/types';
-import type { Sample } from '../domain/sample';
+import { MAX_ACCURACY_M, type Sample } from '../domain/sample';
 
 export const SPEED_RANGE_KMH = { min: 0, max: 200 };
-const MAX_ACCURACY_M = 5;
 
 export type Fix = LatLng & Pick<Sample, 'accuracyM' | 'speedKmh' | 'headingDeg'>;
 

@@ -30,10 +30,10 @@ export function startIdleDisconnect(
   });
   const stopForegroundWatch = device.watchForeground(isForeground => {
     disconnectAtMs = isForeground ? Infinity : clock.getMonotonicMs() + IDLE_TIMEOUT_MS;
-    if (isForeground && suspendedState?.machine) {
+    if (isForeground && suspendedState !== null) {
       const { machine, peripheral } = suspendedState;
       suspendedState = null;
-      connection.connectPairing({ machineId: machine.id, peripheral });
+      connection.connectMachine(peripheral, machine?.id);
     }
   });
   return () => {

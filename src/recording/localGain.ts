@@ -1,4 +1,5 @@
 import { mean } from 'simple-statistics';
+import { getCellPosition } from '../domain/grid/cellLookup';
 import type { LotLocation } from '../domain/records';
 import type { LotCompaction } from '../storage/compaction/types';
 
@@ -10,9 +11,7 @@ export function calculateLocalGainPct(
   { geometry, grid }: Pick<LotCompaction, 'geometry' | 'grid'>,
   location: LotLocation,
 ): number | null {
-  const { x, y } = geometry.projectLocation(location);
-  const column = Math.floor(x / geometry.cellWidthM);
-  const row = Math.floor(y / geometry.cellHeightM);
+  const { column, row } = getCellPosition(geometry, geometry.projectLocation(location));
   const columnOffsets = geometry.mode === 'lane' ? [0] : NEIGHBOR_OFFSETS;
   const changesPct = columnOffsets
     .flatMap(columnOffset =>

@@ -24,11 +24,11 @@ export interface MachineConnection {
   store: StoreApi<ConnectionState>;
   /** The most recently used pairing is first. */
   listPairings(): Pairing[];
-  /** Retries until `disconnectMachine`. */
-  connectReceiver(peripheral: Peripheral): void;
-  /** Uses the GPS of the phone alone. A null `machineId` stands for a new machine. */
-  connectPhone(machineId: string | null): void;
-  connectPairing(pairing: Pairing): void;
+  /**
+   * Retries until `disconnectMachine`. A null `peripheral` selects the GPS of the phone alone.
+   * `machineId` defaults to the machine that was last paired with `peripheral`, or a new one.
+   */
+  connectMachine(peripheral: Peripheral | null, machineId?: string): void;
   disconnectMachine(): void;
   /** Stores the settings that the user entered for the connected machine. Throws on a failed write. */
   saveMachineSettings(settings: Partial<MachineSettings>): void;
@@ -89,22 +89,20 @@ export function createMachineConnection(
     }
   }
 
-  function openSource(peripheral: Peripheral | null, machine: Machine | null): void {
-    store.setState({ ...DISCONNECTED_STATE, status: 'connecting', peripheral, machine });
-    source.openSource(peripheral?.peripheralId ?? null);
+  function findPairedMachineId({ peripheralId }: Peripheral): string | undefined {
+    return registry
+      .listPairings()
+      .find(pairing => pairing.peripheral?.peripheralId === peripheralId)?.machineId;
   }
 
   return {
     store,
     listPairings: registry.listPairings,
-    connectReceiver({ peripheralId, name }) {
-      const pairing = registry
-        .listPairings()
-        .find(({ peripheral }) => peripheral?.peripheralId === peripheralId);
-      openSource({ peripheralId, name }, findMachine(pairing?.machineId));
+    connectMachine(peripheral, machineId) {
+      const machine = findMachine(machineId ?? (peripheral && findPairedMachineId(peripheral)));
+      store.setState({ ...DISCONNECTED_STATE, status: 'connecting', peripheral, machine });
+      source.openSource(peripheral?.peripheralId ?? null);
     },
-    connectPhone: machineId => openSource(null, findMachine(machineId)),
-    connectPairing: ({ peripheral, machineId }) => openSource(peripheral, findMachine(machineId)),
     disconnectMachine() {
       source.closeSource();
       store.setState(DISCONNECTED_STATE);

@@ -1,10 +1,15 @@
 import { DEFAULT_DRUM_WIDTH_M } from '../domain/lotRules';
 import { TEXT_LIMITS } from '../domain/recordLimits';
 import type { DataSource, MachineSettings } from '../domain/records';
-import { getAdvertisedMachineType } from '../receiver/advertisedName';
+import { getAdvertisedMachineType, getDisplayName } from '../receiver/advertisedName';
+import type { MachineIdentity } from '../receiver/sentences';
 import type { ConnectionState } from './types';
 
-function getDataSource({ peripheral, identity, hasMachineReadings }: ConnectionState): DataSource {
+export function getDataSource({
+  peripheral,
+  identity,
+  hasMachineReadings,
+}: ConnectionState): DataSource {
   if (peripheral === null) {
     return 'phone';
   }
@@ -13,24 +18,37 @@ function getDataSource({ peripheral, identity, hasMachineReadings }: ConnectionS
   return isRoller ? 'roller' : 'gnssReceiver';
 }
 
-/** Each value comes from the receiver, else from `storedSettings`, else from a default. */
+/** Null means that the receiver does not report the value, so that the user enters it. */
+export function getReportedSettings({
+  peripheral,
+  identity,
+}: ConnectionState): Omit<MachineIdentity, 'receiverId'> {
+  return {
+    name: identity?.name ?? null,
+    type: identity?.type ?? getAdvertisedMachineType(peripheral?.name ?? null),
+    drumWidthM: identity?.drumWidthM ?? null,
+    antennaOffsetM: identity?.antennaOffsetM ?? null,
+    stiffnessUnit: identity?.stiffnessUnit ?? null,
+  };
+}
+
+function getDefaultName({ peripheral, identity }: ConnectionState): string {
+  const name = getDisplayName(peripheral?.name ?? null) ?? identity?.receiverId ?? '';
+  return name.slice(0, TEXT_LIMITS.name);
+}
+
+/** Each value comes from the receiver, else from `stored`, else from a default. */
 export function resolveMachineSettings(
   connectionState: ConnectionState,
-  storedSettings: Partial<MachineSettings> | null,
+  stored: Partial<MachineSettings> | null,
 ): MachineSettings {
-  const { peripheral, identity } = connectionState;
-  const advertisedName = peripheral?.name?.trim() || null;
-  const defaultName = (advertisedName ?? identity?.receiverId ?? '').slice(0, TEXT_LIMITS.name);
+  const reported = getReportedSettings(connectionState);
   return {
-    name: identity?.name ?? storedSettings?.name ?? defaultName,
-    type:
-      identity?.type ??
-      getAdvertisedMachineType(advertisedName) ??
-      storedSettings?.type ??
-      'compactor',
+    name: reported.name ?? stored?.name ?? getDefaultName(connectionState),
+    type: reported.type ?? stored?.type ?? 'compactor',
     dataSource: getDataSource(connectionState),
-    drumWidthM: identity?.drumWidthM ?? storedSettings?.drumWidthM ?? DEFAULT_DRUM_WIDTH_M,
-    antennaOffsetM: identity?.antennaOffsetM ?? storedSettings?.antennaOffsetM ?? 0,
-    stiffnessUnit: identity?.stiffnessUnit ?? storedSettings?.stiffnessUnit ?? null,
+    drumWidthM: reported.drumWidthM ?? stored?.drumWidthM ?? DEFAULT_DRUM_WIDTH_M,
+    antennaOffsetM: reported.antennaOffsetM ?? stored?.antennaOffsetM ?? 0,
+    stiffnessUnit: reported.stiffnessUnit ?? stored?.stiffnessUnit ?? null,
   };
 }

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Columns } from '../../components/layout/Columns';
+import { Screen, ScrollContent } from '../../components/layout/Screen';
+import type { Lot } from '../../domain/records';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useConnectionState, useRecorderState } from '../../hooks/useRecorder';
+import { useRecord } from '../../hooks/useRecords';
+import type { RouteProps } from '../../routes/types';
+import { useLayout } from '../../theme/useLayout';
+import { AccessCard } from './AccessCard';
+import type { Access } from './accessProblems';
+import { ConnectionHero } from './ConnectionHero';
+import { useAccess, useAutomaticConnection } from './connectionHooks';
+import { ContinueButton } from './ContinueButton';
+import { MachineBanner } from './MachineBanner';
+import { PhoneGpsSection } from './PhoneGpsSection';
+import { ReceiverList } from './ReceiverList';
+import { TestValues } from './TestValues';
+
+function MachineChoices({ access }: { access: Access }): ReactElement {
+  const { t } = useLocalization();
+  const isRecording = useRecorderState(state => state.recording?.pauseReason === null);
+  const { bluetoothProblem, locationProblem } = access;
+  return (
+    <>
+      {isRecording && (
+        <Banner
+          tone="info"
+          message={t('connection.notice.recording.title')}
+          detail={t('connection.notice.recording.detail')}
+        />
+      )}
+      {bluetoothProblem && !isRecording && <AccessCard problem={bluetoothProblem} />}
+      {locationProblem && <AccessCard problem={locationProblem} />}
+      {access.areReceiversAvailable && !isRecording && <ReceiverList />}
+      {access.isPhoneGpsAvailable && !isRecording && <PhoneGpsSection />}
+    </>
+  );
+}
+
+function MachineStatus({ lot }: { lot: Lot }): ReactElement {
+  const { hasTwoColumns } = useLayout();
+  // The list stays in view while a connection attempt may be aimed at the wrong machine.
+  const hasConnected = useConnectionState(
+    ({ status }) => status === 'connected' || status === 'reconnecting',
+  );
+  return (
+    <>
+      <ConnectionHero />
+      <MachineBanner lot={lot} />
+      {(hasConnected || hasTwoColumns) && <TestValues />}
+    </>
+  );
+}
+
+export function MachineConnectionScreen({ route }: RouteProps<'MachineConnection'>): ReactElement {
+  const { t } = useLocalization();
+  const lot = useRecord('lots', route.params.lotId);
+  const access = useAccess();
+  const isDisconnected = useConnectionState(state => state.status === 'disconnected');
+  const isStatusHidden =
+    isDisconnected && (access.bluetoothProblem ?? access.locationProblem) !== null;
+  useAutomaticConnection(lot, access);
+
+  return (
+    <Screen title={t('connection.title')} subtitle={lot.name} footer={<ContinueButton lot={lot} />}>
+      <ScrollContent isNarrow={isStatusHidden}>
+        {isStatusHidden ? (
+          <MachineChoices access={access} />
+        ) : (
+          <Columns left={<MachineStatus lot={lot} />} right={<MachineChoices access={access} />} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { object } from 'yup';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { AppForm } from '../../components/forms/AppForm';
+import { NumberField } from '../../components/forms/NumberField';
+import { Sheet } from '../../components/overlay/Sheet';
+import { findViolations, measuredValueSchema } from '../../domain/fieldSchemas';
+import { isSameStiffnessUnit } from '../../domain/lotRules';
+import type { Lot } from '../../domain/records';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useChildRecords, useRepository } from '../../hooks/useRecords';
+
+type TargetValues = Pick<Lot, 'targetStiffness'>;
+
+const targetSchema = object({ targetStiffness: measuredValueSchema });
+
+interface UnitMismatchSheetProps {
+  lot: Lot;
+  machineUnit: string;
+  onContinue(): void;
+  onClose(): void;
+}
+
+export function UnitMismatchSheet({
+  lot,
+  machineUnit,
+  onContinue,
+  onClose,
+}: UnitMismatchSheetProps): ReactElement {
+  const { t } = useLocalization();
+  const repository = useRepository();
+  const hasRecordedStiffness = useChildRecords('sessions', lot.id).some(({ machineSettings }) =>
+    isSameStiffnessUnit(machineSettings.stiffnessUnit ?? '', lot.stiffnessUnit),
+  );
+  const hasTarget = lot.targetStiffness !== null;
+  const units = { machineUnit, lotUnit: lot.stiffnessUnit };
+
+  function changeUnit({ targetStiffness }: TargetValues): void {
+    repository.updateRecord('lots', lot.id, { stiffnessUnit: machineUnit, targetStiffness });
+    onContinue();
+  }
+
+  return (
+    <Sheet title={t('connection.unitMismatch.title', units)} onClose={onClose}>
+      <AppText variant="small" color="muted">
+        {t('connection.unitMismatch.message', units)}
+      </AppText>
+      {hasRecordedStiffness && (
+        <Banner tone="warning" message={t('connection.unitMismatch.earlierSessions', units)} />
+      )}
+      <AppForm<TargetValues>
+        initialValues={{ targetStiffness: null }}
+        validate={values => (hasTarget ? findViolations(targetSchema, values) : {})}
+        onSubmit={changeUnit}>
+        {({ submitForm }) => (
+          <>
+            {hasTarget && (
+              <NumberField
+                name="targetStiffness"
+                label={t('connection.unitMismatch.target')}
+                unit={machineUnit}
+              />
+            )}
+            <Button label={t('connection.unitMismatch.change', units)} onPress={submitForm} />
+          </>
+        )}
+      </AppForm>
+      <Button variant="secondary" label={t('connection.unitMismatch.keep')} onPress={onContinue} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { isSameStiffnessUnit } from '../../domain/lotRules';
+import type { Lot, Machine, Session } from '../../domain/records';
+import type { Pairing } from '../../recording/machineRegistry';
+import type { RecordRepository } from '../../storage/records/recordRepository';
+
+export type MachineNotice = 'otherMachine' | 'missingSensors' | 'machineType';
+
+/** The minimum RSSI of each signal bar. */
+export const SIGNAL_THRESHOLDS_DBM = [-Infinity, -85, -72, -60];
+
+export function getSignalLevel(rssiDbm: number): number {
+  return SIGNAL_THRESHOLDS_DBM.filter(thresholdDbm => rssiDbm >= thresholdDbm).length;
+}
+
+/** The machine of the active session, else the last used machine that suits the lot. */
+export function findPreferredPairing(
+  pairings: Pairing[],
+  repository: RecordRepository,
+  lot: Lot,
+  activeSession: Session | undefined,
+): Pairing | undefined {
+  if (activeSession) {
+    return pairings.find(({ machineId }) => machineId === activeSession.machineId);
+  }
+  const sessions = repository.listChildRecords('sessions', lot.id);
+  return pairings.find(
+    ({ machineId }) =>
+      repository.getRecord('machines', machineId)?.type === lot.machineType ||
+      sessions.some(session => session.machineId === machineId),
+  );
+}
+
+export function findMachineNotice(
+  lot: Lot,
+  machine: Machine,
+  activeSession: Session | undefined,
+): MachineNotice | null {
+  if (activeSession && activeSession.machineId !== machine.id) {
+    return 'otherMachine';
+  }
+  if (
+    machine.dataSource !== 'roller' &&
+    (lot.targetStiffness !== null || lot.targetTempMin !== null)
+  ) {
+    return 'missingSensors';
+  }
+  return machine.type === lot.machineType ? null : 'machineType';
+}
+
+/** Returns the stiffness unit of the machine when it differs from that of the lot. */
+export function findMismatchedUnit(lot: Lot, { stiffnessUnit }: Machine): string | null {
+  return stiffnessUnit === null || isSameStiffnessUnit(stiffnessUnit, lot.stiffnessUnit)
+    ? null
+    : stiffnessUnit;
+}

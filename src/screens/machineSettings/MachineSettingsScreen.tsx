@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { ChoiceField, TextField } from '../../components/forms/fields';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberField } from '../../components/forms/NumberField';
+import { ScrollContent } from '../../components/layout/Screen';
+import { findViolations } from '../../domain/fieldSchemas';
+import type { MachineSettings } from '../../domain/records';
+import { machineSettingsSchema } from '../../domain/recordSchemas';
+import { useAccountServices } from '../../hooks/useAccountServices';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useConnectionState } from '../../hooks/useRecorder';
+import { getReportedSettings, resolveMachineSettings } from '../../recording/machineSettings';
+import { RollerDiagram } from './RollerDiagram';
+
+const MACHINE_TYPES = ['tandem', 'compactor'] as const;
+
+function parseFormValues(values: MachineSettings): MachineSettings {
+  return { ...values, stiffnessUnit: values.stiffnessUnit || null };
+}
+
+/** Edits the settings of the connected machine. */
+export function MachineSettingsScreen(): ReactElement {
+  const { t } = useLocalization();
+  const { connection } = useAccountServices().recording;
+  const connectionState = useConnectionState(state => state);
+  const settings = resolveMachineSettings(connectionState, connectionState.machine);
+  const reported = getReportedSettings(connectionState);
+  const { dataSource } = settings;
+
+  return (
+    <FormScreen
+      title={t('connection.settings.title')}
+      subtitle={t(`connection.dataSource.${dataSource}`)}
+      initialValues={settings}
+      validate={values => findViolations(machineSettingsSchema, parseFormValues(values))}
+      onSubmit={values => connection.saveMachineSettings(parseFormValues(values))}>
+      <ScrollContent isNarrow>
+        {Object.values(reported).some(value => value !== null) && (
+          <Banner tone="info" icon="lock" message={t('connection.settings.reported')} />
+        )}
+        <TextField
+          name="name"
+          label={t('connection.settings.name')}
+          readOnly={reported.name !== null}
+        />
+        <ChoiceField
+          name="type"
+          label={t('connection.settings.type')}
+          isStacked
+          isDisabled={reported.type !== null}
+          choices={MACHINE_TYPES.map(type => ({
+            value: type,
+            icon: type,
+            label: t(`common.machineType.${type}`),
+          }))}
+        />
+        <RollerDiagram />
+        <NumberField
+          name="drumWidthM"
+          quantity="width"
+          label={t('connection.settings.drumWidth')}
+          readOnly={reported.drumWidthM !== null}
+        />
+        <NumberField
+          name="antennaOffsetM"
+          quantity="width"
+          keypad="signed"
+          label={t('connection.settings.antennaOffset')}
+          hint={t(`connection.settings.${dataSource === 'phone' ? 'phone' : 'antenna'}OffsetHint`)}
+          readOnly={reported.antennaOffsetM !== null}
+        />
+        {dataSource === 'roller' && (
+          <TextField
+            name="stiffnessUnit"
+            label={t('connection.settings.stiffnessUnit')}
+            hint={
+              reported.stiffnessUnit === null
+                ? t('connection.settings.stiffnessUnitHint')
+                : undefined
+            }
+            autoCorrect={false}
+            readOnly={reported.stiffnessUnit !== null}
+          />
+        )}
+      </ScrollContent>
+    </FormScreen>
+  );
+}
