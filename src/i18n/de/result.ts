@@ -1,6 +1,22 @@
 import type { result as english } from '../en/result';
 
 export const result: typeof english = {
+  createReport: 'Bericht erstellen',
+  record: 'Walzen',
+  recordAgain: 'Weiter walzen',
+  downloading: 'Messwerte eines anderen Geräts fehlen noch. Dieses Ergebnis ist unvollständig.',
+  empty: {
+    title: 'Noch nichts aufgezeichnet',
+    message: 'Karte und Ergebnis erscheinen hier, sobald eine Walze dieses Prüflos aufzeichnet.',
+    action: 'Mit Walze verbinden',
+  },
+  links: {
+    verification: { label: 'Nachweis', hint: 'Prüfungen und Schwachstellen' },
+    sessions: { label: 'Messfahrten', hint: 'Walzen, Zeiten und Genauigkeit' },
+    replay: { label: 'Wiedergabe', hint: 'Ansehen, wie gewalzt wurde' },
+    training: { label: 'Schulung', hint: 'Gefühl und Messung vergleichen' },
+    export: { label: 'Export', hint: 'Die Daten als CSV oder GeoJSON' },
+  },
   tabs: { map: 'Karte', summary: 'Ergebnis', evaluation: 'Verlauf' },
   verdict: { met: 'Ziele erreicht', notMet: 'Ziele verfehlt', none: 'Keine Bewertung' },
   headline: {
@@ -33,6 +49,11 @@ export const result: typeof english = {
     uncalibrated: 'Die Steifigkeitswerte sind nicht kalibriert. Sie sind kein Maß für die Dichte.',
   },
   evaluation: {
+    emptyTitle: 'Keine Steifigkeitswerte',
+    emptyMessage:
+      'Der Verlauf braucht Übergänge mit Vibration und eine Walze, die die Steifigkeit misst.',
+    changeMap: 'Zuwachskarte',
+    changeMapHint: 'Den Zuwachs jeder Zelle ansehen',
     meanChange: 'Mittlerer Steifigkeitszuwachs',
     minChange: 'Minimum',
     maxChange: 'Maximum',
@@ -42,6 +63,8 @@ export const result: typeof english = {
     area: 'Fläche',
   },
   cell: {
+    hint: 'Für Werte tippen',
+    notCovered: 'Diese Stelle wurde nicht gewalzt oder liegt außerhalb des Prüfloses.',
     passes: '{{passCount}} von {{targetPasses}}',
     firstStiffness: 'Erster Wert',
     lastStiffness: 'Letzter Wert',
@@ -63,6 +86,16 @@ export const result: typeof english = {
   },
   sessions: {
     title: 'Messfahrten',
+    excluded: 'Vom Ergebnis ausgeschlossen',
+    exclude: 'Messfahrt ausschließen',
+    reason: 'Grund',
+    reasonHint: 'Der Bericht nennt diesen Grund. Die Messwerte bleiben erhalten.',
+    confirmExclusion: 'Ausschließen',
+    include: 'Wieder einbeziehen',
+    end: 'Messfahrt beenden',
+    endTitle: 'Messfahrt des anderen Geräts beenden?',
+    endMessage:
+      'Die letzten Daten stammen vom {{time}}. Beenden Sie sie nur, wenn diese Walze nicht mehr arbeitet. Später eintreffende Messwerte zählen trotzdem.',
     since: 'Seit {{start}}',
     gaps: 'Lücken',
     noGaps: 'Keine',

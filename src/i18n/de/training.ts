@@ -1,3 +1,42 @@
 import type { training as english } from '../en/training';
 
-export const training: typeof english = {};
+export const training: typeof english = {
+  switchLabel: 'Schulungslos',
+  switchHint: 'Bietet Übungsfahrten an und kennzeichnet den Bericht.',
+  commentsLabel: 'Kommentar zur Schulung',
+  commentsField: 'Kommentar',
+  commentsHint: 'Was gut lief und was als Nächstes zu üben ist.',
+  noComments: 'Kommentar hinzufügen',
+  emptyTitle: 'Noch keine Übungsfahrt',
+  emptyMessage:
+    'Auf einem Schulungslos lässt sich mit verdeckter Karte aufzeichnen. Die Schätzungen stehen danach hier neben den Messwerten.',
+  run: 'Fahrt {{number}}',
+  compare: 'Vergleichen',
+  comparisonTitle: 'Gefühl und Messung',
+  driver: 'Geschätzt',
+  measured: 'Gemessen',
+  match: 'Stimmt',
+  mismatch: 'Weicht ab',
+  passes: 'Übergänge (Median)',
+  readiness: 'Fertig verdichtet',
+  weakAreas: 'Schwachstellen',
+  marks: {
+    title: 'Als weich markierte Stellen',
+    hint: 'Quadrate sind Markierungen, Kreise sind Schwachstellen. Eine Markierung gilt im Umkreis von {{distance}}.',
+    none: 'Es wurde keine Stelle markiert.',
+    inWeakArea: 'Bestätigt: Schwachstelle {{numbers}}',
+    belowTarget: 'Bestätigt: unter dem Ziel',
+    onTarget: 'Nicht bestätigt: im Ziel',
+    notComparable: 'Kein Messwert oder kein Ziel zum Vergleich',
+    minimum: 'Minimum dort: {{stiffness}}',
+  },
+  replay: {
+    loading: 'Wiedergabe wird vorbereitet…',
+    emptyTitle: 'Nichts wiederzugeben',
+    emptyMessage: 'Dieses Prüflos hat keine Messwerte, oder alle Messfahrten sind ausgeschlossen.',
+    time: 'Wiedergabezeit',
+    play: 'Abspielen',
+    pause: 'Pause',
+    speed: 'Wiedergabetempo {{speedFactor}}×',
+  },
+};

@@ -1,4 +1,20 @@
 export const result = {
+  createReport: 'Create report',
+  record: 'Record',
+  recordAgain: 'Record again',
+  downloading: 'Measurements from another device have not arrived yet. This result is incomplete.',
+  empty: {
+    title: 'Nothing recorded yet',
+    message: 'The map and the summary appear here as soon as a roller records this lot.',
+    action: 'Connect to a roller',
+  },
+  links: {
+    verification: { label: 'Verification', hint: 'Checks, weak areas and their rules' },
+    sessions: { label: 'Sessions', hint: 'Machines, times, gaps and accuracy' },
+    replay: { label: 'Replay', hint: 'Watch how the lot was rolled' },
+    training: { label: 'Training', hint: 'Compare feel and measurement' },
+    export: { label: 'Export', hint: 'The data as CSV or GeoJSON' },
+  },
   tabs: { map: 'Map', summary: 'Summary', evaluation: 'Evaluation' },
   verdict: { met: 'Targets met', notMet: 'Targets not met', none: 'No verdict' },
   headline: {
@@ -28,6 +44,10 @@ export const result = {
     uncalibrated: 'Stiffness values are uncalibrated. They are not a measure of density.',
   },
   evaluation: {
+    emptyTitle: 'No stiffness readings',
+    emptyMessage: 'The evaluation needs vibrating passes with a roller that measures stiffness.',
+    changeMap: 'Change map',
+    changeMapHint: 'See the change in each cell',
     meanChange: 'Mean stiffness change',
     minChange: 'Lowest',
     maxChange: 'Highest',
@@ -37,6 +57,8 @@ export const result = {
     area: 'Area',
   },
   cell: {
+    hint: 'Tap for values',
+    notCovered: 'This spot has not been rolled, or it lies outside the lot.',
     passes: '{{passCount}} of {{targetPasses}}',
     firstStiffness: 'First stiffness',
     lastStiffness: 'Last stiffness',
@@ -58,6 +80,16 @@ export const result = {
   },
   sessions: {
     title: 'Sessions',
+    excluded: 'Excluded from the result',
+    exclude: 'Exclude session',
+    reason: 'Reason',
+    reasonHint: 'The report prints this reason. The measurements are kept.',
+    confirmExclusion: 'Exclude',
+    include: 'Include again',
+    end: 'End session',
+    endTitle: 'End the other device’s session?',
+    endMessage:
+      'Its latest data is from {{time}}. End it only if that roller has stopped. Measurements that arrive later still count.',
     since: 'Since {{start}}',
     gaps: 'Gaps',
     noGaps: 'None',

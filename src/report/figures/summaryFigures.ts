@@ -7,6 +7,8 @@ import type { Figure, LotResults } from './types';
 /** Always shown together: one good strip in an unrolled lot has 100 % compliance. */
 export type HeadlineFigures = Record<'compliance' | 'coverage' | 'lotCompliance', Figure>;
 
+export type TargetResults = Pick<LotResults, 'lot' | 'layerKind' | 'summary'>;
+
 export interface TargetRow extends Figure {
   requirement: string;
   /** Share of the covered cells. Null when the target is excluded or nothing is covered. */
@@ -14,7 +16,7 @@ export interface TargetRow extends Figure {
 }
 
 export function createHeadlineFigures(
-  { lot, summary }: LotResults,
+  { lot, summary }: Pick<LotResults, 'lot' | 'summary'>,
   { t, formatter }: Localization,
 ): HeadlineFigures {
   function createFigure(key: keyof HeadlineFigures): Figure {
@@ -31,7 +33,7 @@ export function createHeadlineFigures(
 }
 
 export function createTargetRows(
-  { lot, layerKind, summary }: LotResults,
+  { lot, layerKind, summary }: TargetResults,
   { t, formatter }: Localization,
 ): TargetRow[] {
   function createRow(label: string, requirement: string | null, metPct: number | null): TargetRow {

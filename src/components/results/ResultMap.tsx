@@ -1,0 +1,46 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Point } from '../../domain/geometry/types';
+import type { MapView } from '../../domain/grid/cellClasses';
+import type { RollerPose } from '../../graphics/map/rollerPose';
+import { useLocalization } from '../../hooks/useLocalization';
+import type { LotCompaction } from '../../storage/compaction/types';
+import { useLayout } from '../../theme/useLayout';
+import { CellDetails } from '../CellDetails';
+import { LotMap } from '../map/LotMap';
+import { MapViewButton, MapViewTabs } from '../map/MapViewTabs';
+import { Sheet } from '../overlay/Sheet';
+
+const MIN_HEIGHT_FOR_VIEW_TABS = 700;
+
+interface ResultMapProps {
+  compaction: LotCompaction;
+  views: MapView[];
+  view: MapView;
+  onViewChange: (view: MapView) => void;
+  roller?: RollerPose | null;
+  topContent: ReactNode;
+}
+
+/** A lot map with its view selector. A tap opens the values of a cell. */
+export function ResultMap({ views, onViewChange, ...mapProps }: ResultMapProps): ReactElement {
+  const { t } = useLocalization();
+  const hasViewTabs = useLayout().height >= MIN_HEIGHT_FOR_VIEW_TABS;
+  const [selectedPoint, setSelectedPoint] = useState<Point | null>(null);
+  const viewSelection = { views, value: mapProps.view, onChange: onViewChange };
+  return (
+    <>
+      <LotMap
+        selectedPoint={selectedPoint}
+        onSelect={({ point }) => setSelectedPoint(point)}
+        extraButtons={!hasViewTabs && <MapViewButton {...viewSelection} />}
+        {...mapProps}
+      />
+      {hasViewTabs && <MapViewTabs {...viewSelection} />}
+      {selectedPoint && (
+        <Sheet title={t('live.cellDetails')} onClose={() => setSelectedPoint(null)}>
+          <CellDetails compaction={mapProps.compaction} point={selectedPoint} />
+        </Sheet>
+      )}
+    </>
+  );
+}

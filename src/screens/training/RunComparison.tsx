@@ -1,0 +1,65 @@
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollContent } from '../../components/layout/Screen';
+import { LotMap } from '../../components/map/LotMap';
+import type { MapHandle } from '../../components/map/MapCanvas';
+import { DownloadBanner } from '../../components/results/DownloadBanner';
+import { MapSplit } from '../../components/results/MapSplit';
+import { PendingResult } from '../../components/results/PendingResult';
+import { listWeakAreaMarkers } from '../../components/results/resultMarkers';
+import { TrainingCard } from '../../components/results/TrainingCard';
+import { compareTrainingRun } from '../../domain/training/compareTrainingRun';
+import { useAccountServices } from '../../hooks/useAccountServices';
+import { useLatestResult } from '../../hooks/useLatestResult';
+import { useLocalization } from '../../hooks/useLocalization';
+import { CELL_SCAN_COOLDOWN_MS } from '../../hooks/useLotResults';
+import type { YieldWhenDue } from '../../platform/timeSlicer';
+import { EstimateCard } from './EstimateCard';
+import { MarkCard } from './MarkCard';
+import { createEstimateRows, createMarkRows, type MeasuredRun } from './trainingModel';
+
+interface RunComparisonProps {
+  run: MeasuredRun;
+  runSelector: ReactNode;
+}
+
+export function RunComparison({ run, runSelector }: RunComparisonProps): ReactElement {
+  const localization = useLocalization();
+  const { compactionService } = useAccountServices().storage;
+  const mapRef = useRef<MapHandle>(null);
+  const { lotId, lastSampleMs, softSpotLocations } = run;
+
+  // The driver judged the lot at the end of this run, so later sessions must not count.
+  const compareRun = useCallback(
+    async (yieldWhenDue: YieldWhenDue) => {
+      const replay = await compactionService.openReplay(lotId);
+      const { compaction } = await replay.seekTime(replay.getElapsedS(lastSampleMs));
+      const comparison = await compareTrainingRun({ softSpotLocations }, compaction, yieldWhenDue);
+      return { compaction, comparison };
+    },
+    [compactionService, lotId, lastSampleMs, softSpotLocations],
+  );
+  const result = useLatestResult(compareRun, CELL_SCAN_COOLDOWN_MS);
+  if (result === null) {
+    return <PendingResult label={localization.t('verification.analysing')} />;
+  }
+
+  const { compaction, comparison } = result;
+  const markRows = createMarkRows(comparison, compaction.lot, localization);
+  const markers = [
+    ...markRows.map(row => row.marker),
+    ...listWeakAreaMarkers(comparison.weakAreas),
+  ];
+  return (
+    <MapSplit
+      stackedMapHeight="half"
+      map={<LotMap ref={mapRef} compaction={compaction} view="stiffness" markers={markers} />}>
+      <ScrollContent>
+        {runSelector}
+        <DownloadBanner lotId={lotId} />
+        <EstimateCard rows={createEstimateRows(run, comparison, localization)} />
+        <MarkCard rows={markRows} onShowPoint={point => mapRef.current?.showPoint(point)} />
+        <TrainingCard lotId={lotId} />
+      </ScrollContent>
+    </MapSplit>
+  );
+}
