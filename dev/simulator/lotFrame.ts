@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../../src/domain/geometry/localProjection';
 import { calculateDistance, listEdges } from '../../src/domain/geometry/polygon';
+import { rotatePoint } from '../../src/domain/geometry/rotatePoint';
 import type { Point } from '../../src/domain/geometry/types';
 import { createLotGeometry } from '../../src/domain/grid/lotGeometry';
 import type { Lot, LotLocation } from '../../src/domain/records';
@@ -12,12 +13,6 @@ export interface LotFrame {
   /** Bearing of the y axis, clockwise from north. */
   bearingDeg: number;
   getLocation(point: Point): LotLocation;
-}
-
-function rotatePoint({ x, y }: Point, angleRad: number): Point {
-  const cosine = Math.cos(angleRad);
-  const sine = Math.sin(angleRad);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
 /** Returns the bearing of the longest edge, in the direction that leads north. */

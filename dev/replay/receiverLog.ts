@@ -1,0 +1,99 @@
+import { LineAssembler } from '../../src/receiver/LineAssembler';
+import { parseSentence } from '../../src/receiver/parseSentence';
+import { getNearestUnixTimeMs, WEEK_ROLLOVER_MS } from '../../src/receiver/ReceiverClock';
+import type { Sentence } from '../../src/receiver/sentences';
+
+const LINE_FEED = 0x0a;
+/** A sentence that is older than its predecessor by more than this follows a clock step. */
+const MAX_REORDERING_MS = 2000;
+
+/** Consecutive lines of a log that arrive at the same time. */
+export interface LogBurst {
+  /** Since the previous burst. */
+  delayMs: number;
+  bytes: Uint8Array;
+}
+
+export interface ReceiverLog {
+  bursts: LogBurst[];
+  /** Null when the log has no date. */
+  startTimeMs: number | null;
+  /** The line of the first `PRLMI` sentence. */
+  identityBytes: Uint8Array | null;
+  hasMachineReadings: boolean;
+}
+
+interface ValidLine {
+  startOffset: number;
+  endOffset: number;
+  sentence: Sentence;
+}
+
+/** `bytes` must end with a line feed. */
+function listValidLines(bytes: Uint8Array): ValidLine[] {
+  const lineAssembler = new LineAssembler();
+  const lines: ValidLine[] = [];
+  for (let startOffset = 0; startOffset < bytes.length;) {
+    const endOffset = bytes.indexOf(LINE_FEED, startOffset) + 1;
+    const [sentence] = lineAssembler
+      .appendBytes(bytes.subarray(startOffset, endOffset))
+      .map(parseSentence);
+    if (sentence) {
+      lines.push({ startOffset, endOffset, sentence });
+    }
+    startOffset = endOffset;
+  }
+  return lines;
+}
+
+function listBursts(bytes: Uint8Array, lines: ValidLine[]): LogBurst[] {
+  const burstStarts = [{ delayMs: 0, startOffset: 0 }];
+  let burstTimeMs: number | null = null;
+  for (const { startOffset, sentence } of lines) {
+    if ('timeOfDayMs' in sentence && sentence.timeOfDayMs !== null) {
+      burstTimeMs ??= sentence.timeOfDayMs;
+      const elapsedMs: number =
+        getNearestUnixTimeMs(sentence.timeOfDayMs, burstTimeMs) - burstTimeMs;
+      if (elapsedMs > 0 || elapsedMs < -MAX_REORDERING_MS) {
+        burstStarts.push({ delayMs: Math.max(0, elapsedMs), startOffset });
+        burstTimeMs += elapsedMs;
+      }
+    }
+  }
+  return burstStarts.map(({ delayMs, startOffset }, index) => ({
+    delayMs,
+    bytes: bytes.subarray(startOffset, burstStarts[index + 1]?.startOffset),
+  }));
+}
+
+/** No log is 1,024 weeks old: such a date stems from a receiver that missed the rollover. */
+function getSentenceTimeMs(sentence: Sentence): number | null {
+  if (sentence.type !== 'RMC' || sentence.dateMs === null || sentence.timeOfDayMs === null) {
+    return null;
+  }
+  const timeMs = sentence.dateMs + sentence.timeOfDayMs;
+  const rolloverCount = Math.max(0, Math.floor((Date.now() - timeMs) / WEEK_ROLLOVER_MS));
+  return timeMs + rolloverCount * WEEK_ROLLOVER_MS;
+}
+
+/** Reconstructs the timing of a log. The bursts contain every byte, including damaged lines. */
+export function parseReceiverLog(fileBytes: Uint8Array): ReceiverLog {
+  const bytes = Buffer.concat([fileBytes, Uint8Array.of(LINE_FEED)]);
+  const lines = listValidLines(bytes);
+  if (lines.length === 0) {
+    throw new Error('the file contains no NMEA sentence with a valid checksum');
+  }
+  const datedLines = lines.filter(({ sentence }) => getSentenceTimeMs(sentence) !== null);
+  const dateLine =
+    datedLines.find(({ sentence }) => 'position' in sentence && sentence.position) ??
+    datedLines.at(0);
+  const identityLine = lines.find(({ sentence }) => sentence.type === 'PRLMI');
+  return {
+    bursts: listBursts(bytes, lines),
+    startTimeMs: dateLine ? getSentenceTimeMs(dateLine.sentence) : null,
+    identityBytes: identityLine
+      ? bytes.subarray(identityLine.startOffset, identityLine.endOffset)
+      : null,
+    hasMachineReadings: lines.some(({ sentence }) => sentence.type === 'PRLMC'),
+  };
+}
