@@ -1,0 +1,72 @@
+import type { Point } from '../../domain/geometry/types';
+import { fitViewport } from '../../graphics/map/viewport';
+import { calculatePrincipalAngle, createLotAxis, type LotAxis } from './lotAxis';
+import { calculateRotatedBounds, type MapLayout, type MapPanel } from './mapPanel';
+import { addDistanceTicks, findStripPanels, type DistanceRange, type PanelOptions } from './strips';
+
+/** Leaves room for the labels of the boundary corners. */
+const WHOLE_LOT_PADDING = 22;
+const STRIP_PADDING_Y = 4;
+
+/** North stays up unless a rotation enlarges the lot by this factor. */
+const MIN_ROTATION_GAIN = 1.25;
+
+function layoutWholeLot(
+  outline: readonly Point[],
+  rotationRad: number,
+  { width, maxPanelHeight }: PanelOptions,
+): MapPanel {
+  const bounds = calculateRotatedBounds(outline, rotationRad);
+  const viewport = fitViewport(bounds, { width, height: maxPanelHeight }, WHOLE_LOT_PADDING);
+  const height = Math.round((bounds.maxY - bounds.minY) * viewport.scaleY) + 2 * WHOLE_LOT_PADDING;
+  return { rotationRad, viewport: { ...viewport, height }, distanceTicks: [] };
+}
+
+/** Each strip is rotated so that its chord is horizontal. All strips have the same scale. */
+function layoutStrips(
+  axis: LotAxis,
+  ranges: DistanceRange[],
+  { width, formatter }: PanelOptions,
+): MapPanel[] {
+  const strips = ranges.map(range => {
+    const start = axis.locatePoint(range.startM);
+    const end = axis.locatePoint(range.endM);
+    const rotationRad = -Math.atan2(end.y - start.y, end.x - start.x);
+    const bounds = calculateRotatedBounds(
+      axis.listPartCorners(range.startM, range.endM),
+      rotationRad,
+    );
+    return { range, rotationRad, bounds };
+  });
+  const scale = width / Math.max(...strips.map(({ bounds }) => bounds.maxX - bounds.minX));
+  return strips.map(({ range, rotationRad, bounds }) => {
+    const size = {
+      width: Math.round((bounds.maxX - bounds.minX) * scale),
+      height: Math.ceil((bounds.maxY - bounds.minY) * scale) + 2 * STRIP_PADDING_Y,
+    };
+    const viewport = { ...fitViewport(bounds, size), scaleX: scale, scaleY: scale };
+    return addDistanceTicks({ rotationRad, viewport }, range, axis.locatePoint, formatter);
+  });
+}
+
+export async function layoutAreaPanels(
+  outline: readonly Point[],
+  options: PanelOptions,
+): Promise<MapLayout> {
+  const angleRad = calculatePrincipalAngle(outline);
+  const northUpPanel = layoutWholeLot(outline, 0, options);
+  const rotatedPanel = layoutWholeLot(outline, -angleRad, options);
+  const rotationGain = rotatedPanel.viewport.scaleX / northUpPanel.viewport.scaleX;
+  const wholePanel = rotationGain < MIN_ROTATION_GAIN ? northUpPanel : rotatedPanel;
+  await options.yieldWhenDue();
+
+  const axis = createLotAxis(outline, angleRad);
+  const stripPanels = await findStripPanels(
+    { startM: 0, endM: axis.lengthM },
+    ranges => layoutStrips(axis, ranges, options),
+    options,
+  );
+  return stripPanels !== null && stripPanels[0].viewport.scaleX > wholePanel.viewport.scaleX
+    ? { panels: stripPanels, axisOrigin: axis.locatePoint(0) }
+    : { panels: [wholePanel], axisOrigin: null };
+}

@@ -1,0 +1,111 @@
+import type { MapView } from '../../domain/grid/cellClasses';
+import type { LotSummary, Statistics } from '../../domain/summary/types';
+import { buildLegend, listMapViews } from '../../graphics/map/legend';
+import { getLotBounds } from '../../graphics/map/lotBounds';
+import { createSpotTestRows } from '../figures/calibrationFigures';
+import { createSpacer, createStack, type Layout } from '../layout/boxes';
+import { createBlock, type Block, type Section } from '../layout/pagination';
+import { createCaption, createText } from '../layout/text';
+import { createMapFigure, layoutMap } from '../maps/mapFigure';
+import { sumPanelHeights, type MapLayout } from '../maps/mapPanel';
+import type { ReportMarker } from '../maps/markers';
+import type { ReportContext } from '../reportContext';
+
+// Panel heights at which a page holds two maps, or one map, with titles and legends.
+const HALF_PAGE_HEIGHT = 310;
+const FULL_PAGE_HEIGHT = 750;
+
+/** Pixels per metre. Below this scale a map gets a full page. */
+const MIN_HALF_PAGE_SCALE = 4;
+const LOT_LENGTH_PER_PAGE_M = 3000;
+const MAX_PAGE_COUNT_PER_MAP = 4;
+
+export function listWeakAreaMarkers({ weakAreas }: ReportContext): ReportMarker[] {
+  return (weakAreas?.rankedAreas ?? []).map(({ number, point }) => ({
+    kind: 'weakArea',
+    number,
+    point,
+  }));
+}
+
+function listSpotTestMarkers({ inputs, localization }: ReportContext): ReportMarker[] {
+  return createSpotTestRows(inputs, localization).map(({ number, spotTest }) => ({
+    kind: 'spotTest',
+    number,
+    point: inputs.compaction.geometry.projectLocation(spotTest.location),
+  }));
+}
+
+function isViewMeasured(view: MapView, summary: LotSummary): boolean {
+  const statisticsByView: Record<MapView, Statistics | null> = {
+    targets: summary.passCount,
+    stiffness: summary.stiffness,
+    passes: summary.passCount,
+    lastTemperature: summary.tempC,
+    evaluatedTemperature: summary.tempC,
+    speed: summary.speedKmh,
+    change: summary.stiffnessChangePct,
+  };
+  return statisticsByView[view] !== null;
+}
+
+async function layoutDetailMap(context: ReportContext): Promise<MapLayout> {
+  const { minX, minY, maxX, maxY } = getLotBounds(context.inputs.compaction);
+  const pageCount = Math.ceil(Math.hypot(maxX - minX, maxY - minY) / LOT_LENGTH_PER_PAGE_M);
+  const maxHeight = Math.min(pageCount, MAX_PAGE_COUNT_PER_MAP) * FULL_PAGE_HEIGHT;
+  const halfPageLayout = await layoutMap(
+    { maxHeight: HALF_PAGE_HEIGHT, maxPanelHeight: HALF_PAGE_HEIGHT },
+    context,
+  );
+  return halfPageLayout.panels[0].viewport.scaleX >= MIN_HALF_PAGE_SCALE
+    ? halfPageLayout
+    : layoutMap({ maxHeight, maxPanelHeight: FULL_PAGE_HEIGHT }, context);
+}
+
+function createMapTitle(
+  view: MapView,
+  { inputs, localization, thresholds }: ReportContext,
+): Layout {
+  return createText(buildLegend({ view, lot: inputs.lot, thresholds }, localization).title, {
+    variant: 'strong',
+  });
+}
+
+async function createMapBlock(
+  view: MapView,
+  mapLayout: MapLayout,
+  context: ReportContext,
+): Promise<Block> {
+  const title = createMapTitle(view, context);
+  if (!isViewMeasured(view, context.inputs.summary)) {
+    return createBlock(
+      createStack([title, createCaption(context.localization.t('common.notMeasured'))]),
+    );
+  }
+  const markers =
+    view === 'stiffness' ? [...listWeakAreaMarkers(context), ...listSpotTestMarkers(context)] : [];
+  const { panels, legend } = await createMapFigure(mapLayout, { view, markers }, context);
+  // A map of several pages repeats its legend at the top of each.
+  return sumPanelHeights(mapLayout.panels) > FULL_PAGE_HEIGHT
+    ? { header: createStack([title, legend, createSpacer(6)]), rows: panels }
+    : createBlock(createStack([title, createSpacer(6), ...panels, legend]));
+}
+
+export async function createMapsSection(
+  context: ReportContext,
+  onProgress: (progressRatio: number) => void,
+): Promise<Section> {
+  const { inputs, localization } = context;
+  const mapLayout = await layoutDetailMap(context);
+  // The cover page already shows the targets at the size of half a page.
+  const isEnlarged = sumPanelHeights(mapLayout.panels) > HALF_PAGE_HEIGHT;
+  const views = listMapViews(inputs.lot, inputs.layerKind).filter(
+    view => view !== 'targets' || isEnlarged,
+  );
+  const blocks: Block[] = [];
+  for (const view of views) {
+    blocks.push(await createMapBlock(view, mapLayout, context));
+    onProgress(blocks.length / views.length);
+  }
+  return { title: localization.t('report.map.title'), blocks };
+}
