@@ -13,6 +13,7 @@ interface StateCardProps {
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => unknown };
+  /** Shown below the action. */
   children?: ReactNode;
 }
 
@@ -35,8 +36,8 @@ export function StateCard({
       <AppText variant="small" color="muted" style={tw`text-center`}>
         {message}
       </AppText>
-      {children}
       {action && <Button {...action} style={tw`mt-2 max-w-full px-8`} />}
+      {children}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import type {
 
 export const DEFAULT_DRUM_WIDTH_M = 1.5;
 export const DEFAULT_STIFFNESS_UNIT = 'CMV';
+export const COMMON_STIFFNESS_UNITS = [DEFAULT_STIFFNESS_UNIT, 'HMV', 'MN/m²'];
 export const DEFAULT_REQUIRED_COMPLIANCE_PCT = 90;
 
 export const DEFAULT_VERIFICATION_RULES: VerificationRules = {

@@ -18,7 +18,7 @@ test.each([
 });
 
 test.each(['abc', '1e3', '0x10', '1,2,3', '4 5', '-', '12 m'])('rejects %j', text => {
-  expect(parseDecimal(text, '.')).toBe('notNumber');
+  expect(parseDecimal(text, '.')).toBe('notANumber');
 });
 
 test.each([

@@ -1,5 +1,5 @@
 export type DecimalSeparator = '.' | ',';
-export type DecimalProblem = 'notNumber' | 'ambiguousSeparator';
+export type DecimalProblem = 'notANumber' | 'ambiguousSeparator';
 
 const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const SINGLE_GROUP = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -23,5 +23,5 @@ export function parseDecimal(
   const groupSeparator = GROUPED_NUMBER.exec(trimmedText)?.[1];
   return groupSeparator
     ? Number(trimmedText.replaceAll(groupSeparator, '').replace(',', '.'))
-    : 'notNumber';
+    : 'notANumber';
 }

@@ -4,6 +4,9 @@ export type Gear = 'forward' | 'reverse';
 /** Below this speed the machine is stationary and covers no cell. */
 export const MIN_MOVING_SPEED_KMH = 0.5;
 
+/** A position with a worse accuracy is not used. */
+export const MAX_ACCURACY_M = 5;
+
 /** One measurement, identified by its session and index. Null means not measured. */
 export interface Sample {
   /** Unix time in milliseconds. */

@@ -46,7 +46,7 @@ interface FormatterOptions {
 
 const DEFAULT_LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
 
-function appendUnit(text: string | number, symbol: string): string {
+export function appendUnit(text: string | number, symbol: string): string {
   return `${text}${NO_BREAK_SPACE}${symbol}`;
 }
 
@@ -75,7 +75,7 @@ function formatTimer(durationS: number): string {
 }
 
 /** Never returns negative zero, which `Intl` prints with a sign. */
-function roundDecimals(value: number, decimalCount: number, round = Math.round): number {
+export function roundDecimals(value: number, decimalCount: number, round = Math.round): number {
   return round(removeRoundingError(value * 10 ** decimalCount)) / 10 ** decimalCount + 0;
 }
 

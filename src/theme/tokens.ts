@@ -109,6 +109,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 1.3;
 export const RADII = { plate: 12, block: 16, card: 20, hero: 28 };
-export const BREAKPOINTS = { twoColumns: 600, sidePane: 840 };
+export const BREAKPOINTS = { twoColumns: 600, sidePane: 840, sidePaneHeight: 480 };
 export const MOTION_DURATION_MS = 200;
 export const FLOATING_SHADOW = { boxShadow: '0 4px 16px #0A0E1A2E' };

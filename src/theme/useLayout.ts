@@ -18,6 +18,7 @@ export function useLayout(): Layout {
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLandscape: width > height,
     hasTwoColumns: width >= BREAKPOINTS.twoColumns,
-    hasSidePane: width >= BREAKPOINTS.sidePane,
+    // A large phone in landscape is wide enough, but too low for a pane.
+    hasSidePane: width >= BREAKPOINTS.sidePane && height >= BREAKPOINTS.sidePaneHeight,
   };
 }

@@ -14,8 +14,8 @@ export interface MenuAction {
   onPress: () => unknown;
   /** Marks the action as destructive and asks before running it. */
   confirmation?: Confirmation;
-  /** Disables the action and is shown below its label. */
-  disabledReason?: string;
+  /** Called while the menu is open. A reason disables the action and is shown below its label. */
+  getDisabledReason?: () => string | null;
 }
 
 interface MenuButtonProps {
@@ -37,8 +37,9 @@ export function MenuButton({ title, label, actions }: MenuButtonProps): ReactEle
 
   function renderAction(action: MenuAction): ReactElement {
     const rowProps = { title: action.label, icon: action.icon };
-    return action.disabledReason ? (
-      <ListRow key={action.label} {...rowProps} tone="neutral" subtitle={action.disabledReason} />
+    const disabledReason = action.getDisabledReason?.();
+    return disabledReason ? (
+      <ListRow key={action.label} {...rowProps} tone="neutral" subtitle={disabledReason} />
     ) : (
       <ListRow
         key={action.label}

@@ -3,12 +3,12 @@ import {
   createContext,
   useCallback,
   useEffect,
-  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useTheme } from '../../theme/themes';
 
@@ -47,22 +47,13 @@ interface OverlayProps {
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const { tw } = useTheme();
   const changeCount = useRequiredContext(OverlayCountContext, 'OverlayCountContext');
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     changeCount(1);
     return () => changeCount(-1);
   }, [changeCount]);
-
-  useEffect(() => {
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()).remove;
-    }
-  }, []);
 
   return (
     <Portal>

@@ -64,12 +64,20 @@ export const common: typeof english = {
     required: 'Füllen Sie dieses Feld aus.',
     invalid: 'Dieser Wert ist ungültig.',
     tooLong: 'Verwenden Sie höchstens {{max}} Zeichen.',
-    notNumber: 'Geben Sie eine Zahl ein.',
+    notANumber: 'Geben Sie eine Zahl ein.',
     ambiguousSeparator:
       'Dezimalzahl oder Tausender? Lassen Sie das Tausenderzeichen weg oder verwenden Sie weniger Nachkommastellen.',
-    notInteger: 'Geben Sie eine ganze Zahl ein.',
+    notAnInteger: 'Geben Sie eine ganze Zahl ein.',
     notPositive: 'Geben Sie einen Wert über 0 ein.',
     outOfRange: 'Geben Sie einen Wert von {{min}} bis {{max}} ein.',
     temperatureRange: 'Prüfen Sie den Bereich: Das Minimum muss unter dem Maximum liegen.',
+    tooFewPoints: 'Die Grenze braucht mindestens 3 Ecken.',
+    tooManyPoints: 'Die Grenze darf höchstens {{max}} Ecken haben.',
+    invalidCoordinate: 'Eine Ecke hat keine gültige Breite und Länge.',
+    extentTooLarge: 'Ein Los darf sich über höchstens {{max}} erstrecken.',
+    selfIntersection:
+      'Die Grenze kreuzt sich selbst. Verschieben Sie eine Ecke oder gehen Sie einen Schritt zurück.',
+    zeroArea: 'Die Ecken umschließen keine Fläche.',
+    areaTooLarge: 'Ein Los darf höchstens {{max}} groß sein. Teilen Sie es in mehrere Lose.',
   },
 };
