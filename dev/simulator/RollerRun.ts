@@ -18,6 +18,7 @@ import type { SimulatedMachine } from './simulatedMachines';
 import { listStrips } from './strips';
 
 export const EPOCH_INTERVAL_MS = 100;
+export const EPOCHS_PER_SECOND = 1000 / EPOCH_INTERVAL_MS;
 export const DEFAULT_SEED = 1;
 
 const ACCELERATION_M_PER_S2 = 0.8;

@@ -1,16 +1,12 @@
-import { strToU8 } from 'fflate';
 import type { Lot } from '../../src/domain/records';
 import type { Sample } from '../../src/domain/sample';
 import type { CancelTimer, Clock } from '../../src/platform/clock';
 import type { FakeBluetoothClient } from '../fakes/FakeBluetoothClient';
 import type { FakeLocationClient } from '../fakes/FakeLocationClient';
 import type { FakePeripheral } from '../fakes/FakePeripheral';
-import {
-  encodeIdentitySentence,
-  encodePositionSentences,
-  encodeReadingSentence,
-} from './nmeaEncoder';
-import { DEFAULT_SEED, EPOCH_INTERVAL_MS, RollerRun } from './RollerRun';
+import { SITE_ORIGIN } from '../fixtures/recordFixtures';
+import { encodeEpoch } from './nmeaEncoder';
+import { DEFAULT_SEED, EPOCH_INTERVAL_MS, EPOCHS_PER_SECOND, RollerRun } from './RollerRun';
 import {
   SIMULATED_GNSS_RECEIVER,
   SIMULATED_ROLLERS,
@@ -18,9 +14,14 @@ import {
 } from './simulatedMachines';
 
 const MACHINES = [SIMULATED_ROLLERS.tandem, SIMULATED_ROLLERS.compactor, SIMULATED_GNSS_RECEIVER];
-const EPOCHS_PER_SECOND = 1000 / EPOCH_INTERVAL_MS;
 const POOR_ACCURACY_M = 9;
 const PHONE_ACCURACY_M = 3;
+const STATIONARY_FIX = {
+  ...SITE_ORIGIN,
+  accuracyM: PHONE_ACCURACY_M,
+  speedKmh: 0,
+  headingDeg: null,
+};
 
 export interface SimulatorControls {
   isSending: boolean;
@@ -33,7 +34,7 @@ export interface SimulatorControls {
 interface SiteSimulatorOptions {
   clock: Clock;
   bluetoothClient: FakeBluetoothClient;
-  /** Receives the fixes of a phone in the cab of a further roller. */
+  /** Receives the fixes of a phone in the cab of a further roller, which is parked until `setLot`. */
   locationClient?: FakeLocationClient;
 }
 
@@ -43,17 +44,6 @@ interface SimulatedReceiver {
   run: RollerRun | null;
   /** Epochs since the link opened. */
   epochCount: number;
-}
-
-function encodeEpoch({ machine, epochCount }: SimulatedReceiver, sample: Sample): Uint8Array {
-  const sentences = encodePositionSentences(sample);
-  if (machine.settings.dataSource === 'roller') {
-    sentences.push(encodeReadingSentence(sample));
-    if (epochCount % EPOCHS_PER_SECOND === 0) {
-      sentences.unshift(encodeIdentitySentence(machine.receiverId, machine.settings));
-    }
-  }
-  return strToU8(sentences.join(''));
 }
 
 /** Two rollers and a GNSS receiver. Each machine rolls the lot while the app is connected to it. */
@@ -79,13 +69,16 @@ export class SiteSimulator {
       run: null,
       epochCount: 0,
     }));
+    if (options.locationClient) {
+      this.startTimer();
+    }
   }
 
   /** The machines send nothing before the first call. They keep rolling when the lot is the same. */
   setLot(lot: Lot): void {
     const isSameLot = lot.id === this.lot?.id;
     this.lot = lot;
-    this.cancelTimer ??= this.options.clock.startInterval(() => this.runTick(), EPOCH_INTERVAL_MS);
+    this.startTimer();
     if (!isSameLot) {
       this.restartRuns();
     }
@@ -106,6 +99,10 @@ export class SiteSimulator {
 
   dispose(): void {
     this.cancelTimer?.();
+  }
+
+  private startTimer(): void {
+    this.cancelTimer ??= this.options.clock.startInterval(() => this.runTick(), EPOCH_INTERVAL_MS);
   }
 
   private runTick(): void {
@@ -129,17 +126,19 @@ export class SiteSimulator {
     }
     const sample = this.generateSample(receiver.run);
     if (this.controls.isSending) {
-      receiver.peripheral.sendBytes(encodeEpoch(receiver, sample));
+      receiver.peripheral.sendBytes(encodeEpoch(receiver.machine, sample, receiver.epochCount));
       receiver.epochCount++;
     }
   }
 
   private emitPhoneFix(): void {
     const { locationClient } = this.options;
-    if (this.phoneRun === null || !locationClient?.isWatching()) {
+    if (!locationClient?.isWatching()) {
       return;
     }
-    const { lat, lng, accuracyM, speedKmh, headingDeg } = this.generateSample(this.phoneRun);
+    const { lat, lng, accuracyM, speedKmh, headingDeg } = this.phoneRun
+      ? this.generateSample(this.phoneRun)
+      : STATIONARY_FIX;
     this.phoneEpochCount++;
     if (lat !== null && lng !== null && this.phoneEpochCount % EPOCHS_PER_SECOND === 0) {
       const phoneAccuracyM = Math.max(accuracyM ?? 0, PHONE_ACCURACY_M);

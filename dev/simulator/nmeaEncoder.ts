@@ -2,6 +2,8 @@ import { strToU8 } from 'fflate';
 import type { MachineSettings } from '../../src/domain/records';
 import type { Sample } from '../../src/domain/sample';
 import { KMH_PER_KNOT } from '../../src/receiver/positionSentences';
+import { EPOCHS_PER_SECOND } from './RollerRun';
+import type { SimulatedMachine } from './simulatedMachines';
 
 const MINUTE_DECIMAL_COUNT = 7;
 
@@ -85,4 +87,20 @@ export function encodeIdentitySentence(receiverId: string, settings: MachineSett
     settings.stiffnessUnit,
   ];
   return encodeSentence(fields.join(','));
+}
+
+/** A roller adds its reading to each epoch, and its identity once a second from `epochIndex` 0. */
+export function encodeEpoch(
+  { receiverId, settings }: Pick<SimulatedMachine, 'receiverId' | 'settings'>,
+  sample: Sample,
+  epochIndex: number,
+): Uint8Array {
+  const sentences = encodePositionSentences(sample);
+  if (settings.dataSource === 'roller') {
+    sentences.push(encodeReadingSentence(sample));
+    if (epochIndex % EPOCHS_PER_SECOND === 0) {
+      sentences.unshift(encodeIdentitySentence(receiverId, settings));
+    }
+  }
+  return strToU8(sentences.join(''));
 }

@@ -5,7 +5,8 @@ import type { CancelTimer, Clock } from '../platform/clock';
 import type { Measurement } from '../receiver/measurement';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { SampleWriter } from '../storage/samples/types';
-import { calculateLaneStepM, classifyMeasurement } from './sampleRules';
+import { DuplicateFilter } from './DuplicateFilter';
+import { classifyMeasurement, getSignedSpeedKmh } from './sampleRules';
 import { SampleTimeline } from './SampleTimeline';
 import { readCheckpoint, writeCheckpoint, type SessionCheckpoint } from './sessionCheckpoint';
 
@@ -29,7 +30,9 @@ export class SessionWriter {
   private readonly progress: SessionCheckpoint;
   private readonly timeline: SampleTimeline;
   private readonly sampleWriter: SampleWriter;
+  private readonly duplicateFilter = new DuplicateFilter();
   private isSegmentPending = true;
+  private previousSignedSpeedKmh = 0;
   private scheduledFlush: { dueMs: number; cancelTimer: CancelTimer } | null = null;
 
   constructor(private readonly options: SessionWriterOptions) {
@@ -65,7 +68,9 @@ export class SessionWriter {
 
   /** Stores `liveSample` with its timestamp and lane, unless the measurement yields no sample. */
   writeMeasurement(measurement: Measurement, liveSample: Sample): void {
-    const isStored = classifyMeasurement(measurement, this.options.mode) === 'stored';
+    const isStored =
+      classifyMeasurement(measurement, this.options.mode) === 'stored' &&
+      this.duplicateFilter.addMeasurement(measurement);
     const timestampMs = isStored ? this.timeline.assignTimestamp(measurement) : null;
     if (timestampMs === null) {
       return;
@@ -107,13 +112,17 @@ export class SessionWriter {
     progress.lastTimestampMs = timestampMs;
     progress.recordingTimeMs += intervalMs;
     const sample = { ...liveSample, timestampMs, isSegmentStart };
-    if (this.options.mode === 'lane') {
-      progress.laneDistanceM += calculateLaneStepM(sample, intervalMs);
-      sample.laneIndex = progress.laneIndex;
-      sample.laneDistanceM = progress.laneDistanceM;
-      sample.accuracyM = sample.lat === null ? null : sample.accuracyM;
-    }
-    return sample;
+    return this.options.mode === 'lane' ? this.advanceLane(sample, intervalMs) : sample;
+  }
+
+  private advanceLane(sample: Sample, intervalMs: number): Sample {
+    const signedSpeedKmh = getSignedSpeedKmh(sample);
+    const meanSpeedKmh = (this.previousSignedSpeedKmh + signedSpeedKmh) / 2;
+    this.previousSignedSpeedKmh = signedSpeedKmh;
+    this.progress.laneDistanceM += (meanSpeedKmh * intervalMs) / 3600;
+    const { laneIndex, laneDistanceM } = this.progress;
+    const accuracyM = sample.lat === null ? null : sample.accuracyM;
+    return { ...sample, laneIndex, laneDistanceM, accuracyM };
   }
 
   /** Each sample checks the deadline as well, because timers fire late while the screen is locked. */

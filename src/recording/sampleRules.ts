@@ -44,11 +44,10 @@ export function buildSample(measurement: Measurement, gear: Gear, timestampMs: n
   };
 }
 
-/** The signed distance that the machine travelled in the `intervalMs` before `sample`. */
-export function calculateLaneStepM({ speedKmh, gear }: Sample, intervalMs: number): number {
+/** Negative in reverse gear, and 0 while the machine is stationary. */
+export function getSignedSpeedKmh({ speedKmh, gear }: Sample): number {
   if (speedKmh === null || speedKmh < MIN_MOVING_SPEED_KMH) {
     return 0;
   }
-  const distanceM = (speedKmh * intervalMs) / 3600;
-  return gear === 'reverse' ? -distanceM : distanceM;
+  return gear === 'reverse' ? -speedKmh : speedKmh;
 }
