@@ -1,3 +1,38 @@
 import type { lotForm as english } from '../en/lotForm';
 
-export const lotForm: typeof english = {};
+export const lotForm: typeof english = {
+  new: 'Neues Prüflos',
+  edit: 'Los bearbeiten',
+  delete: 'Los löschen',
+  deleteMessage:
+    'Aufzeichnungen und Berichte werden auf allen Ihren Geräten gelöscht. Das lässt sich nicht rückgängig machen.',
+  hasSessions: 'Dieses Los hat Aufzeichnungen. Neue Sollwerte oder Grenzen ändern das Ergebnis.',
+  identity: 'Los und Walze',
+  name: 'Name des Loses',
+  layer: 'Schicht',
+  machineType: 'Maschinentyp',
+  mode: 'Aufzeichnungsart',
+  modeHint: {
+    area: 'Erfasst jeden Übergang per GPS innerhalb einer Grenze.',
+    lane: 'Die Spur wird beim Fahren gewählt. Geht ohne GPS.',
+  },
+  layoutLocked: 'Nach der ersten Aufzeichnung fest.',
+  targets: 'Sollwerte',
+  targetPasses: 'Übergänge',
+  requiredCompliance: 'Fläche im Soll',
+  judgeStiffness: 'Steifigkeit bewerten',
+  judgeTemperature: 'Temperatur bewerten',
+  excludedHint: 'Zählt nicht zum Ergebnis. Der Bericht weist darauf hin.',
+  targetStiffness: 'Mindeststeifigkeit',
+  stiffnessUnit: 'Einheit',
+  targetTempMin: 'Min. Temperatur',
+  targetTempMax: 'Max. Temperatur',
+  training: 'Schulungslos',
+  trainingHint: 'Die Werte lassen sich beim Fahren ausblenden und schätzen.',
+  lanes: 'Spuren',
+  lanesHint: 'Eine Spur ist eine Walzbahn',
+  laneCount: 'Anzahl',
+  laneWidth: 'Spurbreite',
+  laneLength: 'Spurlänge',
+  laneLengthHint: 'Ohne Länge wird das Los nicht bewertet.',
+};

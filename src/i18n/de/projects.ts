@@ -1,3 +1,92 @@
 import type { projects as english } from '../en/projects';
 
-export const projects: typeof english = {};
+export const projects: typeof english = {
+  title: 'Projekte',
+  search: 'Name, Ort oder Auftraggeber',
+  clearSearch: 'Suche löschen',
+  activeFilter: 'Aktiv {{number}}',
+  archivedFilter: 'Archiviert {{number}}',
+  newProject: 'Neues Projekt',
+  editProject: 'Projekt bearbeiten',
+  completedRatio: '{{completed}} von {{total}}',
+  lotsCompleted: 'Losen beendet',
+  noLots: 'Noch keine Lose',
+  actionsFor: 'Aktionen für {{name}}',
+  continueRolling: 'Weiter walzen',
+  activity: {
+    now: 'Gerade aktiv',
+    today: 'Heute, {{time}}',
+    yesterday: 'Gestern',
+    daysAgo: 'Vor {{number}} Tagen',
+  },
+  syncState: { local: 'Nicht synchronisiert', synced: 'Synchronisiert', conflict: 'Konflikt' },
+  syncNotice: {
+    offline: 'Sie sind offline',
+    offlineDetail: 'Ihre Arbeit ist hier gespeichert und wird später synchronisiert.',
+    attention: 'Änderungen warten auf Ihre Entscheidung',
+    review: 'Prüfen',
+  },
+  empty: {
+    title: 'Legen Sie Ihr erstes Projekt an',
+    message: 'Ein Projekt enthält die Schichten und Prüflose einer Baustelle.',
+  },
+  noMatch: {
+    title: 'Kein passendes Projekt',
+    message: 'In dieser Liste passt nichts zu „{{query}}“.',
+  },
+  noActive: {
+    title: 'Keine aktiven Projekte',
+    message: 'Legen Sie ein Projekt an oder holen Sie eines aus dem Archiv.',
+  },
+  noArchived: {
+    title: 'Das Archiv ist leer',
+    message: 'Archivieren Sie fertige Projekte über ihr Menü, damit die Liste kurz bleibt.',
+  },
+  archive: 'Archivieren',
+  restore: 'Wiederherstellen',
+  archived: 'Projekt archiviert',
+  restored: 'Projekt wiederhergestellt',
+  archivedLabel: 'Archiviert',
+  deleteProject: 'Projekt löschen',
+  deleteTitle: '„{{name}}“ löschen?',
+  deleteProjectMessage:
+    'Schichten, Lose, Aufzeichnungen und Berichte werden auf allen Ihren Geräten gelöscht. Das lässt sich nicht rückgängig machen.',
+  stopRecordingFirst: 'Beenden Sie zuerst die laufende oder pausierte Aufzeichnung.',
+  form: {
+    name: 'Projektname',
+    site: 'Baustelle',
+    client: 'Auftraggeber',
+    notes: 'Notizen',
+    optional: 'Optional',
+  },
+  detail: {
+    areaRolled: 'Gewalzte Fläche',
+    layers: 'Schichten',
+    lots: 'Lose',
+    reports: 'Berichte',
+    addLayer: 'Schicht hinzufügen',
+    addLot: 'Los hinzufügen',
+    addLotTo: 'Los zu {{name}} hinzufügen',
+    onTarget: '{{percent}} des Loses im Soll',
+    training: 'Schulung',
+    emptyTitle: 'Fügen Sie die erste Schicht hinzu',
+    emptyMessage:
+      'Eine Schicht ist eine Asphalt- oder Schüttlage. Ihre Lose werden gewalzt und dokumentiert.',
+  },
+  layer: {
+    new: 'Neue Schicht',
+    edit: 'Schicht bearbeiten',
+    delete: 'Schicht löschen',
+    deleteMessage:
+      'Lose, Aufzeichnungen und Berichte werden auf allen Ihren Geräten gelöscht. Das lässt sich nicht rückgängig machen.',
+    name: 'Name der Schicht',
+    kind: 'Art',
+    kindLocked:
+      'Solange die Schicht Lose hat, bleibt die Art fest, weil deren Sollwerte davon abhängen.',
+    material: 'Material',
+    thickness: 'Dicke',
+    order: 'Reihenfolge',
+    orderHint: '1 liegt ganz unten',
+    materials: { crushedStone: 'Schotter', gravel: 'Kies', sand: 'Sand', clay: 'Ton' },
+  },
+};

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { PositionButton } from '../../../components/PositionButton';
+import { StateCard } from '../../../components/StateCard';
+import type { LatLng } from '../../../domain/geometry/types';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { usePhonePosition } from '../../../hooks/usePhonePosition';
+import { useRepository } from '../../../hooks/useRecords';
+import { useTheme } from '../../../theme/themes';
+import { useLayout } from '../../../theme/useLayout';
+import { BoundaryChoiceSheet } from './BoundaryChoiceSheet';
+import { BoundaryMap } from './BoundaryMap';
+import { listOtherBoundaries } from './boundaryModel';
+import { ImportButton } from './ImportButton';
+import { ToolButton } from './ToolButton';
+import { useBoundaryEditing } from './useBoundaryEditing';
+
+export interface BoundaryEditorProps {
+  projectId: string;
+  lotId: string;
+  points: LatLng[];
+  onChange: (points: LatLng[]) => void;
+}
+
+export function BoundaryEditor({
+  projectId,
+  lotId,
+  points,
+  onChange,
+}: BoundaryEditorProps): ReactElement {
+  const { t } = useLocalization();
+  const { tw } = useTheme();
+  const { isLandscape, hasSidePane } = useLayout();
+  const repository = useRepository();
+  const position = usePhonePosition();
+  const editing = useBoundaryEditing(points, onChange);
+  const [otherBoundaries] = useState(() => listOtherBoundaries(repository, projectId, lotId));
+  const [isCopying, setIsCopying] = useState(false);
+  // The map must stay mounted when the fix is lost again.
+  const [firstFix, setFirstFix] = useState<LatLng | null>(null);
+  if (firstFix === null && position.fix !== null) {
+    setFirstFix(position.fix);
+  }
+  const origin = points.at(0) ?? otherBoundaries.at(-1)?.points[0] ?? firstFix;
+  const hasSideToolbar = isLandscape && !hasSidePane;
+  const { selectedIndex } = editing;
+
+  return (
+    <View style={tw.style('flex-1 gap-2', hasSideToolbar && 'flex-row')}>
+      {origin ? (
+        <BoundaryMap
+          key={editing.replacementCount}
+          origin={origin}
+          points={points}
+          editing={editing}
+          otherBoundaries={otherBoundaries}
+          phonePosition={position.fix}
+        />
+      ) : (
+        <ScrollView style={tw`flex-1`} contentContainerStyle={tw`grow justify-center`}>
+          <StateCard
+            icon="map-location-dot"
+            title={t('boundary.noOrigin.title')}
+            message={t('boundary.noOrigin.message')}
+          />
+        </ScrollView>
+      )}
+      <View style={tw.style('gap-2', hasSideToolbar && 'w-80 justify-end')}>
+        {origin && (
+          <AppText variant="caption" color="muted" style={tw`min-h-9 text-center`}>
+            {selectedIndex === null
+              ? t('boundary.addHint')
+              : t('boundary.moveHint', { number: selectedIndex + 1 })}
+          </AppText>
+        )}
+        <View style={tw`flex-row gap-2`}>
+          <ToolButton
+            icon="rotate-left"
+            label={t('boundary.undo')}
+            isDisabled={!editing.canUndo}
+            onPress={editing.undoChange}
+          />
+          {selectedIndex === null ? (
+            <ToolButton
+              icon="eraser"
+              label={t('boundary.clear')}
+              isDisabled={points.length === 0}
+              onPress={() => editing.replaceBoundary([])}
+            />
+          ) : (
+            <ToolButton
+              icon="trash-can"
+              label={t('boundary.removeCorner')}
+              onPress={editing.removeSelectedCorner}
+            />
+          )}
+          <ImportButton onImport={editing.replaceBoundary} />
+          <ToolButton
+            icon="clone"
+            label={t('boundary.copy')}
+            isDisabled={otherBoundaries.length === 0}
+            onPress={() => setIsCopying(true)}
+          />
+        </View>
+        <PositionButton
+          label={t('boundary.addGpsCorner')}
+          position={position}
+          onSelect={editing.setCorner}
+        />
+      </View>
+      {isCopying && (
+        <BoundaryChoiceSheet
+          title={t('boundary.copyTitle')}
+          boundaries={otherBoundaries}
+          onSelect={editing.replaceBoundary}
+          onClose={() => setIsCopying(false)}
+        />
+      )}
+    </View>
+  );
+}
