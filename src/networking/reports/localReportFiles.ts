@@ -5,6 +5,7 @@ import {
   type ReportFileExtension,
 } from '../../domain/reportFiles';
 import type { Unsubscribe } from '../../platform/subscription';
+import { startFileCleanup } from '../../storage/fileCleanup';
 import { ignoreNotFound } from '../sync/fileTransfer';
 import type { SyncContext } from '../sync/types';
 
@@ -13,7 +14,6 @@ function getPartialPath(path: string): string {
   return `${path}.partial`;
 }
 
-/** Never rejects: a file that remains wastes space, but nothing refers to it. */
 async function removeReportFiles(
   { fileSystem, storage }: SyncContext,
   reportId: string,
@@ -21,17 +21,13 @@ async function removeReportFiles(
   const paths = REPORT_FILE_EXTENSIONS.map(extension =>
     getReportFilePath(storage.accountDirectory, reportId, extension),
   );
-  await Promise.allSettled(
+  await Promise.all(
     [...paths, ...paths.map(getPartialPath)].map(path => fileSystem.removePath(path)),
   );
 }
 
-export function watchReportDeletions(context: SyncContext): Unsubscribe {
-  return context.replica.watchChanges(({ collection, id, isDeleted }) => {
-    if (collection === 'reports' && isDeleted) {
-      removeReportFiles(context, id);
-    }
-  });
+export function startReportFileCleanup(context: SyncContext): Unsubscribe {
+  return startFileCleanup(context.storage, 'reports', id => removeReportFiles(context, id));
 }
 
 async function downloadFile(

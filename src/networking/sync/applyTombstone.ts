@@ -33,7 +33,7 @@ function retainSubtree(
     const overrides: Partial<QueuedChange> =
       target.collection === tombstone.collection
         ? { conflict: tombstone }
-        : { ...(conflict && getRebaseOverrides(conflict)), kind: 'restoration', baseRecord: null };
+        : { ...(conflict?.record === null && getRebaseOverrides(conflict)), kind: 'restoration' };
     replica.putLocalRecord({ ...target, record: resetUploadState(target.record) }, overrides);
   }
 }

@@ -25,10 +25,18 @@ function listPushableChanges(replica: RecordReplica): QueuedChange[] {
   return changes.filter(change => !blockedChanges.has(change));
 }
 
-/**
- * Parents precede their children. Deletions come last, so that a moved lot has left a deleted
- * layer, and one at a time, because each can write thousands of tombstones.
- */
+/** The cascade of a deletion must not reach a lot that this device moved to another layer. */
+function hasUnconfirmedMove({ journal }: RecordReplica, deletion: QueuedChange): boolean {
+  return journal.queue
+    .listValues()
+    .some(
+      change =>
+        change.kind !== 'deletion' &&
+        journal.serverStates.getValue(change)?.parentId === deletion.id,
+    );
+}
+
+/** Parents precede their children. A deletion goes alone: it can write thousands of tombstones. */
 export function selectBatch(replica: RecordReplica, sentOperationIds: Set<string>): QueuedChange[] {
   const changes = listPushableChanges(replica).filter(
     ({ operationId }) => !sentOperationIds.has(operationId),
@@ -36,9 +44,11 @@ export function selectBatch(replica: RecordReplica, sentOperationIds: Set<string
   const puts = COLLECTION_NAMES.flatMap(name =>
     changes.filter(({ collection, kind }) => collection === name && kind !== 'deletion'),
   );
-  return puts.length > 0
-    ? takeBatch(puts, ({ record }) => JSON.stringify(record).length)
-    : changes.slice(0, 1);
+  if (puts.length > 0) {
+    return takeBatch(puts, ({ record }) => JSON.stringify(record).length);
+  }
+  const deletion = changes.find(change => !hasUnconfirmedMove(replica, change));
+  return deletion ? [deletion] : [];
 }
 
 function createOperation(change: QueuedChange): SyncOperation {

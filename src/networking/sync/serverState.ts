@@ -1,4 +1,5 @@
 import type { RemoteRecord } from '../../domain/api/syncRequests';
+import { getParentId } from '../../domain/collections';
 import type { RecordKey } from '../../domain/recordKey';
 import type { RecordReplica } from '../../storage/records/recordReplica';
 
@@ -21,6 +22,7 @@ export function saveServerState(replica: RecordReplica, remote: RemoteRecord): v
   serverStates.setValue(remote, {
     revision: remote.revision,
     isDeleted,
+    parentId: remote.record && getParentId(remote.record),
     isLocalOrigin: isLocalOrigin(replica, remote),
   });
   if (remote.collection === 'sessions' && !isDeleted && replica.tree.getRecord(remote)) {

@@ -5,7 +5,7 @@ import { createTaskQueue } from '../../platform/taskQueue';
 import type { AccountStorage } from '../../storage/accountStorage';
 import { ApiError } from '../ApiError';
 import type { Backend } from '../backend';
-import { downloadReport, watchReportDeletions } from '../reports/localReportFiles';
+import { downloadReport, startReportFileCleanup } from '../reports/localReportFiles';
 import {
   discardRefusedChange,
   hasOwnActiveSession,
@@ -50,7 +50,7 @@ export function createSyncService({
   const enqueueDownload = createTaskQueue();
   const subscriptions = [
     replica.watchQueuedChanges(scheduleStatusUpdate),
-    watchReportDeletions(context),
+    startReportFileCleanup(context),
   ];
 
   function throwIfStopped(): void {

@@ -29,12 +29,6 @@ export interface RecordReplica {
   watchQueuedChanges(listener: () => void): Unsubscribe;
 }
 
-/** Whether the server has the record under another parent, out of reach of a cascading deletion. */
-function isMoved({ record, baseRecord, conflict }: QueuedChange): boolean {
-  const serverRecord = conflict?.record ?? baseRecord;
-  return serverRecord !== null && getParentId(serverRecord) !== getParentId(record);
-}
-
 export function loadRecordReplica(store: KeyValueStore): RecordReplica {
   const storedKeys = store.listKeys();
   const tree = loadRecordTree(store, storedKeys);
@@ -82,8 +76,18 @@ export function loadRecordReplica(store: KeyValueStore): RecordReplica {
     changeEmitter.emitEvent({ collection, id, isDeleted: false });
   }
 
+  function hasOtherParentOnServer(target: KeyedRecord): boolean {
+    const serverState = journal.serverStates.getValue(target);
+    return serverState?.isDeleted === false && serverState.parentId !== getParentId(target.record);
+  }
+
   function removeSubtree(root: RecordKey): void {
-    for (const { collection, id } of tree.listSubtree(root)) {
+    const subtree = tree.listSubtree(root);
+    if (subtree.some(hasOtherParentOnServer)) {
+      // A lot in another layer outlives the deletion on the server, so it has to be pulled again.
+      journal.resetCursor();
+    }
+    for (const { collection, id } of subtree) {
       tree.tables[collection].removeRecord(id);
       if (queue.getValue({ collection, id })?.kind !== 'deletion') {
         queue.removeValue({ collection, id });
@@ -94,25 +98,33 @@ export function loadRecordReplica(store: KeyValueStore): RecordReplica {
     }
   }
 
-  /** A pending deletion within `subtree` hides from the user what was pulled after its cursor. */
-  function getSeenCursor(subtree: KeyedRecord[]): number {
-    const subtreeIds = new Set<string | null>(subtree.map(({ id }) => id));
-    return queue
-      .listValues()
-      .filter(({ kind, record }) => kind === 'deletion' && subtreeIds.has(getParentId(record)))
-      .reduce((cursor, { baseCursor }) => Math.min(cursor, baseCursor), journal.getCursor());
+  /** A pending deletion or a conflict below `root` hides pulled changes from the user. */
+  function getSeenCursor(root: RecordKey): number {
+    const subtreeIds = new Set<unknown>(tree.listSubtree(root).map(({ id }) => id));
+    const cursors = queue.listValues().flatMap(({ kind, record, baseCursor, conflict }) => {
+      const isInSubtree = subtreeIds.has(getParentId(record));
+      const isMovedOut =
+        !isInSubtree && conflict?.record && subtreeIds.has(getParentId(conflict.record));
+      if (kind === 'deletion' && (isInSubtree || isMovedOut)) {
+        return baseCursor;
+      }
+      return isMovedOut ? conflict.revision - 1 : [];
+    });
+    return Math.min(journal.getCursor(), ...cursors);
   }
 
-  function deleteLocalSubtree(root: RecordKey): void {
-    const subtree = tree.listSubtree(root);
-    const baseCursor = getSeenCursor(subtree);
-    for (const target of subtree) {
-      const change = queue.getValue(target);
-      if (target.collection === root.collection || (change && isMoved(change))) {
-        const conflict = change?.conflict?.record ? change.conflict : null;
-        queueChange(target, { kind: 'deletion', baseCursor, conflict });
-      }
+  function deleteLocalSubtree({ collection, id }: RecordKey): void {
+    const record = tree.getRecord({ collection, id });
+    if (record === undefined) {
+      return;
     }
+    const root = { collection, id, record };
+    const conflict = queue.getValue(root)?.conflict;
+    queueChange(root, {
+      kind: 'deletion',
+      baseCursor: getSeenCursor(root),
+      conflict: conflict?.record ? conflict : null,
+    });
     removeSubtree(root);
   }
 

@@ -30,6 +30,8 @@ export interface RecordRepository {
   deleteRecord(collection: CollectionName, id: string): void;
   /** Reports local changes and those that sync applies. */
   watchChanges(listener: (change: RecordChange) => void): Unsubscribe;
+  /** Increases before each `watchChanges` event. */
+  getRevision(): number;
   /** The interface for sync. */
   replica: RecordReplica;
 }
@@ -46,6 +48,8 @@ export function createRecordRepository({
   const replica = loadRecordReplica(keyValueStore);
   const { tree } = replica;
   const { tables } = tree;
+  let revision = 0;
+  replica.watchChanges(() => revision++);
 
   function getTimestamp(): string {
     return new Date(clock.getUnixTimeMs()).toISOString();
@@ -92,6 +96,7 @@ export function createRecordRepository({
       replica.deleteLocalSubtree({ collection, id });
     },
     watchChanges: replica.watchChanges,
+    getRevision: () => revision,
     replica,
   };
 }

@@ -34,6 +34,7 @@ export interface QueuedChange extends KeyedRecord {
 export interface ServerState {
   revision: number;
   isDeleted: boolean;
+  parentId: string | null;
   /** Whether this device created or restored the record. */
   isLocalOrigin: boolean;
 }
