@@ -1,3 +1,32 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: 'Einstellungen',
+  account: 'Konto',
+  sync: 'Synchronisierung',
+  display: 'Anzeige',
+  units: 'Einheiten',
+  unitSystem: { metric: 'Metrisch', us: 'US' },
+  language: 'Sprache',
+  theme: 'Darstellung',
+  themePreference: { system: 'System', light: 'Hell', dark: 'Dunkel' },
+  thresholds: {
+    title: 'Farbschwellen',
+    description: 'Sie ändern Farben und Warnungen, nie ein Ergebnis',
+    edit: 'Schwellen bearbeiten',
+    reset: 'Auf Standard zurücksetzen',
+    example: '{{name}} bei Sollwert {{target}}',
+    shareOfTarget: 'In Prozent des Sollwerts',
+    warnings: 'Warnungen in der Kabine',
+    stiffnessFarBelowPct: 'Weit darunter bis',
+    stiffnessAbovePct: 'Im Soll bis',
+    farBelowMissingPassCount: 'Rot ab fehlenden',
+    allowedExtraPassCount: 'Zusätzlich erlaubt',
+    slowSpeedKmh: 'Langsam bis',
+    mediumSpeedKmh: 'Mittel bis',
+    maxSpeedKmh: 'Zu schnell über',
+    maxJumpPct: 'Sprung über',
+    warningDelayS: 'Warnen nach',
+    speedOrder: 'Geben Sie mehr als in der Stufe davor ein.',
+  },
+};
