@@ -1,22 +1,37 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createSyncService } from '../../src/networking/sync/syncService';
-import { createAccountStorage } from '../../src/storage/accountStorage';
-import { seedRecordedProject } from '../fixtures/recordedProject';
+import { createAccountStorage, type AccountStorage } from '../../src/storage/accountStorage';
+import { FakeClock } from '../fakes/FakeClock';
+import { LANE_LOT_OVERRIDES, seedLayer, seedLot, seedProject } from '../fixtures/recordFixtures';
+import { seedRoadProject } from '../fixtures/siteFixtures';
+import { seedSimulatedSession } from '../simulator/seedSimulatedSession';
 import { adminAuth, createVerifiedUser, type EmulatorUser } from './emulatorAdmin';
 import { createEmulatorClient } from './emulatorClient';
 
 const PASSWORD = 'rollmap-dev';
+const RECORDING_AGE_MS = 86_400_000;
 
 export const TEST_LOGINS = {
   empty: { email: 'empty@example.com', password: PASSWORD },
   recorded: { email: 'recorded@example.com', password: PASSWORD, displayName: 'Site supervisor' },
 };
 
-async function uploadRecordedProject({ id, email, password }: EmulatorUser): Promise<void> {
+async function seedLaneProject(storage: AccountStorage): Promise<void> {
+  const project = seedProject(storage, { name: 'Mill Lane underpass', site: 'No GPS reception' });
+  const layer = seedLayer(storage, { projectId: project.id });
+  await seedSimulatedSession(
+    storage,
+    seedLot(storage, { ...LANE_LOT_OVERRIDES, name: 'Tunnel floor' }, layer),
+  );
+}
+
+async function uploadRecordedProjects({ id, email, password }: EmulatorUser): Promise<void> {
   const { platform, backend } = createEmulatorClient();
   await backend.authClient.signIn({ email, password });
-  const storage = createAccountStorage(platform, id);
-  await seedRecordedProject(storage);
+  const clock = new FakeClock(Date.now() - RECORDING_AGE_MS);
+  const storage = createAccountStorage({ ...platform, clock }, id);
+  await seedRoadProject(storage);
+  await seedLaneProject(storage);
 
   const syncService = createSyncService({
     platform,
@@ -49,6 +64,6 @@ export async function createMissingTestLogins(): Promise<void> {
     await createVerifiedUser(TEST_LOGINS.empty);
   }
   if (await isUserMissing(TEST_LOGINS.recorded.email)) {
-    await uploadRecordedProject(await createVerifiedUser(TEST_LOGINS.recorded));
+    await uploadRecordedProjects(await createVerifiedUser(TEST_LOGINS.recorded));
   }
 }

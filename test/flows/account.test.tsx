@@ -4,6 +4,7 @@ import { TEST_ACCOUNT, TEST_PASSWORD } from '../../dev/fixtures/accountFixtures'
 import { seedLot } from '../../dev/fixtures/recordFixtures';
 import { generatePasses, seedSession } from '../../dev/fixtures/sessionFixtures';
 import { requestCode, signInWithPassword, typeLatestCode } from '../support/accountActions';
+import { connectMachine } from '../support/liveActions';
 import {
   advanceTime,
   applyChange,
@@ -169,4 +170,14 @@ describe('account deletion', () => {
 
     expect(authClient.users).toMatchObject([TEST_ACCOUNT]);
   });
+});
+
+test('sign-out and deletion are not offered during a recording', async () => {
+  const [lot] = app.storage.repository.listRecords('lots');
+  await connectMachine(app);
+
+  await applyChange(() => app.accountServices.recording.recorder.startRecording(lot.id));
+
+  expect(screen.getByText(/Stop the recording before/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Sign out|Delete account/ })).toBeNull();
 });
