@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, CardHeading } from '../../components/Card';
+import { Screen, ScrollContent } from '../../components/layout/Screen';
+import { StateCard } from '../../components/StateCard';
+import { describeRecord, getConflictKind } from '../../components/sync/describeRecord';
+import { useDescriptionContext } from '../../components/sync/useDescriptionContext';
+import { useAccountServices } from '../../hooks/useAccountServices';
+import { showToast } from '../../hooks/useAction';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useRepositoryValue } from '../../hooks/useRecords';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { ConflictSide } from '../../networking/sync/types';
+import type { RouteProps } from '../../routes/types';
+import type { QueuedChange } from '../../storage/records/syncJournal';
+import { getVersions } from './conflictModel';
+import { VersionComparison } from './VersionComparison';
+
+interface ConflictProps {
+  change: QueuedChange;
+  onResolved: () => void;
+}
+
+function ResolveButton({
+  change,
+  keptSide,
+  onResolved,
+}: ConflictProps & { keptSide: ConflictSide | null }): ReactElement {
+  const { t } = useLocalization();
+  const { syncService } = useAccountServices();
+  const isRecording = useRepositoryValue(() => syncService.hasOwnActiveSession(change));
+
+  function resolveConflict(): void {
+    if (keptSide !== null) {
+      syncService.resolveConflict(change, keptSide);
+      showToast('success', t('sync.conflict.resolved'));
+      onResolved();
+    }
+  }
+
+  if (keptSide === null) {
+    return <Button isDisabled label={t('sync.conflict.chooseVersion')} onPress={resolveConflict} />;
+  }
+  if (getVersions(change)[keptSide] !== null) {
+    return <Button icon="check" label={t('sync.conflict.keepVersion')} onPress={resolveConflict} />;
+  }
+  return (
+    <>
+      <Banner
+        tone="error"
+        message={t(isRecording ? 'projects.stopRecordingFirst' : 'sync.conflict.deletionWarning')}
+      />
+      <Button
+        variant="danger"
+        icon="trash-can"
+        isDisabled={isRecording}
+        label={t('sync.conflict.confirmDeletion')}
+        onPress={resolveConflict}
+      />
+    </>
+  );
+}
+
+function OpenConflict({ change, onResolved }: ConflictProps): ReactElement {
+  const context = useDescriptionContext();
+  const { t } = context;
+  const [keptSide, setKeptSide] = useState<ConflictSide | null>(null);
+  const kind = getConflictKind(change);
+  return (
+    <Screen
+      title={t('sync.conflict.title')}
+      footer={<ResolveButton change={change} keptSide={keptSide} onResolved={onResolved} />}>
+      <ScrollContent isNarrow>
+        <Banner
+          tone="warning"
+          message={t(`sync.conflict.summary.${kind}`)}
+          detail={t(`sync.conflict.explanation.${kind}`)}
+        />
+        <Card>
+          <CardHeading {...describeRecord(change, context)} />
+          <VersionComparison change={change} selectedSide={keptSide} onSelect={setKeptSide} />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ConflictScreen({ navigation, route }: RouteProps<'Conflict'>): ReactElement {
+  const { t } = useLocalization();
+  const { collection, id } = route.params;
+  const change = useSyncStatus(({ conflicts }) =>
+    conflicts.find(conflict => conflict.collection === collection && conflict.id === id),
+  );
+  if (change !== undefined) {
+    // A newer version from the other device clears the selection.
+    return (
+      <OpenConflict
+        key={change.conflict?.revision}
+        change={change}
+        onResolved={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <Screen title={t('sync.conflict.title')}>
+      <ScrollContent>
+        <StateCard
+          icon="circle-check"
+          title={t('sync.conflict.resolved')}
+          message={t('sync.conflict.resolvedMessage')}
+          action={{ label: t('sync.conflict.backToSync'), onPress: navigation.goBack }}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
