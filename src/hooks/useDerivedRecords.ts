@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { RecordRepository } from '../storage/records/recordRepository';
-import { useRepository } from './useRecords';
+import { useRepository, useRepositoryValue } from './useRecords';
 
 /**
  * Recomputes `deriveValue` once per burst of changes, such as a synced page or a cascading
@@ -8,7 +8,7 @@ import { useRepository } from './useRecords';
  */
 export function useDerivedRecords<T>(deriveValue: (repository: RecordRepository) => T): T {
   const repository = useRepository();
-  const [source, setSource] = useState({ repository });
-  useEffect(() => repository.watchChanges(() => setSource({ repository })), [repository]);
+  const revision = useRepositoryValue(() => repository.getRevision());
+  const source = useMemo(() => ({ repository, revision }), [repository, revision]);
   return useMemo(() => deriveValue(source.repository), [deriveValue, source]);
 }

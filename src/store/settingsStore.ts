@@ -1,9 +1,8 @@
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DEFAULT_COLOR_THRESHOLDS, type Settings } from '../domain/settings';
 import type { PlatformServices } from '../platform/platformServices';
 
-const SETTINGS_FORMAT_VERSION = 1;
+const SETTINGS_KEY = 'settings/v1';
 
 function createDefaultSettings(localeTag: string): Settings {
   const subtags = localeTag.split('-');
@@ -21,15 +20,10 @@ export function createSettingsStore(
   platform: Pick<PlatformServices, 'device' | 'openKeyValueStore'>,
 ): StoreApi<Settings> {
   const keyValueStore = platform.openKeyValueStore('settings');
-  return createStore<Settings>()(
-    persist(() => createDefaultSettings(platform.device.getLocaleTag()), {
-      name: 'settings',
-      version: SETTINGS_FORMAT_VERSION,
-      storage: createJSONStorage(() => ({
-        getItem: key => keyValueStore.getString(key) ?? null,
-        setItem: (key, value) => keyValueStore.setString(key, value),
-        removeItem: key => keyValueStore.removeKey(key),
-      })),
-    }),
-  );
+  const store = createStore<Settings>(() => ({
+    ...createDefaultSettings(platform.device.getLocaleTag()),
+    ...JSON.parse(keyValueStore.getString(SETTINGS_KEY) ?? '{}'),
+  }));
+  store.subscribe(settings => keyValueStore.setString(SETTINGS_KEY, JSON.stringify(settings)));
+  return store;
 }

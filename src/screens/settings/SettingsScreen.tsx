@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useAccountStore } from '../../hooks/useAccountStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
+import { useSyncHeadline } from '../../hooks/useSyncHeadline';
 import type { RouteProps } from '../../routes/types';
 import { ThresholdPreview } from '../colorThresholds/ThresholdPreview';
 import { DisplayCard } from './DisplayCard';
@@ -14,6 +15,7 @@ import { DisplayCard } from './DisplayCard';
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useLocalization();
   const account = useAccountStore(state => state.account);
+  const syncHeadline = useSyncHeadline();
   const thresholds = useSetting('colorThresholds');
 
   const accountCard = (
@@ -28,6 +30,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
       <ListRow
         icon="cloud-arrow-up"
         title={t('settings.sync')}
+        subtitle={syncHeadline.text}
         onPress={() => navigation.navigate('SyncStatus')}
       />
     </Card>
