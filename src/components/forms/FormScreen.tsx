@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useLayout } from '../../theme/useLayout';
 import { Button } from '../Button';
 import { Screen } from '../layout/Screen';
 import { AppForm, type AppFormProps } from './AppForm';
@@ -22,6 +23,7 @@ export function FormScreen<V extends object>({
   ...formProps
 }: FormScreenProps<V>): ReactElement {
   const { t } = useLocalization();
+  const { isLandscape } = useLayout();
   const navigation = useNavigation();
   const [isSaved, setIsSaved] = useState(false);
   const leaveScreen = useEffectEvent(onSaved ?? navigation.goBack);
@@ -35,22 +37,25 @@ export function FormScreen<V extends object>({
 
   return (
     <AppForm {...formProps}>
-      {({ values, isDirty, submitForm }) => (
-        <Screen
-          title={title}
-          subtitle={subtitle}
-          footer={
-            <Button
-              icon="check"
-              label={t('common.save')}
-              isBusy={isSaved}
-              onPress={() => submitForm().then(setIsSaved)}
-            />
-          }>
-          {typeof children === 'function' ? children(values) : children}
-          <DiscardGuard hasChanges={isDirty && !isSaved} />
-        </Screen>
-      )}
+      {({ values, isDirty, submitForm }) => {
+        const saveButton = (
+          <Button
+            icon="check"
+            size={isLandscape ? 'small' : 'medium'}
+            label={t('common.save')}
+            isBusy={isSaved}
+            onPress={() => submitForm().then(setIsSaved)}
+          />
+        );
+        // In landscape, the keyboard and a footer would leave no room for the focused field.
+        const buttonSlot = isLandscape ? { headerActions: saveButton } : { footer: saveButton };
+        return (
+          <Screen title={title} subtitle={subtitle} {...buttonSlot}>
+            {typeof children === 'function' ? children(values) : children}
+            <DiscardGuard hasChanges={isDirty && !isSaved} />
+          </Screen>
+        );
+      }}
     </AppForm>
   );
 }

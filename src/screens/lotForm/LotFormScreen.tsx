@@ -62,8 +62,12 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
                 />
                 <TargetsSection values={values} layer={getLayer(values)} />
                 {!isAreaLot && <LanesSection hasSessions={hasSessions} />}
-                {isAreaLot && !hasMapPane && (
-                  <BoundarySection projectId={project.id} lotId={editor.recordId} />
+                {isAreaLot && (
+                  <BoundarySection
+                    hasSummary={!hasMapPane}
+                    projectId={project.id}
+                    lotId={editor.recordId}
+                  />
                 )}
               </ScrollContent>
               {hasMapPane && (

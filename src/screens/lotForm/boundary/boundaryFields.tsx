@@ -28,8 +28,11 @@ export function BoundaryPane(lotKeys: LotKeys): ReactElement {
   return <BoundaryEditor {...lotKeys} {...useBoundaryField()} />;
 }
 
-/** A summary that opens the editor over the whole screen. */
-export function BoundarySection(lotKeys: LotKeys): ReactElement {
+/** A summary that opens the editor over the whole screen. An open editor lasts through rotation. */
+export function BoundarySection({
+  hasSummary,
+  ...lotKeys
+}: LotKeys & { hasSummary: boolean }): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const { tw } = useTheme();
@@ -42,19 +45,25 @@ export function BoundarySection(lotKeys: LotKeys): ReactElement {
   }
 
   return (
-    <Card>
-      <CardHeading
-        icon="draw-polygon"
-        title={t('boundary.title')}
-        subtitle={hasPoints ? describeBoundary(field.points, localization) : t('boundary.notSet')}
-      />
-      {hasPoints && <BoundaryThumbnail points={field.points} />}
-      <Button
-        variant="tinted"
-        icon="map-location-dot"
-        label={t(hasPoints ? 'boundary.edit' : 'boundary.draw')}
-        onPress={() => setIsEditing(true)}
-      />
+    <>
+      {hasSummary && (
+        <Card>
+          <CardHeading
+            icon="draw-polygon"
+            title={t('boundary.title')}
+            subtitle={
+              hasPoints ? describeBoundary(field.points, localization) : t('boundary.notSet')
+            }
+          />
+          {hasPoints && <BoundaryThumbnail points={field.points} />}
+          <Button
+            variant="tinted"
+            icon="map-location-dot"
+            label={t(hasPoints ? 'boundary.edit' : 'boundary.draw')}
+            onPress={() => setIsEditing(true)}
+          />
+        </Card>
+      )}
       {isEditing && (
         <Overlay onClose={closeEditor}>
           <OverlayHost>
@@ -78,7 +87,7 @@ export function BoundarySection(lotKeys: LotKeys): ReactElement {
           </OverlayHost>
         </Overlay>
       )}
-    </Card>
+    </>
   );
 }
 
