@@ -1,6 +1,8 @@
 export type VibrationMode = 'vibration' | 'oscillation' | 'static';
 export type Gear = 'forward' | 'reverse';
 
+export const KMH_PER_METRE_PER_MS = 3600;
+
 /** Below this speed the machine is stationary and covers no cell. */
 export const MIN_MOVING_SPEED_KMH = 0.5;
 

@@ -1,3 +1,4 @@
+import type { CollectionName } from '../domain/records';
 import type { Unsubscribe } from '../platform/subscription';
 import type { AccountStorage } from './accountStorage';
 
@@ -9,7 +10,7 @@ type RemoveFile = (recordId: string) => Promise<void>;
  */
 export function startFileCleanup(
   { repository, keyValueStore }: Pick<AccountStorage, 'repository' | 'keyValueStore'>,
-  collection: 'sessions' | 'lots',
+  collection: CollectionName,
   removeFile: RemoveFile,
 ): Unsubscribe {
   const keyPrefix = `pendingFileRemovals/${collection}/`;

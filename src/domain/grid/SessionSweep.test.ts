@@ -93,6 +93,15 @@ describe('antenna offset', () => {
     expect(grid.getCoveredBounds()).toMatchObject({ minY: 32, maxY: 52 });
   });
 
+  it.each([0, 30])('does not amplify direction noise on a track that turns by %d°', turnDeg => {
+    const legs = THREE_PASSES.map(leg => ({ ...leg, turnDeg: Math.sign(leg.distanceM) * turnDeg }));
+    const track = generateTrack(legs, { bearingDeg: 37, getPositionError: createNoise(0.025) });
+    const { summary } = sweepSamples(overrideFields(track, { headingDeg: null }), {
+      antennaOffsetM: 2,
+    });
+    expect(summary.passesMetPct).toBeGreaterThan(88);
+  });
+
   it('changes sides when the driver corrects the gear', () => {
     const samples = overrideFields(generateTrack(STRAIGHT), { gear: 'reverse' }, 50);
     expect(sweepSamples(samples, { antennaOffsetM: 2 }).grid.getCoveredBounds().maxY).toBe(68);

@@ -1,8 +1,8 @@
-import type { Point } from '../geometry/types';
+import type { LatLng, Point } from '../geometry/types';
 import { getValidStiffness, type Sample } from '../sample';
 import { calculateUnrolledWidthMm } from './cellArea';
 import { encodeStiffness, encodeTemperature, NOT_MEASURED, SPEED_SCALE } from './cellEncoding';
-import { advanceDrum, type DrumLayout, type DrumState } from './drumSwath';
+import { advanceDrum, createDrumState, type DrumLayout, type DrumState } from './drumSwath';
 import { createRectangle } from './lotGeometry';
 import { rasterizeSwath } from './rasterizeSwath';
 import {
@@ -45,13 +45,19 @@ export function createSweepState(settings: SweepSettings): SweepState {
     settings,
     previousPositionMs: 0,
     travel: createTravelState(),
-    drum: { forward: null, gearMismatchM: 0 },
+    drum: createDrumState(),
     recentCells: createRecentCells(),
   };
 }
 
 export function isGap(sample: Sample, intervalMs: number): boolean {
   return sample.isSegmentStart || intervalMs > MAX_SAMPLE_INTERVAL_MS || intervalMs < 0;
+}
+
+/** Some receivers report 0° N, 0° E when they have no fix. */
+function hasPosition(sample: Sample): sample is Sample & LatLng {
+  const { lat, lng } = sample;
+  return lat !== null && lng !== null && (lat !== 0 || lng !== 0);
 }
 
 /** Converts the samples of one session to passes over cells. It updates `state` in place. */
@@ -74,13 +80,12 @@ export class SessionSweep {
   }
 
   /** On lane lots x is 0, so that a lane change is no displacement. */
-  locateSample({ lat, lng, laneDistanceM }: Sample): Point | null {
-    if (this.geometry.mode === 'lane') {
-      return laneDistanceM === null ? null : { x: 0, y: laneDistanceM };
+  locateSample(sample: Sample): Point | null {
+    const { geometry } = this;
+    if (geometry.mode === 'area') {
+      return hasPosition(sample) ? geometry.projectLocation(sample) : null;
     }
-    // Receivers without a fix report 0° N, 0° E.
-    const hasPosition = lat !== null && lng !== null && (lat !== 0 || lng !== 0);
-    return hasPosition ? this.geometry.projectLocation({ lat, lng }) : null;
+    return sample.laneDistanceM === null ? null : { x: 0, y: sample.laneDistanceM };
   }
 
   /** `point` is the result of `locateSample`. */

@@ -3,35 +3,38 @@ import type { Point } from '../geometry/types';
 import type { MachineSettings } from '../records';
 import type { Sample } from '../sample';
 import type { TravelStep } from './travelSteps';
+import { addTurn, createTurnFilter, type TurnFilter } from './turnFilter';
 
-/** Cosine of the largest rotation that a machine makes in one step. */
-const MIN_ROTATION_COSINE = 0.5;
+/** A machine cannot turn further in one step, so the drum does not sweep such a rotation. */
+const MAX_TURN_RAD = Math.PI / 3;
 /** Around a reversal, the gear and the displacement disagree for a shorter distance than this. */
 const MAX_GEAR_MISMATCH_M = 2;
 
 export type DrumLayout = Pick<MachineSettings, 'drumWidthM' | 'antennaOffsetM'>;
 
 export interface DrumState {
-  /** Unit vector toward the front of the machine. It does not flip in reverse gear. */
-  forward: Point | null;
-  /** The distance for which the gear has contradicted `forward`. */
+  /** Measured direction of the machine's front, clockwise from north. Reverse gear does not flip it. */
+  bearingRad: number | null;
+  turnFilter: TurnFilter;
+  /** The smoothed `bearingRad` as a unit vector. */
+  forward: Point;
+  /** The distance for which the gear has contradicted `bearingRad`. */
   gearMismatchM: number;
 }
 
-function calculateDotProduct(first: Point, second: Point): number {
-  return first.x * second.x + first.y * second.y;
+export function createDrumState(): DrumState {
+  return {
+    bearingRad: null,
+    turnFilter: createTurnFilter(),
+    forward: { x: 0, y: 1 },
+    gearMismatchM: 0,
+  };
 }
 
-function negateVector({ x, y }: Point): Point {
-  return { x: -x, y: -y };
-}
-
-function getAxis(step: TravelStep, headingDeg: number | null): Point {
-  if (headingDeg === null) {
-    return step.direction;
-  }
-  const headingRad = headingDeg * RADIANS_PER_DEGREE;
-  return { x: Math.sin(headingRad), y: Math.cos(headingRad) };
+/** The smallest rotation from `bearingRad` to either end of an axis. */
+function calculateTurnRad(bearingRad: number, axisRad: number): number {
+  const differenceRad = axisRad - bearingRad;
+  return differenceRad - Math.PI * Math.round(differenceRad / Math.PI);
 }
 
 function createSwath(
@@ -63,20 +66,29 @@ export function advanceDrum(
   { headingDeg, gear }: Sample,
   layout: DrumLayout,
 ): Point[] {
-  const previousForward = state.forward;
-  const axis = getAxis(step, headingDeg);
-  const cosine = calculateDotProduct(axis, previousForward ?? step.direction);
-  let forward = cosine < 0 ? negateVector(axis) : axis;
-  let startForward =
-    step.isConnected && Math.abs(cosine) >= MIN_ROTATION_COSINE ? previousForward : null;
-
-  const isMovingBackward = calculateDotProduct(forward, step.direction) < 0;
+  const { direction, lengthM } = step;
+  const travelRad = Math.atan2(direction.x, direction.y);
+  const axisRad = headingDeg === null ? travelRad : headingDeg * RADIANS_PER_DEGREE;
+  const previousBearingRad = state.bearingRad ?? travelRad;
+  const turnRad = calculateTurnRad(previousBearingRad, axisRad);
+  const isMovingBackward = Math.cos(previousBearingRad + turnRad - travelRad) < 0;
   const contradictsGear = gear !== null && isMovingBackward !== (gear === 'reverse');
-  if (contradictsGear && (startForward === null || state.gearMismatchM > MAX_GEAR_MISMATCH_M)) {
-    forward = negateVector(forward);
-    startForward = null;
+  state.gearMismatchM = contradictsGear ? state.gearMismatchM + lengthM : 0;
+  const isContinuous =
+    step.isConnected &&
+    Math.abs(turnRad) <= MAX_TURN_RAD &&
+    state.gearMismatchM <= MAX_GEAR_MISMATCH_M + lengthM;
+
+  state.bearingRad = previousBearingRad + turnRad;
+  if (isContinuous) {
+    addTurn(state.turnFilter, turnRad, isMovingBackward ? -lengthM : lengthM);
+  } else {
+    state.bearingRad += contradictsGear ? Math.PI : 0;
+    state.gearMismatchM = 0;
+    state.turnFilter = createTurnFilter();
   }
-  state.gearMismatchM = contradictsGear && startForward ? state.gearMismatchM + step.lengthM : 0;
-  state.forward = forward;
-  return createSwath(step, startForward ?? forward, forward, layout);
+  const previousForward = state.forward;
+  const smoothedRad = state.bearingRad - state.turnFilter.lagRad;
+  state.forward = { x: Math.sin(smoothedRad), y: Math.cos(smoothedRad) };
+  return createSwath(step, isContinuous ? previousForward : state.forward, state.forward, layout);
 }

@@ -1,6 +1,6 @@
 import { calculateDistance } from '../geometry/polygon';
 import type { Point } from '../geometry/types';
-import { MIN_MOVING_SPEED_KMH, type Sample } from '../sample';
+import { KMH_PER_METRE_PER_MS, MIN_MOVING_SPEED_KMH, type Sample } from '../sample';
 
 const MIN_STEP_LENGTH_M = 0.25;
 const STEP_TOLERANCE_M = 1;
@@ -12,7 +12,6 @@ const MAX_PENDING_DISTANCE_M = 5;
 const MAX_STATIONARY_DRIFT_M = 0.5;
 /** Bounds the length of a step when a speed reading is invalid. */
 const MAX_SPEED_KMH = 100;
-const KMH_PER_METRE_PER_MS = 3600;
 
 /** A straight movement of the antenna that the drum sweeps. */
 export interface TravelStep {

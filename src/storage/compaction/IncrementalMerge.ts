@@ -1,6 +1,7 @@
 import type { SampleStore } from '../samples/types';
 import type { LotInputs } from './lotInputs';
 import {
+  compareKeys,
   createEmptySnapshot,
   isKeyBefore,
   type MergeKey,
@@ -40,7 +41,7 @@ export class IncrementalMerge {
     const { inputs } = this.merger;
     const entries = Array.from(this.checkpointsBySessionId)
       .filter(([, checkpoint]) => isKeyBefore(checkpoint.position, lateKey))
-      .sort(([, first], [, second]) => (isKeyBefore(first.position, second.position) ? 1 : -1));
+      .sort(([, first], [, second]) => compareKeys(second.position, first.position));
     const snapshot = entries.length > 0 ? entries[0][1] : createEmptySnapshot(inputs);
     return new IncrementalMerge(this.sampleStore, inputs, snapshot, new Map(entries));
   }

@@ -5,6 +5,7 @@ import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { SampleStore } from '../samples/types';
 import type { LotInputs } from './lotInputs';
 import {
+  compareKeys,
   isKeyBefore,
   type MergeKey,
   type MergePosition,
@@ -17,22 +18,20 @@ const SLICE_SAMPLE_COUNT = 250;
 /** Not 0, so that a seek can stop between the two samples around a gap. */
 export const GAP_TIMELINE_MS = 1;
 
-function findEarliest<T extends MergeKey>(keys: readonly T[], ignoredKey: T | null): T | null {
-  let earliest: T | null = null;
-  for (const key of keys) {
-    if (key !== ignoredKey && (earliest === null || isKeyBefore(key, earliest))) {
-      earliest = key;
-    }
-  }
-  return earliest;
+/** A part of the timeline without a gap. */
+export interface TimelineSegment {
+  /** Of its first sample. */
+  timelineMs: number;
+  /** Unix time minus timeline time. */
+  offsetMs: number;
 }
 
 /** Adds the samples of all sessions of a lot to a copy of a snapshot, in time order. */
 export class SampleMerger {
   readonly lotDigest: number;
   readonly accumulator: LotAccumulator;
-  /** The first position of the timeline and the first one after each gap that this merger passed. */
-  readonly timelineStarts: Pick<MergePosition, 'timestampMs' | 'timelineMs'>[] = [];
+  /** Those that this merger has passed. */
+  readonly timelineSegments: TimelineSegment[] = [];
   readonly sources: SampleSource[] = [];
   position: MergePosition | null;
   private readonly startPositionsById: MergeSnapshot['sourcePositionsById'];
@@ -78,7 +77,7 @@ export class SampleMerger {
     const lateSources = this.sources.filter(
       source => source.hasSample() && isKeyBefore(source, this.position),
     );
-    return findEarliest(lateSources, null);
+    return lateSources.sort(compareKeys)[0] ?? null;
   }
 
   /** Resolves to whether `applySlice` has a sample to add. */
@@ -99,16 +98,27 @@ export class SampleMerger {
    */
   applySlice(maxTimelineMs = Infinity): boolean {
     const sources = this.listReadySources();
-    let source = findEarliest(sources, null);
-    let nextSource = findEarliest(sources, source);
-    for (let count = 0; count < SLICE_SAMPLE_COUNT && source?.hasSample(); count++) {
-      if (nextSource !== null && isKeyBefore(nextSource, source)) {
-        source = nextSource;
-        nextSource = findEarliest(sources, source);
-      }
-      if (!this.applySample(source, maxTimelineMs)) {
+    let remainingCount = SLICE_SAMPLE_COUNT;
+    while (remainingCount > 0 && sources[0]?.hasSample()) {
+      const [source, nextSource] = sources.sort(compareKeys);
+      const timelineMs = this.getTimelineMs(source);
+      if (timelineMs > maxTimelineMs) {
         return false;
       }
+      const offsetMs = source.timestampMs - timelineMs;
+      if (offsetMs !== this.timelineSegments.at(-1)?.offsetMs) {
+        this.timelineSegments.push({ timelineMs, offsetMs });
+      }
+      const endMs = Math.min(nextSource?.timestampMs ?? Infinity, maxTimelineMs + offsetMs);
+      const { sampleCount, lastSample, timestampMs } = source.applyRun(endMs, remainingCount);
+      const { sessionId } = source;
+      this.position = {
+        timestampMs,
+        sessionId,
+        sample: lastSample,
+        timelineMs: timestampMs - offsetMs,
+      };
+      remainingCount -= sampleCount;
     }
     return true;
   }
@@ -144,20 +154,14 @@ export class SampleMerger {
     return this.sources.filter(source => source.hasSample() && !isKeyBefore(source, this.position));
   }
 
-  private applySample(source: SampleSource, maxTimelineMs: number): boolean {
-    const { position } = this;
-    const { timestampMs, sessionId } = source;
-    const intervalMs = position === null ? Infinity : timestampMs - position.timestampMs;
-    const isAfterGap = intervalMs > MAX_SAMPLE_INTERVAL_MS;
-    const stepMs = isAfterGap ? GAP_TIMELINE_MS : intervalMs;
-    const timelineMs = position === null ? 0 : position.timelineMs + stepMs;
-    if (timelineMs > maxTimelineMs) {
-      return false;
+  private getTimelineMs({ timestampMs }: MergeKey): number {
+    if (this.position === null) {
+      return 0;
     }
-    if (isAfterGap) {
-      this.timelineStarts.push({ timestampMs, timelineMs });
-    }
-    this.position = { timestampMs, sessionId, timelineMs, sample: source.applySample() };
-    return true;
+    const intervalMs = timestampMs - this.position.timestampMs;
+    return (
+      this.position.timelineMs +
+      (intervalMs > MAX_SAMPLE_INTERVAL_MS ? GAP_TIMELINE_MS : intervalMs)
+    );
   }
 }

@@ -1,8 +1,16 @@
+import { MAX_SAMPLE_INTERVAL_MS } from '../../domain/grid/SessionSweep';
 import type { Sample } from '../../domain/sample';
 import type { SessionAccumulator } from '../../domain/summary/LotAccumulator';
 import { FIRST_SAMPLE_CURSOR } from '../samples/sampleStore';
 import type { SampleCursor, SampleStore } from '../samples/types';
 import type { MergeKey, SourcePosition } from './mergeSnapshot';
+
+interface SampleRun {
+  sampleCount: number;
+  lastSample: Sample;
+  /** Of the merge key of `lastSample`. */
+  timestampMs: number;
+}
 
 /** One session in a merge. As a `MergeKey` it stands for its next sample. */
 export class SampleSource implements MergeKey {
@@ -53,15 +61,25 @@ export class SampleSource implements MergeKey {
     }
   }
 
-  /** Adds the next sample to the accumulator and returns it. Requires `hasSample`. */
-  applySample(): Sample {
-    const sample = this.samples[this.sampleIndex++];
-    this.accumulator.addSample(sample);
-    const nextSample: Sample | undefined = this.samples[this.sampleIndex];
-    if (nextSample !== undefined && nextSample.timestampMs > this.timestampMs) {
-      this.timestampMs = nextSample.timestampMs;
+  /** Adds the next sample, which must exist, and those that follow it without a gap before `endMs`. */
+  applyRun(endMs: number, maxSampleCount: number): SampleRun {
+    const { samples, sampleIndex: startIndex } = this;
+    const { addSample } = this.accumulator;
+    const endIndex = Math.min(samples.length, startIndex + maxSampleCount);
+    let { timestampMs } = this;
+    let index = startIndex;
+    addSample(samples[index++]);
+    for (; index < endIndex; index++) {
+      const sampleMs = samples[index].timestampMs;
+      if (sampleMs >= endMs || sampleMs - timestampMs > MAX_SAMPLE_INTERVAL_MS) {
+        break;
+      }
+      timestampMs = Math.max(timestampMs, sampleMs);
+      addSample(samples[index]);
     }
-    return sample;
+    this.sampleIndex = index;
+    this.timestampMs = Math.max(timestampMs, samples[index]?.timestampMs ?? 0);
+    return { sampleCount: index - startIndex, lastSample: samples[index - 1], timestampMs };
   }
 
   getPosition(): SourcePosition {

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import { shallow } from 'zustand/vanilla/shallow';
+import { isSessionExcluded } from '../../domain/isSessionExcluded';
 import type { Lot, Session } from '../../domain/records';
 import { getSweepSettings } from '../../domain/summary/LotAccumulator';
 import { calculateChecksum } from '../blocks/checksum';
@@ -42,7 +43,7 @@ export function readLotInputs(repository: RecordRepository, lotId: string): LotI
   const exclusions = repository.listChildRecords('sessionExclusions', lotId);
   const sessions = repository
     .listChildRecords('sessions', lotId)
-    .filter(session => !exclusions.some(exclusion => exclusion.sessionId === session.id))
+    .filter(session => !isSessionExcluded(session, exclusions))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
   return { lot, lotDigest: calculateLotDigest(lot), sessions };
 }

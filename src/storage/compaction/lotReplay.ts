@@ -5,7 +5,7 @@ import type { SampleStore } from '../samples/types';
 import type { LotInputs } from './lotInputs';
 import { calculateProgressRatio, getTotalByteCount } from './mergeProgress';
 import { createEmptySnapshot, type MergeSnapshot } from './mergeSnapshot';
-import { GAP_TIMELINE_MS, SampleMerger } from './SampleMerger';
+import { GAP_TIMELINE_MS, SampleMerger, type TimelineSegment } from './SampleMerger';
 import type { LotReplay, ReplayFrame } from './types';
 
 /** A seek merges at most this fraction of the samples. Each checkpoint holds its changed tiles. */
@@ -20,7 +20,7 @@ interface ReplayOptions {
 
 interface Timeline {
   durationMs: number;
-  starts: SampleMerger['timelineStarts'];
+  segments: TimelineSegment[];
   /** In time order. The first one is empty. */
   checkpoints: MergeSnapshot[];
 }
@@ -51,20 +51,22 @@ async function buildTimeline({
   }
   return {
     durationMs: merger.position?.timelineMs ?? 0,
-    starts: merger.timelineStarts,
+    segments: merger.timelineSegments,
     checkpoints,
   };
 }
 
-function findTimelineMs({ starts, durationMs }: Timeline, timestampMs: number): number {
-  const startIndex = starts.filter(start => start.timestampMs <= timestampMs).length - 1;
-  if (startIndex < 0) {
-    return 0;
-  }
-  const start = starts[startIndex];
-  const isLast = startIndex === starts.length - 1;
-  const endMs = isLast ? durationMs : starts[startIndex + 1].timelineMs - GAP_TIMELINE_MS;
-  return Math.min(start.timelineMs + timestampMs - start.timestampMs, endMs);
+function findTimelineMs({ segments, durationMs }: Timeline, timestampMs: number): number {
+  const startedCount = segments.filter(
+    ({ timelineMs, offsetMs }) => timelineMs + offsetMs <= timestampMs,
+  ).length;
+  const endMs =
+    startedCount < segments.length
+      ? segments[startedCount].timelineMs - GAP_TIMELINE_MS
+      : durationMs;
+  return startedCount === 0
+    ? 0
+    : Math.min(timestampMs - segments[startedCount - 1].offsetMs, endMs);
 }
 
 export async function openLotReplay(options: ReplayOptions): Promise<LotReplay> {

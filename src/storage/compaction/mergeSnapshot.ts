@@ -40,6 +40,10 @@ export function isKeyBefore(first: MergeKey | null, second: MergeKey | null): bo
     : first.timestampMs < second.timestampMs;
 }
 
+export function compareKeys(first: MergeKey | null, second: MergeKey | null): number {
+  return isKeyBefore(first, second) ? -1 : 1;
+}
+
 export function createEmptySnapshot({ lot, lotDigest }: LotInputs): MergeSnapshot {
   const accumulator = new LotAccumulator(createLotContext(lot));
   return { lotDigest, accumulator, position: null, sourcePositionsById: {} };

@@ -28,7 +28,7 @@ const sampleArbitrary = fc.record({
 });
 
 function encodeAndDecode(samples) {
-  return decodeSamples(encodeSamples(samples));
+  return decodeSamples([encodeSamples(samples)]);
 }
 
 it('keeps every value that has the stored resolution', () => {

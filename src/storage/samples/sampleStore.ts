@@ -12,7 +12,7 @@ import type { SampleBatch, SampleCursor, SampleReader, SampleStore } from './typ
 
 /** Small, because a merge holds the first batch of every session of a lot in memory. */
 const FIRST_CHUNK_BYTE_COUNT = 4 * 1024;
-const CHUNK_BYTE_COUNT = 32 * 1024;
+const CHUNK_BYTE_COUNT = 16 * 1024;
 
 export const FIRST_SAMPLE_CURSOR: SampleCursor = { block: FIRST_BLOCK_CURSOR, sampleOffset: 0 };
 
@@ -38,7 +38,7 @@ async function readFileSamples(
     nextCursor: block,
     tail,
   } = await readBlocks(file, cursor.block, chunkByteCount);
-  const samples = payloads.flatMap(decodeSamples);
+  const samples = decodeSamples(payloads);
   const nextCursor = { block, sampleOffset: Math.max(0, cursor.sampleOffset - samples.length) };
   if (payloads.length > 0 && samples.length <= cursor.sampleOffset) {
     return readFileSamples(file, nextCursor, isFileComplete);
@@ -91,7 +91,7 @@ export function createSampleStore(options: SampleStoreOptions): SampleStore {
       return readSamples(sessionId, batch.nextCursor);
     }
     // Encoding quantizes the buffered samples, so that the live grid equals a rebuild.
-    const bufferedSamples = decodeSamples(encodeSamples(samples.slice(sampleOffset)));
+    const bufferedSamples = decodeSamples([encodeSamples(samples.slice(sampleOffset))]);
     const nextCursor = { block, sampleOffset: sampleOffset + bufferedSamples.length };
     return { ...batch, samples: bufferedSamples, nextCursor };
   }

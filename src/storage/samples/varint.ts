@@ -11,21 +11,28 @@ export function appendVarint(bytes: number[], value: number): void {
   bytes.push(remainder);
 }
 
-export function decodeVarints(bytes: Uint8Array): number[] {
+export interface VarintReader {
+  hasVarint(): boolean;
+  /** Returns 0 after the last varint. */
+  readVarint(): number;
+}
+
+export function createVarintReader(bytes: Uint8Array): VarintReader {
   const byteCount = bytes.length;
-  const values = new Array<number>(byteCount);
-  let valueCount = 0;
   let offset = 0;
-  while (offset < byteCount) {
-    let byte = bytes[offset++];
-    const isNegative = byte & 1;
-    let magnitude = (byte & 0x7f) >> 1;
-    for (let factor = 0x40; byte > 0x7f && offset < byteCount; factor *= 0x80) {
-      byte = bytes[offset++];
-      magnitude += (byte & 0x7f) * factor;
-    }
-    values[valueCount++] = isNegative ? -1 - magnitude : magnitude;
-  }
-  values.length = valueCount;
-  return values;
+  return {
+    hasVarint: () => offset < byteCount,
+    readVarint() {
+      const firstByte = bytes[offset++] | 0;
+      if (firstByte < CONTINUATION_BIT) {
+        return firstByte & 1 ? ~(firstByte >> 1) : firstByte >> 1;
+      }
+      let magnitude = (firstByte & 0x7f) >> 1;
+      for (let factor = 0x40, byte = firstByte; byte >= CONTINUATION_BIT; factor *= 0x80) {
+        byte = bytes[offset++];
+        magnitude += (byte & 0x7f) * factor;
+      }
+      return firstByte & 1 ? -1 - magnitude : magnitude;
+    },
+  };
 }
