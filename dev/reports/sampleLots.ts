@@ -6,7 +6,6 @@ import type { Lot } from '../../src/domain/records';
 import type { AccountStorage } from '../../src/storage/accountStorage';
 import {
   ASPHALT_LOT_OVERRIDES,
-  COMPACTOR_SETTINGS,
   getSitePosition,
   LANE_LOT_OVERRIDES,
   seedLot,
@@ -14,6 +13,7 @@ import {
 import { overrideRules, seedMeasuredSpotTests } from '../fixtures/resultFixtures';
 import { seedSession } from '../fixtures/sessionFixtures';
 import { generateSimulatedSamples, seedSimulatedSession } from '../simulator/seedSimulatedSession';
+import { SIMULATED_ROLLERS } from '../simulator/simulatedMachines';
 
 const GNSS_SAMPLE_OVERRIDES = {
   accuracyM: 0.8,
@@ -67,9 +67,7 @@ async function seedUnmeasuredLot(storage: AccountStorage): Promise<Lot> {
     ...GNSS_SAMPLE_OVERRIDES,
   }));
   await seedSession(storage, lot, samples, {
-    ...COMPACTOR_SETTINGS,
-    name: 'Tandem 2',
-    type: 'tandem',
+    ...SIMULATED_ROLLERS.tandem.settings,
     dataSource: 'gnssReceiver',
     stiffnessUnit: null,
   });

@@ -6,10 +6,10 @@ import { paginateSections, type Section } from './layout/pagination';
 import { createAbortableSlicer, type TaskControls } from './longTask';
 import type { ReportContext, ReportIssue } from './reportContext';
 import type { ReportInputs } from './reportInputs';
+import { createBoundarySection } from './sections/boundarySection';
 import { createCalibrationSection } from './sections/calibrationSection';
 import { layoutCoverPage } from './sections/coverPage';
 import { createDefinitionsSection } from './sections/definitionsSection';
-import { createBoundarySection } from './sections/boundarySection';
 import { createMapsSection } from './sections/mapsSection';
 import { createPageFrame, createSectionHeading, renderDocument } from './sections/pageFrame';
 import { createRemarksSection } from './sections/remarksSection';
@@ -30,14 +30,14 @@ export interface ReportOptions extends TaskControls, Omit<ReportIssue, 'issuedAt
 
 async function createSections(
   context: ReportContext,
-  hasCoverNotes: boolean,
+  isCoverFull: boolean,
   onMapProgress: (progressRatio: number) => void,
 ): Promise<Section[]> {
   const sectionFactories = [
-    () => createSummarySection(context, !hasCoverNotes),
+    () => createSummarySection(context, isCoverFull),
     createChecksSection,
     createWeakAreasSection,
-    () => createMapsSection(context, onMapProgress),
+    () => createMapsSection(context, isCoverFull, onMapProgress),
     createStiffnessSection,
     createCalibrationSection,
     createSessionsSection,
@@ -58,9 +58,22 @@ export async function buildReportHtml(
   inputs: ReportInputs,
   options: ReportOptions,
 ): Promise<string> {
-  const { clock, localization, thresholds, revisionNumber, authorName, onProgress } = options;
+  const {
+    clock,
+    localization,
+    thresholds,
+    revisionNumber,
+    authorName,
+    hasMissingSamples,
+    onProgress,
+  } = options;
   const yieldWhenDue = createAbortableSlicer(clock, options.signal);
-  const issue = { revisionNumber, authorName, issuedAtMs: clock.getUnixTimeMs() };
+  const issue = {
+    revisionNumber,
+    authorName,
+    hasMissingSamples,
+    issuedAtMs: clock.getUnixTimeMs(),
+  };
   const analysis = await analyzeCells(inputs.compaction, yieldWhenDue);
   const context = { ...analysis, inputs, localization, issue, thresholds, yieldWhenDue };
   onProgress?.(ANALYSIS_PROGRESS_RATIO);
@@ -68,7 +81,7 @@ export async function buildReportHtml(
   const frame = createPageFrame(context);
   await yieldWhenDue();
   const cover = await layoutCoverPage(frame.contentSize, context);
-  const sections = await createSections(context, cover.hasNotes, mapRatio =>
+  const sections = await createSections(context, cover.isFull, mapRatio =>
     onProgress?.(COVER_PROGRESS_RATIO + (1 - COVER_PROGRESS_RATIO) * mapRatio),
   );
   const pages = await paginateSections(sections, {

@@ -10,6 +10,8 @@ export interface ReportIssue {
   revisionNumber: number | null;
   authorName: string;
   issuedAtMs: number;
+  /** True while samples of a completed session are not on this device. */
+  hasMissingSamples?: boolean;
 }
 
 /** The argument of every section. */

@@ -11,11 +11,12 @@ export const report: typeof english = {
   checksum: 'Rollmap · Datenprüfsumme {{digest}}',
   continued: '{{title}} (Fortsetzung)',
   notesReference: 'Für dieses Ergebnis gelten die Hinweise auf Seite 2.',
+  incomplete: 'Unvollständig: Ein Teil der Messungen lag auf diesem Gerät noch nicht vor.',
   number: 'Nr.',
   recording: 'Aufzeichnung',
   regression: 'Regression',
   stiffnessEvaluation: 'Auswertung der Steifigkeit',
-  sessions: 'Aufzeichnungen und Maschinen',
+  sessions: 'Messfahrten und Maschinen',
   excludedSession: 'Ausgeschlossen: {{reason}}',
   identity: {
     client: 'Auftraggeber',
@@ -41,14 +42,17 @@ export const report: typeof english = {
   map: {
     title: 'Karten',
     north: 'N',
+    targetMissed: 'Soll verfehlt',
+    tooFewPasses: 'Übergänge fehlen',
+    omitted: 'Nicht gemessen und daher ohne Karte: {{viewNames}}.',
     notRolled: 'Nicht gewalzt',
     weakArea: 'Schwachstelle',
-    spotTest: 'Einzelversuch',
+    spotTest: 'Einzelprüfung',
     laneDistances: 'Strecke ab der Startlinie. Spurbreiten nicht maßstäblich.',
     stripDistances: 'Strecke entlang des Loses ab {{location}}',
   },
   boundary: { title: 'Losgrenze', corner: 'Ecke', coordinates: 'Breite, Länge' },
-  remarks: { title: 'Bemerkungen', project: 'Projektnotizen', trainer: 'Kommentare zur Schulung' },
+  remarks: { title: 'Bemerkungen', project: 'Projektnotizen' },
   definitions: reportDefinitions,
   screen: {
     title: 'Bericht',
@@ -59,13 +63,7 @@ export const report: typeof english = {
     create: 'PDF erstellen und teilen',
     creating: 'PDF wird erstellt …',
     buildingPreview: 'Vorschau wird erstellt …',
-    stillRecording: 'Dieses Los wird noch aufgezeichnet',
-    stillRecordingDetail: 'Enthalten ist nur die bisherige Arbeit.',
-    stillDownloading: 'Messungen werden noch geladen',
-    stillDownloadingDetail:
-      'Die Werte sind unvollständig. Bleiben Sie online, bis alles geladen ist.',
-    createFailed: 'Das PDF konnte nicht erstellt werden',
-    createFailedDetail: 'Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+    stillRecording: 'Die Aufzeichnung läuft noch. Enthalten ist nur die bisherige Arbeit.',
   },
   list: {
     emptyTitle: 'Noch keine Berichte',
@@ -108,7 +106,7 @@ export const report: typeof english = {
     csv: {
       title: 'Messungen',
       description:
-        'Eine Zeile je Messung mit Zeit, Position und allen Maschinenwerten. Ausgeschlossene Aufzeichnungen sind markiert.',
+        'Eine Zeile je Messung mit Zeit, Position und allen Maschinenwerten. Ausgeschlossene Messfahrten sind markiert.',
       size_one: 'CSV · {{formattedCount}} Zeile',
       size_other: 'CSV · {{formattedCount}} Zeilen',
       action: 'CSV teilen',

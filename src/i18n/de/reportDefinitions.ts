@@ -8,7 +8,7 @@ export const reportDefinitions: typeof english = {
   },
   segment: {
     term: 'Zelle',
-    text: 'Jede Spur ist in Zellen von {{cellSize}} Länge unterteilt. Die Spur wird auf der Walze gewählt, die Strecke folgt aus Geschwindigkeit und Zeit. Ist eine Spur breiter als die Bandage, zählt nur die Bandagenbreite als gewalzt.',
+    text: 'Jede Spur ist in Zellen von {{cellSize}} Länge unterteilt. Die Spur wird auf der Walze gewählt, die Strecke folgt aus Tempo und Zeit. Ist eine Spur breiter als die Bandage, zählt nur die Bandagenbreite als gewalzt.',
   },
   pass: {
     term: 'Übergang',
@@ -19,7 +19,7 @@ export const reportDefinitions: typeof english = {
     text: 'Der Verdichtungsmesswert der Walze beim letzten Übergang mit gültigem Messwert. Der Wert 0 und Werte im statischen Betrieb sind ungültig. Steifigkeit ist keine Dichte.',
   },
   change: {
-    term: 'Steifigkeitsänderung',
+    term: 'Steifigkeitszuwachs',
     text: 'Die Differenz zwischen dem letzten und dem ersten gültigen Messwert einer Zelle, in Prozent des ersten. Dafür sind gültige Messwerte aus zwei Übergängen nötig.',
   },
   temperature: {
@@ -32,7 +32,7 @@ export const reportDefinitions: typeof english = {
   },
   statistics: {
     term: 'Statistik',
-    text: 'Steifigkeit, Übergänge und Temperatur beziehen sich auf die gewalzten Zellen. Geschwindigkeit, Frequenz, Amplitude und Sprungbetrieb beziehen sich auf die Messungen während der Fahrt im Los, die letzten drei ohne statischen Betrieb. Pausen und Verbindungsausfälle zählen nicht zur Aufzeichnungsdauer.',
+    text: 'Steifigkeit, Übergänge und Temperatur beziehen sich auf die gewalzten Zellen. Tempo, Frequenz, Amplitude und Sprung beziehen sich auf die Messungen während der Fahrt im Los, die letzten drei ohne statischen Betrieb. Pausen und Verbindungsausfälle zählen nicht zur Messdauer.',
   },
   notMeasured: {
     term: 'Nicht gemessen',
@@ -44,11 +44,11 @@ export const reportDefinitions: typeof english = {
   },
   positions: {
     term: 'Position und Zeit',
-    text: 'Koordinaten sind Breite und Länge in WGS 84. Die Positionsgenauigkeit ist der Median der Schätzwerte des Empfängers. Zeiten gelten in der Zeitzone {{timeZone}}.',
+    text: 'Koordinaten sind Breite und Länge in WGS 84. Die Lagegenauigkeit ist der Median der Schätzwerte des Empfängers. Zeiten gelten in der Zeitzone {{timeZone}}.',
   },
   checksum: {
     term: 'Datenprüfsumme',
-    text: 'Berichte mit gleicher Prüfsumme beruhen auf denselben Losdaten, Sollwerten, Aufzeichnungen und Einzelversuchen. Sie ist keine digitale Signatur.',
+    text: 'Berichte mit gleicher Prüfsumme beruhen auf denselben Losdaten, Sollwerten, Messfahrten und Einzelprüfungen. Sie ist keine digitale Signatur.',
   },
   scope: {
     term: 'Geltung',

@@ -1,4 +1,5 @@
 import type { SampleStore } from '../../storage/samples/types';
+import type { LotResults } from '../figures/types';
 import type { ReportInputs } from '../reportInputs';
 
 export interface ExportOutput {
@@ -10,6 +11,6 @@ export interface ExportOutput {
 export interface Exporter {
   fileNameSuffix: string;
   mimeType: string;
-  countItems(inputs: ReportInputs): number;
+  countItems(results: LotResults): number;
   writeContent(output: ExportOutput, inputs: ReportInputs, sampleStore: SampleStore): Promise<void>;
 }

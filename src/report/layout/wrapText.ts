@@ -1,19 +1,20 @@
 import REPORT_FONTS from '../../../assets/fonts/reportFonts.json';
 import { PRINT_TEXT_STYLES, type PrintTextVariant } from './textStyles';
 
-// Upper estimates for the characters that a system font draws. Symbols, emoji and CJK are wide.
-const FIRST_WIDE_CHARACTER = '\u2000';
-const FALLBACK_WIDTH_EM = 1;
-const WIDE_FALLBACK_WIDTH_EM = 1.4;
+// Upper estimates for the characters that a system font draws.
+const FALLBACK_LETTER_WIDTH_EM = 1.1;
+const FALLBACK_SYMBOL_WIDTH_EM = 1.4;
+
+function estimateWidthEm(character: string): number {
+  return /\p{L}/u.test(character) ? FALLBACK_LETTER_WIDTH_EM : FALLBACK_SYMBOL_WIDTH_EM;
+}
 
 export function measureText(text: string, variant: PrintTextVariant): number {
   const { fontWeight, fontSize } = PRINT_TEXT_STYLES[variant];
   const widthsEm: Record<string, number | undefined> = REPORT_FONTS[fontWeight].widthsEm;
   let widthEm = 0;
   for (const character of text) {
-    widthEm +=
-      widthsEm[character] ??
-      (character < FIRST_WIDE_CHARACTER ? FALLBACK_WIDTH_EM : WIDE_FALLBACK_WIDTH_EM);
+    widthEm += widthsEm[character] ?? estimateWidthEm(character);
   }
   return widthEm * fontSize;
 }

@@ -1,7 +1,8 @@
 import type { Point } from '../../domain/geometry/types';
 import { fitViewport } from '../../graphics/map/viewport';
+import { CONTENT_WIDTH } from '../layout/styleSheet';
 import { calculatePrincipalAngle, createLotAxis, type LotAxis } from './lotAxis';
-import { calculateRotatedBounds, type MapLayout, type MapPanel } from './mapPanel';
+import { calculateRotatedBounds, STRIP_WIDTH, type MapLayout, type MapPanel } from './mapPanel';
 import { addDistanceTicks, findStripPanels, type DistanceRange, type PanelOptions } from './strips';
 
 /** Leaves room for the labels of the boundary corners. */
@@ -14,19 +15,28 @@ const MIN_ROTATION_GAIN = 1.25;
 function layoutWholeLot(
   outline: readonly Point[],
   rotationRad: number,
-  { width, maxPanelHeight }: PanelOptions,
+  { maxPanelHeight, minPanelHeight = 0 }: PanelOptions,
 ): MapPanel {
   const bounds = calculateRotatedBounds(outline, rotationRad);
-  const viewport = fitViewport(bounds, { width, height: maxPanelHeight }, WHOLE_LOT_PADDING);
-  const height = Math.round((bounds.maxY - bounds.minY) * viewport.scaleY) + 2 * WHOLE_LOT_PADDING;
-  return { rotationRad, viewport: { ...viewport, height }, distanceTicks: [] };
+  const viewport = fitViewport(
+    bounds,
+    { width: STRIP_WIDTH - WHOLE_LOT_PADDING, height: maxPanelHeight },
+    WHOLE_LOT_PADDING,
+  );
+  const lotHeight = Math.round((bounds.maxY - bounds.minY) * viewport.scaleY);
+  const height = Math.max(lotHeight + 2 * WHOLE_LOT_PADDING, minPanelHeight);
+  return {
+    rotationRad,
+    viewport: { ...viewport, width: CONTENT_WIDTH, height },
+    distanceTicks: null,
+  };
 }
 
 /** Each strip is rotated so that its chord is horizontal. All strips have the same scale. */
 function layoutStrips(
   axis: LotAxis,
   ranges: DistanceRange[],
-  { width, formatter }: PanelOptions,
+  { formatter }: PanelOptions,
 ): MapPanel[] {
   const strips = ranges.map(range => {
     const start = axis.locatePoint(range.startM);
@@ -38,7 +48,7 @@ function layoutStrips(
     );
     return { range, rotationRad, bounds };
   });
-  const scale = width / Math.max(...strips.map(({ bounds }) => bounds.maxX - bounds.minX));
+  const scale = STRIP_WIDTH / Math.max(...strips.map(({ bounds }) => bounds.maxX - bounds.minX));
   return strips.map(({ range, rotationRad, bounds }) => {
     const size = {
       width: Math.round((bounds.maxX - bounds.minX) * scale),
@@ -60,7 +70,7 @@ export async function layoutAreaPanels(
   const wholePanel = rotationGain < MIN_ROTATION_GAIN ? northUpPanel : rotatedPanel;
   await options.yieldWhenDue();
 
-  const axis = createLotAxis(outline, angleRad);
+  const axis = createLotAxis(outline);
   const stripPanels = await findStripPanels(
     { startM: 0, endM: axis.lengthM },
     ranges => layoutStrips(axis, ranges, options),

@@ -55,9 +55,20 @@ function traceCenterLine(polygon: readonly Point[]): Point[] {
   ];
 }
 
-/** The axis follows the curves of `outline` as long as they advance in the direction `angleRad`. */
-export function createLotAxis(outline: readonly Point[], angleRad: number): LotAxis {
-  const rotationRad = Math.PI / 2 - angleRad;
+/** Turns the principal direction to y, pointing away from the first corner. */
+function calculateAxisRotation(outline: readonly Point[]): number {
+  const rotationRad = Math.PI / 2 - calculatePrincipalAngle(outline);
+  const polygon = outline.map(point => rotatePoint(point, rotationRad));
+  const { minY, maxY } = calculateBounds(polygon);
+  return polygon[0].y < (minY + maxY) / 2 ? rotationRad : rotationRad + Math.PI;
+}
+
+/**
+ * Starts at the end nearer to the first corner, and follows curves of less than 180° in total.
+ * Where a lot turns back on itself, the axis runs between its two legs.
+ */
+export function createLotAxis(outline: readonly Point[]): LotAxis {
+  const rotationRad = calculateAxisRotation(outline);
   const polygon = outline.map(point => rotatePoint(point, rotationRad));
   const centerLine = traceCenterLine(polygon);
   const distancesM = [0];

@@ -11,7 +11,6 @@ import {
   type Layout,
 } from '../layout/boxes';
 import { markup } from '../layout/markup';
-import { CONTENT_WIDTH } from '../layout/styleSheet';
 import { createSymbolLabel } from '../layout/symbolLabel';
 import { createCaption } from '../layout/text';
 import type { ReportContext } from '../reportContext';
@@ -20,7 +19,6 @@ import { layoutLanePanels } from './lanePanels';
 import { createMapLegend } from './mapLegend';
 import { getPanelHeight, type MapLayout, type MapPanel } from './mapPanel';
 import { renderBadge } from './markers';
-import { PANEL_GUTTER_WIDTH } from './panelAnnotations';
 import { renderPanel, type MapContent } from './renderPanel';
 import type { PanelOptions } from './strips';
 
@@ -36,16 +34,11 @@ interface MapFigure {
 }
 
 export async function layoutMap(
-  heights: Pick<PanelOptions, 'maxHeight' | 'maxPanelHeight'>,
+  heights: Omit<PanelOptions, 'formatter' | 'yieldWhenDue'>,
   { inputs: { compaction }, localization: { formatter }, yieldWhenDue }: ReportContext,
 ): Promise<MapLayout> {
   const { mode, outline } = compaction.geometry;
-  const options = {
-    ...heights,
-    width: CONTENT_WIDTH - PANEL_GUTTER_WIDTH,
-    formatter,
-    yieldWhenDue,
-  };
+  const options = { ...heights, formatter, yieldWhenDue };
   return mode === 'area' && outline !== null
     ? layoutAreaPanels(outline, options)
     : { panels: await layoutLanePanels(compaction, options), axisOrigin: null };

@@ -1,4 +1,4 @@
-import { CELL_CLASSES_BY_VIEW, type MapView } from '../../domain/grid/cellClasses';
+import { CELL_CLASSES_BY_VIEW, type CellClass, type MapView } from '../../domain/grid/cellClasses';
 import { classifyTile } from '../../domain/grid/classifyTile';
 import { buildLegend, type LegendEntry } from '../../graphics/map/legend';
 import type { Localization } from '../../i18n/localization';
@@ -24,6 +24,20 @@ function calculateUnrolledAreaM2({ geometry, summary }: LotCompaction): number |
   return coveragePct ? coveredAreaM2 * (100 / coveragePct - 1) : geometry.areaM2;
 }
 
+/** The screen's labels tell a driver what is left to roll. These state a result. */
+function getTargetClassLabel(cellClass: CellClass, { t }: Localization): string {
+  switch (cellClass) {
+    case 'onTarget':
+      return t('map.cellClass.onTarget');
+    case 'targetMissed':
+      return t('report.map.targetMissed');
+    case 'notMeasured':
+      return t('common.notMeasured');
+    default:
+      return t('report.map.tooFewPasses');
+  }
+}
+
 async function calculateClassAreas(
   view: MapView,
   { inputs, localization, thresholds, yieldWhenDue }: ReportContext,
@@ -39,6 +53,7 @@ async function calculateClassAreas(
   }
   const classAreas = buildLegend(style, localization).entries.map(({ cellClass, ...entry }) => ({
     ...entry,
+    label: view === 'targets' ? getTargetClassLabel(cellClass, localization) : entry.label,
     areaM2: totalsM2[cellClasses.indexOf(cellClass)],
   }));
   const areaM2 = calculateUnrolledAreaM2(compaction);

@@ -4,8 +4,12 @@ import type { Bounds, Point } from '../../domain/geometry/types';
 import { createRectangle } from '../../domain/grid/lotGeometry';
 import type { AxisTick } from '../../graphics/map/laneAxes';
 import { toPlanePoint, toScreenPoint, type Viewport } from '../../graphics/map/viewport';
+import { CONTENT_WIDTH } from '../layout/styleSheet';
 
 export const DISTANCE_AXIS_HEIGHT = 18;
+
+/** Leaves room on the right for the north arrow or the lane numbers. */
+export const STRIP_WIDTH = CONTENT_WIDTH - 40;
 
 /** One rectangle of a map: the whole lot, or one strip of a long lot. */
 export interface MapPanel {
@@ -13,7 +17,7 @@ export interface MapPanel {
   rotationRad: number;
   viewport: Viewport;
   /** Drawn below the panel. */
-  distanceTicks: AxisTick[];
+  distanceTicks: AxisTick[] | null;
 }
 
 export interface MapLayout {
@@ -42,8 +46,13 @@ export function getPlaneBounds({ rotationRad, viewport }: MapPanel): Bounds {
   );
 }
 
-export function getPanelHeight({ viewport, distanceTicks }: MapPanel): number {
-  return viewport.height + (distanceTicks.length > 0 ? DISTANCE_AXIS_HEIGHT : 0);
+/** False only for an area lot that is drawn in one piece. */
+export function hasDistanceAxis({ distanceTicks }: MapPanel): boolean {
+  return distanceTicks !== null;
+}
+
+export function getPanelHeight(panel: MapPanel): number {
+  return panel.viewport.height + (hasDistanceAxis(panel) ? DISTANCE_AXIS_HEIGHT : 0);
 }
 
 export function sumPanelHeights(panels: readonly MapPanel[]): number {

@@ -4,13 +4,10 @@ import type { Point } from '../../domain/geometry/types';
 import { listMultiples } from '../../graphics/map/gridLines';
 import { LIGHT_COLORS } from '../../theme/tokens';
 import { markup, type Markup } from '../layout/markup';
-import { toPanelPoint, type MapPanel } from './mapPanel';
+import { STRIP_WIDTH, toPanelPoint, type MapPanel } from './mapPanel';
 import { formatPoint, renderLabel } from './svgElements';
 
-/** To the right of each panel: the north arrow, or the lane numbers. */
-export const PANEL_GUTTER_WIDTH = 40;
-
-const NORTH_ARROW_MAX_Y = 12;
+const NORTH_ARROW_MARGIN = 14;
 const MIN_LANE_LABEL_SPACING = 10;
 const CORNER_LABEL_OFFSET = 10;
 const MIN_CORNER_LABEL_SPACING = 24;
@@ -25,8 +22,8 @@ export function formatCornerName(cornerIndex: number): string {
 
 export function renderNorthArrow({ rotationRad, viewport }: MapPanel, label: string): Markup {
   const center = {
-    x: viewport.width + 18,
-    y: Math.min(viewport.height / 2 + 2, NORTH_ARROW_MAX_Y),
+    x: Math.min(viewport.width, STRIP_WIDTH) + NORTH_ARROW_MARGIN,
+    y: Math.min(viewport.height / 2, NORTH_ARROW_MARGIN),
   };
   const transform = `translate(${formatPoint(center)}) rotate(${(-rotationRad / RADIANS_PER_DEGREE).toFixed(1)})`;
   return markup`<path transform="${transform}" d="M0 -9L4 0H1V8H-1V0H-4Z" fill="${LIGHT_COLORS.text}"/>
@@ -34,7 +31,7 @@ export function renderNorthArrow({ rotationRad, viewport }: MapPanel, label: str
 }
 
 export function renderDistanceAxis({ viewport, distanceTicks }: MapPanel): Markup[] {
-  return distanceTicks.map(({ position: x, label }) => {
+  return (distanceTicks ?? []).map(({ position: x, label }) => {
     const anchor = x < MIN_CENTERED_TICK_POSITION ? 'start' : 'middle';
     return markup`<path d="M${formatPoint({ x, y: viewport.height })}v3" stroke="${LIGHT_COLORS.muted}"/>
       ${renderLabel(label, { x, y: viewport.height + 8 }, { anchor })}`;

@@ -1,18 +1,26 @@
 import { RADIANS_PER_DEGREE } from '../../domain/geometry/localProjection';
 import { rotatePoint } from '../../domain/geometry/rotatePoint';
+import type { Point } from '../../domain/geometry/types';
 import type { MapView } from '../../domain/grid/cellClasses';
 import type { LotGeometry } from '../../domain/grid/types';
 import { buildCellPaths } from '../../graphics/map/cellPaths';
+import { buildGridPath, getGridSpacing } from '../../graphics/map/gridLines';
 import { buildPolygonPath } from '../../graphics/map/viewport';
 import type { Localization } from '../../i18n/localization';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { LIGHT_COLORS } from '../../theme/tokens';
 import { markup, trustMarkup, type Markup } from '../layout/markup';
+import { CONTENT_WIDTH, PAGE_SIZE } from '../layout/styleSheet';
 import type { ReportContext } from '../reportContext';
-import { getPanelHeight, getPlaneBounds, toPanelPoint, type MapPanel } from './mapPanel';
+import {
+  getPanelHeight,
+  getPlaneBounds,
+  hasDistanceAxis,
+  toPanelPoint,
+  type MapPanel,
+} from './mapPanel';
 import { renderMarkers, type ReportMarker } from './markers';
 import {
-  PANEL_GUTTER_WIDTH,
   renderCornerLabels,
   renderDistanceAxis,
   renderLanes,
@@ -22,6 +30,12 @@ import { formatPoint } from './svgElements';
 
 /** Paper resolves smaller cells than a screen, so cells merge later. */
 const PRINT_DETAIL_FACTOR = 2.5;
+
+/** Pixels per metre. At a smaller scale the outline would hide the cells of a narrow lot. */
+const MIN_TRIMMED_SCALE = 1;
+
+/** A rectangle around any panel. */
+const SURROUNDING_PATH = `M-10 -10H${PAGE_SIZE.width}V${PAGE_SIZE.height}H-10Z`;
 
 export interface MapContent {
   view: MapView;
@@ -56,24 +70,34 @@ async function renderCells(
   return markup`<g class="cells" transform="${transform}">${elements}</g>`;
 }
 
-/** The nested `svg` element clips the cells and the outline to the panel. */
+/** Shades the surroundings of the lot, which also trims the cells along its edge. */
+function renderOutline(panel: MapPanel, outline: readonly Point[]): Markup {
+  const { rotationRad, viewport } = panel;
+  const outlinePath = buildPolygonPath(
+    viewport,
+    outline.map(point => rotatePoint(point, rotationRad)),
+  );
+  return markup`<path d="${SURROUNDING_PATH}${outlinePath}" fill="${LIGHT_COLORS.inset}" fill-rule="evenodd"
+    stroke="${LIGHT_COLORS.text}" stroke-width="${hasDistanceAxis(panel) ? 0.7 : 1.5}"/>`;
+}
+
+function renderGrid({ viewport }: MapPanel, { formatter }: Localization): Markup {
+  const gridPath = buildGridPath(viewport, getGridSpacing(viewport, formatter).lengthM, false);
+  return markup`<path d="${gridPath}" stroke="${LIGHT_COLORS.text}" stroke-opacity="0.08"/>`;
+}
+
+/** The nested `svg` element clips its content to the panel. */
 function renderLot(
-  { rotationRad, viewport }: MapPanel,
+  panel: MapPanel,
   cells: Markup,
   { outline }: LotGeometry,
+  localization: Localization,
 ): Markup {
-  const { card, inset, text } = LIGHT_COLORS;
-  const outlinePath =
-    outline &&
-    buildPolygonPath(
-      viewport,
-      outline.map(point => rotatePoint(point, rotationRad)),
-    );
-  return markup`<svg width="${viewport.width}" height="${viewport.height}">
-    <rect width="${viewport.width}" height="${viewport.height}" fill="${outline ? inset : card}"/>
-    <path d="${outlinePath}" fill="${card}"/>
-    ${cells}
-    <path d="${outlinePath}" fill="none" stroke="${text}" stroke-linejoin="round"/>
+  const { width, height, scaleY } = panel.viewport;
+  const outlineShape = outline && renderOutline(panel, outline);
+  return markup`<svg width="${width}" height="${height}">
+    ${scaleY < MIN_TRIMMED_SCALE ? [outlineShape, cells] : [cells, outlineShape]}
+    ${hasDistanceAxis(panel) ? null : renderGrid(panel, localization)}
   </svg>`;
 }
 
@@ -85,9 +109,10 @@ function renderOrientation(
   if (lot.laneCount !== null) {
     return renderLanes(panel, lot.laneCount, number => t('common.lane', { number }));
   }
-  const isWholeLot = panel.distanceTicks.length === 0;
   const cornerLabels =
-    isWholeLot && geometry.outline ? renderCornerLabels(panel, geometry.outline) : null;
+    !hasDistanceAxis(panel) && geometry.outline
+      ? renderCornerLabels(panel, geometry.outline)
+      : null;
   return markup`${renderNorthArrow(panel, t('report.map.north'))}${cornerLabels}`;
 }
 
@@ -102,9 +127,9 @@ export async function renderPanel(
   const label = t('map.label', { lotName: lot.name, viewName: t(`map.view.${view}`) });
   const cells = await renderCells(panel, view, context);
   await yieldWhenDue();
-  return markup`<svg width="${panel.viewport.width + PANEL_GUTTER_WIDTH}" height="${getPanelHeight(panel)}"
+  return markup`<svg width="${CONTENT_WIDTH}" height="${getPanelHeight(panel)}"
     overflow="visible" role="img" aria-label="${label}">
-    ${renderLot(panel, cells, compaction.geometry)}
+    ${renderLot(panel, cells, compaction.geometry, localization)}
     ${renderOrientation(panel, compaction, localization)}
     ${renderDistanceAxis(panel)}
     ${renderMarkers(panel, markers)}

@@ -7,9 +7,9 @@ import type { YieldWhenDue } from '../../platform/timeSlicer';
 import { DISTANCE_AXIS_HEIGHT, sumPanelHeights, toPanelPoint, type MapPanel } from './mapPanel';
 
 /** In metres or feet. */
-const ROUND_STRIP_LENGTHS = [
-  100, 120, 160, 200, 250, 300, 400, 500, 600, 800, 1000, 1500, 2000, 3000, 5000, 10_000, 20_000,
-];
+const ROUND_STRIP_LENGTHS = [1, 10, 100].flatMap(factor =>
+  [100, 120, 140, 160, 200, 250, 300, 400, 500, 600, 800].map(length => length * factor),
+);
 
 /** At this length a cell is about 0.8 mm wide on paper. */
 const MIN_STRIP_LENGTH_M = 100;
@@ -30,11 +30,11 @@ export interface DistanceRange {
 }
 
 export interface PanelOptions {
-  width: number;
   /** The height for all strips together. */
   maxHeight: number;
-  /** The height for a lot that is drawn in one piece. */
   maxPanelHeight: number;
+  /** Applies to a lot that is drawn in one piece. */
+  minPanelHeight?: number;
   formatter: Formatter;
   yieldWhenDue: YieldWhenDue;
 }

@@ -16,12 +16,15 @@ import { listWeakAreaMarkers } from './mapsSection';
 import { createCriteriaTable, createNoteList, createVerdictPanel } from './verdictPanel';
 
 const PART_GAP = 14;
-const MIN_MAP_HEIGHT = 240;
+
+// With the legend.
+const PREFERRED_MAP_HEIGHT = MAX_LEGEND_HEIGHT + 140;
+const MIN_MAP_HEIGHT = MAX_LEGEND_HEIGHT + 60;
 
 interface CoverPage {
   page: Box;
-  /** False when the notes would leave too little space for the map. The page then refers to them. */
-  hasNotes: boolean;
+  /** True when long texts displace the notes and shrink the map. Later pages then show both. */
+  isFull: boolean;
 }
 
 function createSignatures({ localization: { t } }: ReportContext): Layout {
@@ -38,7 +41,10 @@ function createSignatures({ localization: { t } }: ReportContext): Layout {
 /** The result is exactly `height` high, which keeps the signatures at the bottom of the page. */
 async function createOverviewMap({ width, height }: Size, context: ReportContext): Promise<Layout> {
   const maxHeight = height - MAX_LEGEND_HEIGHT;
-  const mapLayout = await layoutMap({ maxHeight, maxPanelHeight: maxHeight }, context);
+  const mapLayout = await layoutMap(
+    { maxHeight, maxPanelHeight: maxHeight, minPanelHeight: maxHeight },
+    context,
+  );
   const markers = listWeakAreaMarkers(context);
   const { panels, legend } = await createMapFigure(
     mapLayout,
@@ -65,13 +71,13 @@ export async function layoutCoverPage(
   }
 
   const noteList = createNoteList(context);
-  const hasNotes = noteList === null || height - layoutPage(noteList).height >= MIN_MAP_HEIGHT;
-  const notes = hasNotes
-    ? noteList
-    : createText(t('report.notesReference'), { variant: 'label', color: 'warning' });
-  const map = await createOverviewMap(
-    { width, height: height - layoutPage(notes).height },
-    context,
-  );
-  return { page: layoutPage(notes, map), hasNotes };
+  const isFull = height - layoutPage(noteList).height < PREFERRED_MAP_HEIGHT;
+  const reference = createText(t('report.notesReference'), { variant: 'label', color: 'warning' });
+  const notes = isFull && noteList ? reference : noteList;
+  const mapHeight = height - layoutPage(notes).height;
+  const map =
+    mapHeight < MIN_MAP_HEIGHT
+      ? createSpacer(mapHeight)
+      : await createOverviewMap({ width, height: mapHeight }, context);
+  return { page: layoutPage(notes, map), isFull };
 }

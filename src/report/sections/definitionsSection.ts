@@ -1,8 +1,8 @@
 import { CELL_SIZE_M } from '../../domain/grid/lotGeometry';
 import { MIN_MOVING_SPEED_KMH } from '../../domain/sample';
 import { createDivider, createRow } from '../layout/boxes';
-import type { Section } from '../layout/pagination';
-import { createTableRow } from '../layout/table';
+import { createBlock, type Section } from '../layout/pagination';
+import { createTableRow, joinTable } from '../layout/table';
 import { createCaption, createText } from '../layout/text';
 import type { ReportContext } from '../reportContext';
 
@@ -45,5 +45,8 @@ export function createDefinitionsSection({
         ]),
       ),
     );
-  return { title: t('report.definitions.title'), blocks: [{ header: createDivider(), rows }] };
+  return {
+    title: t('report.definitions.title'),
+    blocks: [createBlock(joinTable({ header: createDivider(), rows }))],
+  };
 }

@@ -1,9 +1,29 @@
 import { MISSING_VALUE } from '../../i18n/formatter';
 import type { Localization } from '../../i18n/localization';
-import { createRow, createStack, type Layout } from '../layout/boxes';
-import { createField, createText } from '../layout/text';
+import type { Figure } from '../figures/types';
+import {
+  createDivider,
+  createFrame,
+  createRow,
+  createSpacer,
+  createStack,
+  type Column,
+  type Layout,
+} from '../layout/boxes';
+import { CONTENT_WIDTH } from '../layout/styleSheet';
+import { createCaption, createText } from '../layout/text';
+import { measureText } from '../layout/wrapText';
 import type { ReportContext } from '../reportContext';
 import type { ReportInputs } from '../reportInputs';
+
+const LABEL_WIDTH = 72;
+
+const FIELD_ROWS = [
+  ['client', 'site'],
+  ['layer', 'material'],
+  ['extent', 'machine'],
+  ['period', 'author'],
+] as const;
 
 function joinParts(parts: string[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -42,35 +62,45 @@ function describePeriod({ summary }: ReportInputs, { formatter }: Localization):
   return firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`;
 }
 
-export function createLotIdentity({ inputs, issue, localization }: ReportContext): Layout {
+function createFieldColumns({ label, value }: Figure): Column[] {
+  return [
+    { width: LABEL_WIDTH, layout: createCaption(label) },
+    { layout: createText(value || MISSING_VALUE, { variant: 'caption' }) },
+  ];
+}
+
+function createFieldRows({ inputs, issue, localization }: ReportContext): Layout[] {
   const { project, layer, lot } = inputs;
   const { t } = localization;
-  const fieldRows = [
-    [
-      ['client', project.client],
-      ['site', project.site],
-    ],
-    [
-      ['layer', layer.name],
-      ['material', describeLayer(inputs, localization)],
-    ],
-    [
-      ['extent', describeExtent(inputs, localization)],
-      ['period', describePeriod(inputs, localization)],
-      ['machine', t(`common.machineType.${lot.machineType}`)],
-      ['author', issue.authorName],
-    ],
-  ] as const;
-  const rows = fieldRows.map(fields =>
-    createRow(
-      fields.map(([key, value]) => ({
-        layout: createField({ label: t(`report.identity.${key}`), value: value || MISSING_VALUE }),
-      })),
-    ),
-  );
-  const names = [
+  const values = {
+    client: project.client,
+    site: project.site,
+    layer: layer.name,
+    material: describeLayer(inputs, localization),
+    extent: describeExtent(inputs, localization),
+    machine: t(`common.machineType.${lot.machineType}`),
+    period: describePeriod(inputs, localization),
+    author: issue.authorName,
+  };
+  return FIELD_ROWS.map(keys => {
+    const columns = keys.flatMap(key =>
+      createFieldColumns({ label: t(`report.identity.${key}`), value: values[key] }),
+    );
+    return createStack([
+      createDivider(),
+      createFrame(createRow(columns, { gap: 8 }), { paddingY: 4 }),
+    ]);
+  });
+}
+
+export function createLotIdentity(context: ReportContext): Layout {
+  const { project, lot } = context.inputs;
+  const isLongName = measureText(lot.name, 'title') > CONTENT_WIDTH;
+  return createStack([
+    createSpacer(6),
     createText(project.name, { variant: 'subtitle', color: 'success' }),
-    createText(lot.name, { variant: 'title' }),
-  ];
-  return createStack([createStack(names), createStack(rows, 6)], 10);
+    createText(lot.name, { variant: isLongName ? 'heading' : 'title' }),
+    createSpacer(10),
+    ...createFieldRows(context),
+  ]);
 }

@@ -3,7 +3,7 @@ import type { LotSummary, Statistics } from '../../domain/summary/types';
 import { buildLegend, listMapViews } from '../../graphics/map/legend';
 import { getLotBounds } from '../../graphics/map/lotBounds';
 import { createSpotTestRows } from '../figures/calibrationFigures';
-import { createSpacer, createStack, type Layout } from '../layout/boxes';
+import { createSpacer, createStack } from '../layout/boxes';
 import { createBlock, type Block, type Section } from '../layout/pagination';
 import { createCaption, createText } from '../layout/text';
 import { createMapFigure, layoutMap } from '../maps/mapFigure';
@@ -12,7 +12,7 @@ import type { ReportMarker } from '../maps/markers';
 import type { ReportContext } from '../reportContext';
 
 // Panel heights at which a page holds two maps, or one map, with titles and legends.
-const HALF_PAGE_HEIGHT = 310;
+const HALF_PAGE_HEIGHT = 320;
 const FULL_PAGE_HEIGHT = 750;
 
 /** Pixels per metre. Below this scale a map gets a full page. */
@@ -62,13 +62,11 @@ async function layoutDetailMap(context: ReportContext): Promise<MapLayout> {
     : layoutMap({ maxHeight, maxPanelHeight: FULL_PAGE_HEIGHT }, context);
 }
 
-function createMapTitle(
-  view: MapView,
-  { inputs, localization, thresholds }: ReportContext,
-): Layout {
-  return createText(buildLegend({ view, lot: inputs.lot, thresholds }, localization).title, {
-    variant: 'strong',
-  });
+function listMarkers(view: MapView, context: ReportContext): ReportMarker[] {
+  if (view === 'stiffness') {
+    return [...listWeakAreaMarkers(context), ...listSpotTestMarkers(context)];
+  }
+  return view === 'targets' ? listWeakAreaMarkers(context) : [];
 }
 
 async function createMapBlock(
@@ -76,36 +74,41 @@ async function createMapBlock(
   mapLayout: MapLayout,
   context: ReportContext,
 ): Promise<Block> {
-  const title = createMapTitle(view, context);
-  if (!isViewMeasured(view, context.inputs.summary)) {
-    return createBlock(
-      createStack([title, createCaption(context.localization.t('common.notMeasured'))]),
-    );
-  }
-  const markers =
-    view === 'stiffness' ? [...listWeakAreaMarkers(context), ...listSpotTestMarkers(context)] : [];
+  const { inputs, localization, thresholds } = context;
+  const { title } = buildLegend({ view, lot: inputs.lot, thresholds }, localization);
+  const heading = createText(title, { variant: 'strong' });
+  const markers = listMarkers(view, context);
   const { panels, legend } = await createMapFigure(mapLayout, { view, markers }, context);
   // A map of several pages repeats its legend at the top of each.
   return sumPanelHeights(mapLayout.panels) > FULL_PAGE_HEIGHT
-    ? { header: createStack([title, legend, createSpacer(6)]), rows: panels }
-    : createBlock(createStack([title, createSpacer(6), ...panels, legend]));
+    ? { header: createStack([heading, legend, createSpacer(6)]), rows: panels }
+    : createBlock(createStack([heading, createSpacer(6), ...panels, legend]));
 }
 
 export async function createMapsSection(
   context: ReportContext,
+  isCoverFull: boolean,
   onProgress: (progressRatio: number) => void,
 ): Promise<Section> {
-  const { inputs, localization } = context;
+  const { lot, layerKind, summary } = context.inputs;
+  const { t } = context.localization;
   const mapLayout = await layoutDetailMap(context);
-  // The cover page already shows the targets at the size of half a page.
-  const isEnlarged = sumPanelHeights(mapLayout.panels) > HALF_PAGE_HEIGHT;
-  const views = listMapViews(inputs.lot, inputs.layerKind).filter(
-    view => view !== 'targets' || isEnlarged,
+  const isLargerThanCover = isCoverFull || sumPanelHeights(mapLayout.panels) > HALF_PAGE_HEIGHT;
+  const views = listMapViews(lot, layerKind).filter(
+    view => view !== 'targets' || isLargerThanCover,
   );
+  const measuredViews = views.filter(view => isViewMeasured(view, summary));
   const blocks: Block[] = [];
-  for (const view of views) {
+  for (const view of measuredViews) {
     blocks.push(await createMapBlock(view, mapLayout, context));
-    onProgress(blocks.length / views.length);
+    onProgress(blocks.length / measuredViews.length);
   }
-  return { title: localization.t('report.map.title'), blocks };
+  const viewNames = views
+    .filter(view => !measuredViews.includes(view))
+    .map(view => t(`map.view.${view}`))
+    .join(', ');
+  if (blocks.length > 0 && viewNames !== '') {
+    blocks.push(createBlock(createCaption(t('report.map.omitted', { viewNames }))));
+  }
+  return { title: t('report.map.title'), blocks };
 }

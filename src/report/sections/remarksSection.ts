@@ -24,7 +24,7 @@ export function createRemarksSection({
 }: ReportContext): Section {
   const remarks = [
     { title: t('report.remarks.project'), text: project.notes },
-    { title: t('report.remarks.trainer'), text: lot.isTraining ? lot.trainerNote : '' },
+    { title: t('training.commentsLabel'), text: lot.isTraining ? lot.trainerNote : '' },
   ];
   return {
     title: t('report.remarks.title'),

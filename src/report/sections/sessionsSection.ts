@@ -34,8 +34,8 @@ function createSessionEntry(row: SessionRow, { t }: Localization): Layout {
   const columns = [
     { width: 22, layout: createText(String(row.number), { variant: 'strong' }) },
     { layout: createStack(identity, 1) },
-    { width: 204, layout: createFigureLines(row.figures, 116) },
-    { width: 160, layout: createFigureLines(row.machineFigures, 102) },
+    { width: 200, layout: createFigureLines(row.figures, 104) },
+    { width: 176, layout: createFigureLines(row.machineFigures, 102) },
   ];
   return createTableRow(createRow(columns), 7);
 }

@@ -34,12 +34,15 @@ function createVerdictSymbol(verdict: Verdict | null, tone: Tone): Layout {
   return createGraphic(symbol, SYMBOL_SIZE);
 }
 
-export function createVerdictPanel({ inputs, localization }: ReportContext): Layout {
+export function createVerdictPanel({ inputs, issue, localization }: ReportContext): Layout {
   const { verdict, label, tone, reasons } = createVerdictFigure(inputs, localization);
   const { lotCompliance, coverage, compliance } = createHeadlineFigures(inputs, localization);
   const statement = createStack([
     createText(label, { variant: 'title', color: tone }),
     ...reasons.map(reason => createText(reason)),
+    issue.hasMissingSamples
+      ? createText(localization.t('report.incomplete'), { variant: 'strong', color: 'warning' })
+      : null,
   ]);
   const rows = [
     createRow(
