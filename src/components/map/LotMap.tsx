@@ -4,6 +4,7 @@ import { Path } from 'react-native-svg';
 import { createLocalProjection } from '../../domain/geometry/localProjection';
 import type { Point } from '../../domain/geometry/types';
 import type { MapView } from '../../domain/grid/cellClasses';
+import { findCellAt, getCellCenter, getCellPosition } from '../../domain/grid/cellLookup';
 import type { Cell, LotGeometry } from '../../domain/grid/types';
 import type { LotLocation } from '../../domain/records';
 import { buildLegend } from '../../graphics/map/legend';
@@ -45,10 +46,7 @@ interface LotMapProps extends MapFrameProps {
 
 function buildSelectionPath(viewport: Viewport, geometry: LotGeometry, point: Point): string {
   const { cellWidthM, cellHeightM } = geometry;
-  const center = toScreenPoint(viewport, {
-    x: (Math.floor(point.x / cellWidthM) + 0.5) * cellWidthM,
-    y: (Math.floor(point.y / cellHeightM) + 0.5) * cellHeightM,
-  });
+  const center = toScreenPoint(viewport, getCellCenter(geometry, getCellPosition(geometry, point)));
   const width = Math.max(cellWidthM * viewport.scaleX, MIN_SELECTION_SIZE);
   const height = Math.max(cellHeightM * viewport.scaleY, MIN_SELECTION_SIZE);
   return `M${center.x - width / 2} ${center.y - height / 2}h${width}v${height}h${-width}Z`;
@@ -69,7 +67,7 @@ export function LotMap({
   const thresholds = useSetting('colorThresholds');
   const [isDrawing, setIsDrawing] = useState(false);
   const isDrawingSlowly = useDelayedFlag(isDrawing, DRAWING_NOTICE_DELAY_MS);
-  const { lot, geometry, grid } = compaction;
+  const { lot, geometry } = compaction;
   const legend = useMemo(
     () => buildLegend({ view, lot, thresholds }, localization),
     [view, lot, thresholds, localization],
@@ -77,12 +75,10 @@ export function LotMap({
   const projection = useMemo(() => lot.boundary && createLocalProjection(lot.boundary[0]), [lot]);
 
   function selectPoint(point: Point): void {
-    const column = Math.floor(point.x / geometry.cellWidthM);
-    const row = Math.floor(point.y / geometry.cellHeightM);
     onSelect?.({
       point,
       location: geometry.unprojectPoint(point),
-      cell: grid.getCell(column, row),
+      cell: findCellAt(compaction, point),
     });
   }
 
@@ -97,7 +93,15 @@ export function LotMap({
           viewport={viewport}
           onBusyChange={setIsDrawing}
         />
-        {outlinePath && <OutlinePath testID="lotOutline" pathData={outlinePath} />}
+        {outlinePath && (
+          <Path
+            testID="lotOutline"
+            d={outlinePath}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={1.5}
+          />
+        )}
         {lot.mode === 'lane' && <LaneLayer compaction={compaction} viewport={viewport} />}
         <MarkerLayer markers={markers} viewport={viewport} />
         {selectedPoint && (

@@ -144,6 +144,7 @@ export function MapCanvas({
         {hasSize && !isLaneMap && <MapScaleBar {...gridSpacing} isAboveLogo={!isGridVisible} />}
         <MapControls
           mapHeight={size.height}
+          isLaneMap={isLaneMap}
           canFollow={followedPoint !== null}
           isFollowing={camera.mode === 'follow'}
           onZoom={zoomFactor => setCamera(zoomCamera(camera, frame, zoomFactor))}
@@ -151,7 +152,9 @@ export function MapCanvas({
           {extraButtons}
           {baseMap.isAvailable && <BaseMapButton />}
         </MapControls>
-        <View pointerEvents="box-none" style={tw`absolute left-2 right-18 top-2 items-start gap-2`}>
+        <View
+          pointerEvents="box-none"
+          style={tw`absolute inset-y-2 left-2 right-18 items-start gap-2`}>
           {topContent}
         </View>
       </View>

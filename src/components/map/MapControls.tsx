@@ -10,16 +10,18 @@ const BUTTON_PITCH = MAP_BUTTON_SIZE + BUTTON_GAP;
 
 interface MapControlsProps {
   mapHeight: number;
+  isLaneMap: boolean;
   canFollow: boolean;
   isFollowing: boolean;
   onZoom: (zoomFactor: number) => void;
   onModeChange: (mode: 'fit' | 'follow') => void;
-  /** Further buttons, at the bottom right. */
+  /** Further buttons, at the bottom edge. */
   children: ReactNode;
 }
 
 export function MapControls({
   mapHeight,
+  isLaneMap,
   canFollow,
   isFollowing,
   onZoom,
@@ -30,6 +32,8 @@ export function MapControls({
   const { tw } = useTheme();
   const nextMode = canFollow && !isFollowing ? 'follow' : 'fit';
   const hasRoomBelowColumn = mapHeight >= 4 * BUTTON_PITCH + BUTTON_GAP;
+  // A lane map has no scale bar or logo on the left, and its lanes end at the column.
+  const fallbackPosition = isLaneMap ? 'left-1' : 'right-18';
   return (
     <>
       <View
@@ -55,7 +59,7 @@ export function MapControls({
         pointerEvents="box-none"
         style={tw.style(
           'absolute bottom-2 flex-row gap-2',
-          hasRoomBelowColumn ? 'right-2' : 'right-18',
+          hasRoomBelowColumn ? 'right-2' : fallbackPosition,
         )}>
         {children}
       </View>

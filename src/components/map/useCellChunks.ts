@@ -33,12 +33,12 @@ export function useCellChunks({
     [view, lot, thresholds],
   );
   const [chunks, setChunks] = useState<ChunkPaths[]>([]);
+  const { minX, minY, maxX, maxY } = getVisibleBounds(viewport);
+  const { scaleX, scaleY } = viewport;
 
   useLayoutEffect(() => {
-    const steps = builder.buildChunks(compaction, {
-      ...viewport,
-      bounds: getVisibleBounds(viewport),
-    });
+    const region = { bounds: { minX, minY, maxX, maxY }, scaleX, scaleY };
+    const steps = builder.buildChunks(compaction, region);
     let isCancelled = false;
 
     function runSlice(): void {
@@ -60,7 +60,7 @@ export function useCellChunks({
     return () => {
       isCancelled = true;
     };
-  }, [builder, clock, compaction, onBusyChange, viewport]);
+  }, [builder, clock, compaction, onBusyChange, minX, minY, maxX, maxY, scaleX, scaleY]);
 
   return chunks;
 }

@@ -1,5 +1,5 @@
 import throttle from 'lodash.throttle';
-import { useEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -7,6 +7,9 @@ import {
   useSimultaneousGestures,
   useTapGesture,
   type ComposedGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import type { Point } from '../../domain/geometry/types';
 import { appendPan, appendPinch, NO_MOTION, type ScreenMotion } from '../../graphics/map/camera';
@@ -17,49 +20,63 @@ const REDRAW_INTERVAL_MS = 32;
 const TAP_TOLERANCE = 14;
 
 interface MapGestureHandlers {
+  /** Touch events arrive faster than the map can redraw, so one call combines several. */
   onMove: (motion: ScreenMotion) => void;
   onTap: (screenPoint: Point) => void;
 }
 
-/** Touch events arrive faster than the map can redraw, so `onMove` receives them combined. */
-export function useMapGestures({ onMove, onTap }: MapGestureHandlers): ComposedGesture {
-  const pendingMotionRef = useRef(NO_MOTION);
-  const reportMotion = useMemo(
-    () =>
-      throttle((handleMove: MapGestureHandlers['onMove']) => {
-        handleMove(pendingMotionRef.current);
-        pendingMotionRef.current = NO_MOTION;
-      }, REDRAW_INTERVAL_MS),
-    [],
-  );
-  useEffect(() => reportMotion.cancel, [reportMotion]);
+interface GestureConfigs {
+  pan: PanGestureConfig;
+  pinch: PinchGestureConfig;
+  tap: TapGestureConfig;
+}
 
-  const pan = usePanGesture({
-    testID: 'mapPan',
-    disableReanimated: true,
-    minDistance: TAP_TOLERANCE,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      pendingMotionRef.current = appendPan(pendingMotionRef.current, { x: changeX, y: changeY });
-      reportMotion(onMove);
+function createGestureConfigs(handlersRef: RefObject<MapGestureHandlers>): GestureConfigs {
+  let pendingMotion = NO_MOTION;
+  const reportMotion = throttle(() => {
+    handlersRef.current.onMove(pendingMotion);
+    pendingMotion = NO_MOTION;
+  }, REDRAW_INTERVAL_MS);
+  const motionConfig = { disableReanimated: true, onDeactivate: () => reportMotion.flush() };
+
+  return {
+    pan: {
+      ...motionConfig,
+      testID: 'mapPan',
+      minDistance: TAP_TOLERANCE,
+      averageTouches: true,
+      onUpdate({ changeX, changeY }) {
+        pendingMotion = appendPan(pendingMotion, { x: changeX, y: changeY });
+        reportMotion();
+      },
     },
-    onDeactivate: () => reportMotion.flush(),
-  });
-  const pinch = usePinchGesture({
-    testID: 'mapPinch',
-    disableReanimated: true,
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      const focus = { x: focalX, y: focalY };
-      pendingMotionRef.current = appendPinch(pendingMotionRef.current, scaleChange, focus);
-      reportMotion(onMove);
+    pinch: {
+      ...motionConfig,
+      testID: 'mapPinch',
+      onUpdate({ scaleChange, focalX, focalY }) {
+        pendingMotion = appendPinch(pendingMotion, scaleChange, { x: focalX, y: focalY });
+        reportMotion();
+      },
     },
-    onDeactivate: () => reportMotion.flush(),
+    tap: {
+      testID: 'mapTap',
+      disableReanimated: true,
+      maxDistance: TAP_TOLERANCE,
+      onActivate: ({ x, y }) => handlersRef.current.onTap({ x, y }),
+    },
+  };
+}
+
+export function useMapGestures(handlers: MapGestureHandlers): ComposedGesture {
+  const handlersRef = useRef(handlers);
+  useLayoutEffect(() => {
+    handlersRef.current = handlers;
   });
-  const tap = useTapGesture({
-    testID: 'mapTap',
-    disableReanimated: true,
-    maxDistance: TAP_TOLERANCE,
-    onActivate: ({ x, y }) => onTap({ x, y }),
-  });
-  return useCompetingGestures(useSimultaneousGestures(pan, pinch), tap);
+  // The library sends each new config to the native side, and a live map renders continuously.
+  const [configs] = useState(() => createGestureConfigs(handlersRef));
+  const motionGesture = useSimultaneousGestures(
+    usePanGesture(configs.pan),
+    usePinchGesture(configs.pinch),
+  );
+  return useCompetingGestures(motionGesture, useTapGesture(configs.tap));
 }

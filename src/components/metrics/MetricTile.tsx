@@ -7,22 +7,27 @@ import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { Metric, MetricName } from './metricModel';
-import { TabularNumber } from './TabularNumber';
+import { measureNumberWidthEm, TabularNumber } from './TabularNumber';
 
 const LINE_HEIGHT_EM = 1.2;
 const MAX_VALUE_FONT_SIZE = 88;
 const MIN_WIDTH_FOR_FULL_LABEL = 116;
 
-/** Width of the longest value of each metric in any unit system or language, in em. */
-const VALUE_WIDTHS_EM: Record<MetricName, number> = {
-  stiffness: 2.1,
-  temperature: 2.1,
-  speed: 2.4,
-  frequency: 3.05,
-  amplitude: 3.05,
-  jump: 3.05,
-  mode: 5.8,
-};
+/** Room for three digits and a separator, so that usual values share one font size. */
+const MIN_NUMBER_WIDTH_EM = 2.35;
+const MODE_WIDTH_EM = 5.8;
+
+function fitFontSize(name: MetricName, value: string, area: Size): number {
+  const widthEm =
+    name === 'mode' ? MODE_WIDTH_EM : Math.max(measureNumberWidthEm(value), MIN_NUMBER_WIDTH_EM);
+  const fontSize = Math.min(
+    area.width / widthEm,
+    area.height / LINE_HEIGHT_EM,
+    MAX_VALUE_FONT_SIZE,
+  );
+  // The area is empty until the first layout, and Android rejects a font size of 0.
+  return Math.max(Math.floor(fontSize), 1);
+}
 
 interface MetricTileProps extends Metric {
   name: MetricName;
@@ -45,13 +50,7 @@ export const MetricTile = memo(
     const { tw, colors } = useTheme();
     const { fontScale } = useLayout();
     const [valueArea, setValueArea] = useState<Size>({ width: 0, height: 0 });
-    const fittedSize = Math.min(
-      valueArea.width / VALUE_WIDTHS_EM[name],
-      valueArea.height / LINE_HEIGHT_EM,
-      MAX_VALUE_FONT_SIZE,
-    );
-    // Android rejects a font size of 0, which applies until the first layout.
-    const fontSize = Math.max(Math.floor(fittedSize), 1);
+    const fontSize = fitFontSize(name, value, valueArea);
     const textStyle = { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM };
     const fullLabel = t(`common.parameter.${name}`);
     const isWide = valueArea.width >= MIN_WIDTH_FOR_FULL_LABEL * fontScale;
@@ -74,7 +73,7 @@ export const MetricTile = memo(
         <View
           style={[tw`my-1.5 w-1 rounded-full`, { backgroundColor: stateColor ?? colors.outline }]}
         />
-        <View style={tw`min-w-0 flex-1`}>
+        <View style={tw.style('min-w-0 flex-1 pr-0.5', isWide && 'py-1')}>
           <View style={tw`flex-row items-center`}>
             <AppText {...textProps} style={tw`flex-1`}>
               {isWide ? fullLabel : t(`map.metric.shortLabel.${name}`)}

@@ -11,7 +11,7 @@ import { MetricTile } from './MetricTile';
 const TILE_TEXT_HEIGHT = 42;
 
 /** Height of all values of the `rows` layout, as a share of the window height. */
-const VALUE_HEIGHT_RATIO = 0.1;
+const VALUE_HEIGHT_RATIO = 0.105;
 const MIN_VALUE_HEIGHT = 64;
 
 interface TileRow {
@@ -22,8 +22,8 @@ interface TileRow {
 
 const TILE_ROWS: Record<'rows' | 'pane', TileRow[]> = {
   rows: [
-    { grow: 5, flexByName: { stiffness: 1.2, temperature: 1.1, speed: 1 } },
-    { grow: 3, flexByName: { frequency: 1, amplitude: 1, jump: 1, mode: 1.5 } },
+    { grow: 5, flexByName: { stiffness: 1, temperature: 1, speed: 1 } },
+    { grow: 3, flexByName: { frequency: 1, amplitude: 1, jump: 1, mode: 1.4 } },
   ],
   pane: [
     { grow: 6, flexByName: { stiffness: 1 } },

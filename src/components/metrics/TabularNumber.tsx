@@ -4,6 +4,12 @@ import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
 
 const DIGIT_WIDTH_EM = 0.68;
+const SEPARATOR_WIDTH_EM = 0.3;
+
+export function measureNumberWidthEm(text: string): number {
+  const digitCount = text.replace(/\D/g, '').length;
+  return digitCount * DIGIT_WIDTH_EM + (text.length - digitCount) * SEPARATOR_WIDTH_EM;
+}
 
 interface TabularNumberProps {
   text: string;

@@ -61,7 +61,7 @@ function describeState(cellClass: CellClass, { t }: MetricContext): MetricState 
 }
 
 function createStiffnessMetric(context: MetricContext): Metric {
-  const { sample, stiffnessUnit, lot, thresholds, formatter, t } = context;
+  const { sample, stiffnessUnit, lot, thresholds, formatter } = context;
   const stiffness = sample && getValidStiffness(sample);
   // Rounded down, so that a value below the target never appears to reach it.
   const value = formatter.formatNumber(stiffness && Math.floor(stiffness));
@@ -69,10 +69,9 @@ function createStiffnessMetric(context: MetricContext): Metric {
   if (!lot?.targetStiffness || !isSameStiffnessUnit(unit, lot.stiffnessUnit)) {
     return { value, caption: unit };
   }
-  const target = t('map.metric.target', { value: formatter.formatSetting(lot.targetStiffness) });
   return {
     value,
-    caption: `${unit} · ${target}`,
+    caption: `≥ ${formatter.formatSetting(lot.targetStiffness)} ${unit}`,
     ...describeState(classifyStiffness(stiffness, lot, thresholds), context),
   };
 }
@@ -81,15 +80,12 @@ function createTemperatureMetric(context: MetricContext): Metric {
   const { sample, lot, formatter } = context;
   const tempC = sample?.tempC ?? null;
   const metric = createQuantityMetric('temperature', tempC, context);
-  if (lot === undefined || lot.targetTempMin === null) {
+  if (lot === undefined || lot.targetTempMin === null || lot.targetTempMax === null) {
     return metric;
   }
-  const [min, max] = [lot.targetTempMin, lot.targetTempMax].map(limitC =>
-    formatter.formatValue('temperature', limitC),
-  );
   return {
     value: metric.value,
-    caption: `${metric.caption} · ${min}–${max}`,
+    caption: formatter.formatSettingRange(lot.targetTempMin, lot.targetTempMax, 'temperature'),
     ...describeState(classifyTemperature(tempC, lot), context),
   };
 }

@@ -27,7 +27,8 @@ export interface ScreenMotion {
 export const NO_MOTION: ScreenMotion = { zoomFactor: 1, offset: { x: 0, y: 0 } };
 export const MAX_SCALE = 96;
 
-const DETAIL_SCALE = 14;
+const MIN_DETAIL_SCALE = 14;
+const DETAIL_EXTENT_M = 28;
 const MIN_SCALE = 0.002;
 
 /** Keeps fitted content clear of the map buttons and the axis labels, in dp. */
@@ -48,8 +49,9 @@ function fitContent({ size, contentBounds, isLaneMap, maxAutomaticScale }: Camer
 }
 
 /** A scale at which single cells can be told apart. */
-export function getDetailScale(frame: CameraFrame): number {
-  return Math.min(DETAIL_SCALE, frame.maxAutomaticScale);
+export function getDetailScale({ size, maxAutomaticScale }: CameraFrame): number {
+  const scale = Math.max(Math.min(size.width, size.height) / DETAIL_EXTENT_M, MIN_DETAIL_SCALE);
+  return Math.min(scale, maxAutomaticScale);
 }
 
 export function resolveViewport(camera: Camera, frame: CameraFrame): Viewport {

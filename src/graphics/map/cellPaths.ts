@@ -1,9 +1,10 @@
+import type { ClassificationOptions } from '../../domain/grid/classifyTile';
 import { TILE_SIZE } from '../../domain/grid/Tile';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { CHUNK_SIZE, listVisibleChunks, type Chunk, type MapRegion } from './chunkLayout';
 import { createRaster, listRectangles, mergeRaster, type Raster } from './raster';
-import { createTileRasterizer, type MapStyle } from './tileRasterizer';
+import { createTileRasterizer } from './tileRasterizer';
 
 export interface CellPath {
   color: string;
@@ -50,8 +51,8 @@ function tracePaths(chunk: Chunk, raster: Raster, colors: string[]): CellPath[] 
     .filter(path => path.pathData !== '');
 }
 
-export function createCellPathBuilder(style: MapStyle): CellPathBuilder {
-  const { colors, rasterizeTile } = createTileRasterizer(style);
+export function createCellPathBuilder(options: ClassificationOptions): CellPathBuilder {
+  const { colors, rasterizeTile } = createTileRasterizer(options);
   let cache = new Map<string, ChunkPaths>();
 
   function* buildChunk(chunk: Chunk): Generator<void, ChunkPaths> {
@@ -87,7 +88,11 @@ export function createCellPathBuilder(style: MapStyle): CellPathBuilder {
 
 /** Builds the paths of a static map. They can extend past `region.bounds`. */
 export async function buildCellPaths(
-  { compaction, view, thresholds }: Omit<MapStyle, 'lot'> & { compaction: LotCompaction },
+  {
+    compaction,
+    view,
+    thresholds,
+  }: Omit<ClassificationOptions, 'lot'> & { compaction: LotCompaction },
   region: MapRegion,
   yieldWhenDue: YieldWhenDue,
 ): Promise<CellPath[]> {

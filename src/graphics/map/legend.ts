@@ -2,8 +2,7 @@ import type { CellClass, MapView } from '../../domain/grid/cellClasses';
 import type { LayerKind, Lot } from '../../domain/records';
 import type { Localization } from '../../i18n/localization';
 import { CELL_CLASS_COLORS } from './cellColors';
-import { getClassRanges, type LegendContext } from './legendRanges';
-import type { MapStyle } from './tileRasterizer';
+import { getClassRanges, type LegendContext, type LegendOptions } from './legendRanges';
 
 export interface LegendEntry {
   cellClass: CellClass;
@@ -43,8 +42,8 @@ function getClassLabel(cellClass: CellClass, { view, t }: LegendContext): string
   return cellClass === 'notMeasured' ? t('common.notMeasured') : t(`map.cellClass.${cellClass}`);
 }
 
-export function buildLegend(style: MapStyle, localization: Localization): Legend {
-  const context = { ...style, ...localization };
+export function buildLegend(options: LegendOptions, localization: Localization): Legend {
+  const context = { ...options, ...localization };
   const ranges = getClassRanges(context);
   const entries = (Object.keys(ranges) as CellClass[]).flatMap(cellClass => {
     const range = ranges[cellClass];
@@ -54,7 +53,7 @@ export function buildLegend(style: MapStyle, localization: Localization): Legend
       : { cellClass, color: CELL_CLASS_COLORS[cellClass], label, range };
   });
   const unitSymbol = getUnitSymbol(context);
-  const viewName = localization.t(`map.view.${style.view}`);
+  const viewName = localization.t(`map.view.${options.view}`);
   return { title: unitSymbol ? `${viewName}, ${unitSymbol}` : viewName, unitSymbol, entries };
 }
 

@@ -1,9 +1,14 @@
 import type { CellClass, MapView } from '../../domain/grid/cellClasses';
+import type { ClassificationOptions } from '../../domain/grid/classifyTile';
+import type { Lot } from '../../domain/records';
 import { convertToUnit } from '../../domain/units';
 import type { Localization } from '../../i18n/localization';
-import type { MapStyle } from './tileRasterizer';
 
-export type LegendContext = MapStyle & Localization;
+export interface LegendOptions extends ClassificationOptions {
+  lot: ClassificationOptions['lot'] & Pick<Lot, 'stiffnessUnit'>;
+}
+
+export type LegendContext = LegendOptions & Localization;
 
 /** Keys are in legend order. Undefined marks a class that cannot occur. */
 type ClassRanges = Partial<Record<CellClass, string>>;

@@ -1,17 +1,13 @@
-import { CELL_CLASSES_BY_VIEW, type MapView } from '../../domain/grid/cellClasses';
-import { classifyTile, UNCOVERED_CLASS_INDEX } from '../../domain/grid/classifyTile';
+import { CELL_CLASSES_BY_VIEW } from '../../domain/grid/cellClasses';
+import {
+  classifyTile,
+  UNCOVERED_CLASS_INDEX,
+  type ClassificationOptions,
+} from '../../domain/grid/classifyTile';
 import { TILE_SIZE } from '../../domain/grid/Tile';
 import type { CellTile } from '../../domain/grid/types';
-import type { Lot } from '../../domain/records';
-import type { ColorThresholds } from '../../domain/settings';
 import { CELL_CLASS_COLORS, CELL_CLASS_SEVERITIES } from './cellColors';
 import { createRaster, type Raster } from './raster';
-
-export interface MapStyle {
-  view: MapView;
-  lot: Lot;
-  thresholds: ColorThresholds;
-}
 
 /** A drawn cell merges 2^columnLevel × 2^rowLevel cells of the grid. */
 export interface MergeLevel {
@@ -26,8 +22,8 @@ export interface TileRasterizer {
   rasterizeTile(tile: CellTile, level: MergeLevel): Raster;
 }
 
-export function createTileRasterizer(style: MapStyle): TileRasterizer {
-  const cellClasses = CELL_CLASSES_BY_VIEW[style.view];
+export function createTileRasterizer(options: ClassificationOptions): TileRasterizer {
+  const cellClasses = CELL_CLASSES_BY_VIEW[options.view];
   const sortedClasses = [...cellClasses].sort(
     (first, second) => CELL_CLASS_SEVERITIES[first] - CELL_CLASS_SEVERITIES[second],
   );
@@ -35,7 +31,7 @@ export function createTileRasterizer(style: MapStyle): TileRasterizer {
   const cache = new Map<string, { version: string; raster: Raster }>();
 
   function mergeCells(tile: CellTile, { columnLevel, rowLevel }: MergeLevel): Raster {
-    const { classIndices } = classifyTile(tile, style);
+    const { classIndices } = classifyTile(tile, options);
     const raster = createRaster(
       Math.max(TILE_SIZE >> columnLevel, 1),
       Math.max(TILE_SIZE >> rowLevel, 1),

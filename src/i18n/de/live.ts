@@ -6,7 +6,7 @@ export const live: typeof english = {
     notConnected: 'Nicht verbunden',
     recording: 'Zeichnet auf',
     manual: 'Pausiert',
-    linkLost: 'Verbindet neu',
+    linkLost: 'Auto-Pause',
     storageFull: 'Speicher voll',
     interrupted: 'Unterbrochen',
   },

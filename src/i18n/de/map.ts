@@ -71,6 +71,5 @@ export const map: typeof english = {
       mode: 'Modus',
     },
     tooHigh: 'Zu hoch',
-    target: 'Soll {{value}}',
   },
 };

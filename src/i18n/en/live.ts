@@ -4,7 +4,7 @@ export const live = {
     notConnected: 'Not connected',
     recording: 'Recording',
     manual: 'Paused',
-    linkLost: 'Reconnecting',
+    linkLost: 'Auto-paused',
     storageFull: 'Storage full',
     interrupted: 'Interrupted',
   },

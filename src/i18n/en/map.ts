@@ -69,6 +69,5 @@ export const map = {
       mode: 'Mode',
     },
     tooHigh: 'Too high',
-    target: 'target {{value}}',
   },
 };

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { AppPressable } from '../../components/AppPressable';
+import { StatusChip } from '../../components/StatusChip';
+import type { Lot } from '../../domain/records';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useConnectionState, useLiveState } from '../../hooks/useRecorder';
+import type { LiveState, PositionStatus } from '../../recording/types';
+import { useTheme } from '../../theme/themes';
+import type { Tone } from '../../theme/tokens';
+import { usePositionStatus } from './useLotRecording';
+import { useRecordingCommands } from './useRecordingCommands';
+
+const POSITION_TONES: Record<PositionStatus, Tone> = {
+  searching: 'neutral',
+  good: 'success',
+  poorAccuracy: 'warning',
+  lost: 'error',
+};
+
+export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
+  const { t, formatter } = useLocalization();
+  const { tw } = useTheme();
+  const { openConnection } = useRecordingCommands(lot.id);
+  const isConnected = useConnectionState(state => state.status === 'connected');
+  const machineName = useConnectionState(state => state.machine?.name);
+  const positionStatus = usePositionStatus(lot);
+
+  function formatPosition({ sample }: LiveState): string {
+    if (sample === null || positionStatus === 'lost' || positionStatus === 'searching') {
+      return t('live.noGps');
+    }
+    return sample.accuracyM === null ? t('live.gps') : formatter.formatAccuracy(sample.accuracyM);
+  }
+
+  const positionLabel = useLiveState(formatPosition);
+  const machineLabel = (isConnected && machineName) || t('live.noRoller');
+  return (
+    <AppPressable
+      aria-label={t('live.openConnection')}
+      accessibilityHint={`${machineLabel}, ${positionLabel}`}
+      onPress={openConnection}
+      style={tw`min-h-14 max-w-28 shrink items-end justify-center gap-1`}>
+      {positionStatus !== null && (
+        <StatusChip
+          icon="satellite"
+          tone={isConnected ? POSITION_TONES[positionStatus] : 'neutral'}
+          label={positionLabel}
+        />
+      )}
+      <StatusChip
+        icon={isConnected ? 'signal' : 'link-slash'}
+        tone={isConnected ? 'success' : 'error'}
+        label={machineLabel}
+      />
+    </AppPressable>
+  );
+}

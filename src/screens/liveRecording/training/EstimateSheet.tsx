@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button, IconButton } from '../../../components/Button';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { NUMBER_LIMITS } from '../../../domain/recordLimits';
+import type { RecordFields, TrainingRun } from '../../../domain/records';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useRepository } from '../../../hooks/useRecords';
+import { useTheme } from '../../../theme/themes';
+
+const STEP_BUTTON_PROPS = { size: 64, variant: 'secondary' } as const;
+
+interface EstimateSheetProps {
+  trainingRun: TrainingRun;
+  onFinish: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function EstimateSheet({
+  trainingRun,
+  onFinish,
+  onClose,
+}: EstimateSheetProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const { tw } = useTheme();
+  const repository = useRepository();
+  const { estimatedPassCount, isEstimatedReady } = trainingRun;
+  const passCount = estimatedPassCount ?? 0;
+
+  function saveEstimate(changes: Partial<RecordFields<'trainingRuns'>>): void {
+    repository.updateRecord('trainingRuns', trainingRun.id, changes);
+  }
+
+  return (
+    <Sheet title={t('live.training.estimateTitle')} onClose={onClose}>
+      <AppText>{t('live.training.passQuestion')}</AppText>
+      <View style={tw`flex-row items-center justify-center`}>
+        <IconButton
+          {...STEP_BUTTON_PROPS}
+          icon="minus"
+          label={t('live.training.fewerPasses')}
+          isDisabled={passCount <= NUMBER_LIMITS.estimatedPassCount.min}
+          onPress={() => saveEstimate({ estimatedPassCount: passCount - 1 })}
+        />
+        <AppText variant="display" aria-live="polite" style={tw`w-28 text-center`}>
+          {formatter.formatNumber(estimatedPassCount)}
+        </AppText>
+        <IconButton
+          {...STEP_BUTTON_PROPS}
+          icon="plus"
+          label={t('live.training.morePasses')}
+          isDisabled={passCount >= NUMBER_LIMITS.estimatedPassCount.max}
+          onPress={() => saveEstimate({ estimatedPassCount: passCount + 1 })}
+        />
+      </View>
+      <AppText>{t('live.training.readyQuestion')}</AppText>
+      <View role="radiogroup" style={tw`mb-2 flex-row gap-2`}>
+        {[true, false].map(isReady => (
+          <Button
+            key={String(isReady)}
+            role="radio"
+            aria-checked={isReady === isEstimatedReady}
+            variant={isReady === isEstimatedReady ? 'primary' : 'secondary'}
+            label={t(isReady ? 'live.training.ready' : 'live.training.notReady')}
+            style={tw`flex-1`}
+            onPress={() => saveEstimate({ isEstimatedReady: isReady })}
+          />
+        ))}
+      </View>
+      <Button
+        size="large"
+        variant="danger"
+        icon="stop"
+        label={t('live.training.finish')}
+        onPress={onFinish}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { showToast } from '../../hooks/useAction';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useRecorder } from '../../hooks/useRecorder';
+import { useRepository } from '../../hooks/useRecords';
+import type { RecorderFailure } from '../../recording/types';
+import type { RouteProps } from '../../routes/types';
+
+interface RecordingCommands {
+  openConnection(): void;
+  startRecording(): Promise<void>;
+  startTrainingRun(): Promise<void>;
+  resumeRecording(): Promise<void>;
+  stopRecording(): Promise<void>;
+}
+
+/** Runs the commands of the recorder, and shows a failure or the screen that resolves it. */
+export function useRecordingCommands(lotId: string): RecordingCommands {
+  const { t } = useLocalization();
+  const navigation = useNavigation<RouteProps<'LiveRecording'>['navigation']>();
+  const recorder = useRecorder();
+  const repository = useRepository();
+
+  function openConnection(): void {
+    navigation.navigate('MachineConnection', { lotId });
+  }
+
+  async function runCommand(
+    command: Promise<RecorderFailure | null>,
+    onSuccess?: () => void,
+  ): Promise<void> {
+    const failure = await command;
+    if (failure === null) {
+      onSuccess?.();
+    } else if (failure === 'notConnected' || failure === 'permissionMissing') {
+      openConnection();
+    } else {
+      showToast('error', t(`live.failure.${failure}`));
+    }
+  }
+
+  function createTrainingRun(): void {
+    const { recording } = recorder.store.getState();
+    if (recording !== null) {
+      repository.createRecord('trainingRuns', {
+        lotId,
+        sessionId: recording.sessionId,
+        softSpotLocations: [],
+        estimatedPassCount: null,
+        isEstimatedReady: null,
+      });
+    }
+  }
+
+  return {
+    openConnection,
+    startRecording: () => runCommand(recorder.startRecording(lotId)),
+    startTrainingRun: () => runCommand(recorder.startRecording(lotId), createTrainingRun),
+    resumeRecording: () => runCommand(recorder.resumeRecording()),
+    stopRecording: () =>
+      runCommand(recorder.stopRecording(), () => navigation.popTo('LotResult', { lotId })),
+  };
+}
