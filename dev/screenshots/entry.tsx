@@ -7,7 +7,7 @@ import { FakeFileSystem } from '../fakes/FakeFileSystem';
 import { createBrowserViewCapturer } from '../preview/browserDocuments';
 import { BrowserHtmlView } from '../preview/BrowserHtmlView';
 import { listOverflowingTexts, scaleText } from './pageInspection';
-import { createScenarioContext, waitForRender } from './scenarioContext';
+import { createScenarioContext, scrollToRevealedText, waitForRender } from './scenarioContext';
 import { accountScenarios } from './scenarios/accountScenarios';
 import { connectionScenarios } from './scenarios/connectionScenarios';
 import { liveScenarios } from './scenarios/liveScenarios';
@@ -66,6 +66,7 @@ window.screenshotApi = {
       scaleText(fontScale);
       await waitForRender();
     }
+    scrollToRevealedText();
     return listOverflowingTexts();
   },
 };

@@ -1,7 +1,7 @@
 import { TEXT_STYLES } from '../../src/theme/tokens';
 
 function listTextElements(): HTMLElement[] {
-  return Array.from(document.querySelectorAll<HTMLElement>('#root div[dir], input, textarea'));
+  return Array.from(document.querySelectorAll<HTMLElement>('#root [dir], input, textarea'));
 }
 
 /** react-native-web has no system font scale. Text with a computed size keeps it. */

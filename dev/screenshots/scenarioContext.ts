@@ -16,6 +16,12 @@ export async function waitForRender(): Promise<void> {
   }
 }
 
+let revealedElement: HTMLElement | undefined;
+
+export function scrollToRevealedText(): void {
+  revealedElement?.scrollIntoView({ block: 'center' });
+}
+
 function findVisibleElement(
   listElements: () => HTMLElement[],
   description: string,
@@ -61,7 +67,8 @@ export function createScenarioContext(app: FakeApp): ScenarioContext {
         () => screen.queryAllByText(text),
         `the text ${text}`,
       );
-      element.scrollIntoView({ block: 'center' });
+      revealedElement = element;
+      scrollToRevealedText();
     },
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ColorThresholdsScreen } from '../screens/colorThresholds/ColorThresholdsScreen';
 import { ConflictScreen } from '../screens/conflict/ConflictScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { LayerFormScreen } from '../screens/layerForm/LayerFormScreen';
 import { LiveRecordingScreen } from '../screens/liveRecording/LiveRecordingScreen';
 import { LotFormScreen } from '../screens/lotForm/LotFormScreen';
@@ -13,6 +14,7 @@ import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScree
 import { ProjectFormScreen } from '../screens/projectForm/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projectList/ProjectListScreen';
 import { ReplayScreen } from '../screens/replay/ReplayScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
 import { SessionsScreen } from '../screens/sessions/SessionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ReauthenticateScreen } from '../screens/signIn/ReauthenticateScreen';
@@ -52,6 +54,8 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="SpotTestForm" component={SpotTestFormScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="Conflict" component={ConflictScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );
 }

@@ -59,7 +59,7 @@ test('a value entered in US units is stored in metric units', async () => {
 test('the preview follows an edited threshold', async () => {
   await chooseSetting('Edit thresholds');
 
-  await typeText('On target up to', '200');
+  await typeText('Green up to', '200');
 
   expect(screen.getByText('50–100')).toBeOnTheScreen();
 });

@@ -18,21 +18,24 @@ export interface MenuAction {
   getDisabledReason?: () => string | null;
 }
 
-interface MenuButtonProps {
+interface MenuProps {
   title: string;
-  /** Read by screen readers. Distinguishes several menus on one screen. */
-  label?: string;
   actions: MenuAction[];
 }
 
-export function MenuButton({ title, label, actions }: MenuButtonProps): ReactElement {
-  const { t } = useLocalization();
-  const [isOpen, setIsOpen] = useState(false);
+export function MenuSheet({
+  title,
+  actions,
+  onClose,
+}: MenuProps & { onClose: () => void }): ReactElement {
   const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
 
   function selectAction(action: MenuAction): unknown {
-    setIsOpen(false);
-    return action.confirmation ? setPendingAction(action) : action.onPress();
+    if (action.confirmation) {
+      return setPendingAction(action);
+    }
+    onClose();
+    return action.onPress();
   }
 
   function renderAction(action: MenuAction): ReactElement {
@@ -52,6 +55,30 @@ export function MenuButton({ title, label, actions }: MenuButtonProps): ReactEle
     );
   }
 
+  if (pendingAction?.confirmation) {
+    return (
+      <ConfirmSheet
+        {...pendingAction.confirmation}
+        onConfirm={pendingAction.onPress}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>{actions.map(renderAction)}</View>
+    </Sheet>
+  );
+}
+
+interface MenuButtonProps extends MenuProps {
+  /** Read by screen readers. Distinguishes several menus on one screen. */
+  label?: string;
+}
+
+export function MenuButton({ label, ...menuProps }: MenuButtonProps): ReactElement {
+  const { t } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
@@ -59,18 +86,7 @@ export function MenuButton({ title, label, actions }: MenuButtonProps): ReactEle
         label={label ?? t('common.moreActions')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <View>{actions.map(renderAction)}</View>
-        </Sheet>
-      )}
-      {pendingAction?.confirmation && (
-        <ConfirmSheet
-          {...pendingAction.confirmation}
-          onConfirm={pendingAction.onPress}
-          onClose={() => setPendingAction(null)}
-        />
-      )}
+      {isOpen && <MenuSheet {...menuProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

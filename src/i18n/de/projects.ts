@@ -29,6 +29,9 @@ export const projects: typeof english = {
   empty: {
     title: 'Legen Sie Ihr erstes Projekt an',
     message: 'Ein Projekt enthält die Schichten und Prüflose einer Baustelle.',
+    plan: 'Los und Sollwerte anlegen',
+    roll: 'Mit Live-Karte walzen',
+    report: 'PDF-Bericht teilen',
   },
   noMatch: {
     title: 'Kein passendes Projekt',

@@ -23,6 +23,7 @@ export const lotForm = {
   excludedHint: 'Left out of the verdict. The report says so.',
   targetStiffness: 'Min. stiffness',
   stiffnessUnit: 'Stiffness unit',
+  unitLocked: 'Fixed by the spot tests.',
   targetTempMin: 'Min. temp.',
   targetTempMax: 'Max. temp.',
   training: 'Training lot',

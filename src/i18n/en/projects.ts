@@ -27,6 +27,9 @@ export const projects = {
   empty: {
     title: 'Create your first project',
     message: 'A project holds the layers and inspection lots of one site.',
+    plan: 'Set up a lot and its targets',
+    roll: 'Roll with the live map',
+    report: 'Share the PDF report',
   },
   noMatch: { title: 'No matching project', message: 'Nothing in this list matches “{{query}}”.' },
   noActive: {

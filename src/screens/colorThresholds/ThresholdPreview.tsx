@@ -34,12 +34,14 @@ export function ThresholdPreview({ view, thresholds }: ThresholdPreviewProps): R
   const { tw } = useTheme();
   const name = t(`common.parameter.${view}`);
   const target = TARGETS_BY_VIEW[view];
+  const legend = buildLegend({ view, lot: EXAMPLE_TARGETS, thresholds }, localization);
+  const entries = legend.entries.filter(entry => entry.cellClass !== 'notMeasured');
   return (
     <View style={tw`gap-2 rounded-block bg-inset p-3`}>
       <AppText variant="fieldLabel" color="muted">
         {target === null ? name : t('settings.thresholds.example', { name, target })}
       </AppText>
-      <MapLegend legend={buildLegend({ view, lot: EXAMPLE_TARGETS, thresholds }, localization)} />
+      <MapLegend legend={{ ...legend, entries }} />
     </View>
   );
 }

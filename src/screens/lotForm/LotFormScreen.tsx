@@ -30,6 +30,7 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
   const project = useRecord('projects', initialLayer.projectId);
   const editor = useRecordEditor('lots', lotId, () => createLotDraft(repository, initialLayer));
   const hasSessions = useChildRecords('sessions', editor.recordId).length > 0;
+  const hasSpotTests = useChildRecords('spotTests', editor.recordId).length > 0;
 
   function getLayer(values: LotFormValues): Layer {
     return repository.getRecord('layers', values.layerId) ?? initialLayer;
@@ -60,7 +61,11 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
                   layer={getLayer(values)}
                   hasSessions={hasSessions}
                 />
-                <TargetsSection values={values} layer={getLayer(values)} />
+                <TargetsSection
+                  values={values}
+                  layer={getLayer(values)}
+                  hasSpotTests={hasSpotTests}
+                />
                 {!isAreaLot && <LanesSection hasSessions={hasSessions} />}
                 {isAreaLot && (
                   <BoundarySection

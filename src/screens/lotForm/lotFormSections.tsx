@@ -46,11 +46,22 @@ export function IdentitySection({ values, layer, hasSessions }: SectionProps): R
   );
 }
 
-export function TargetsSection({ values, layer }: Omit<SectionProps, 'hasSessions'>): ReactElement {
+interface TargetsSectionProps extends Omit<SectionProps, 'hasSessions'> {
+  /** Spot tests store roller values in the unit of the lot, which then cannot change. */
+  hasSpotTests: boolean;
+}
+
+export function TargetsSection({ values, layer, hasSpotTests }: TargetsSectionProps): ReactElement {
   const { t } = useLocalization();
   const { isStiffnessJudged, isTemperatureJudged } = values;
   const unitField = (
-    <TextField name="stiffnessUnit" label={t('lotForm.stiffnessUnit')} autoCorrect={false} />
+    <TextField
+      name="stiffnessUnit"
+      label={t('lotForm.stiffnessUnit')}
+      autoCorrect={false}
+      readOnly={hasSpotTests}
+      hint={hasSpotTests ? t('lotForm.unitLocked') : undefined}
+    />
   );
   return (
     <Card>
@@ -77,7 +88,9 @@ export function TargetsSection({ values, layer }: Omit<SectionProps, 'hasSession
       ) : (
         unitField
       )}
-      <FieldSuggestions name="stiffnessUnit" suggestions={COMMON_STIFFNESS_UNITS} />
+      {!hasSpotTests && (
+        <FieldSuggestions name="stiffnessUnit" suggestions={COMMON_STIFFNESS_UNITS} />
+      )}
       {isTemperatureApplicable(layer.kind, values.machineType) && (
         <>
           <Divider />

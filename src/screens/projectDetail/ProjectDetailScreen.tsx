@@ -53,7 +53,7 @@ export function ProjectDetailScreen({
           renderSectionFooter={({ section }) => <LayerCardFooter layer={section.layer} />}
           stickySectionHeadersEnabled={false}
           refreshControl={refreshControl}
-          ListHeaderComponent={hasSidePane ? null : overview}
+          ListHeaderComponent={hasSidePane || sections.length === 0 ? null : overview}
           ListFooterComponent={
             sections.length > 0 ? (
               <Button variant="secondary" {...addLayerAction} />

@@ -3,19 +3,18 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconPlate } from '../../components/IconPlate';
-import { MenuButton } from '../../components/overlay/MenuButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { LotStatusChip, StatusChip } from '../../components/StatusChip';
-import type { SyncState } from '../../domain/records';
+import type { Project, SyncState } from '../../domain/records';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getProjectSyncState } from '../../networking/sync/syncStatus';
 import { useTheme } from '../../theme/themes';
 import type { Tone } from '../../theme/tokens';
-import { useProjectMenuActions } from '../projectForm/useProjectMenuActions';
 import { formatLastActivity, type ProjectListItem } from './projectListModel';
 
 const SYNC_STATE_TONES: Record<SyncState, Tone> = {
@@ -59,13 +58,16 @@ function LotCompletion({ item: { lotCount, completedLotCount } }: ItemProps): Re
   );
 }
 
-export const ProjectCard = memo(({ item }: ItemProps) => {
+interface ProjectCardProps extends ItemProps {
+  onOpenMenu: (project: Project) => void;
+}
+
+export const ProjectCard = memo(({ item, onOpenMenu }: ProjectCardProps) => {
   const { project } = item;
   const localization = useLocalization();
   const { tw } = useTheme();
   const { clock } = useAppServices();
   const navigation = useNavigation();
-  const menuActions = useProjectMenuActions(project);
   const subtitle = project.site || project.client;
   const lastActivity = formatLastActivity(item, clock.getUnixTimeMs(), localization);
 
@@ -102,13 +104,12 @@ export const ProjectCard = memo(({ item }: ItemProps) => {
           </View>
         </Card>
       </AppPressable>
-      <View style={tw`absolute right-1 top-3.5`}>
-        <MenuButton
-          title={project.name}
-          label={localization.t('projects.actionsFor', { name: project.name })}
-          actions={menuActions}
-        />
-      </View>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={localization.t('projects.actionsFor', { name: project.name })}
+        onPress={() => onOpenMenu(project)}
+        style={tw`absolute right-1 top-3.5`}
+      />
     </View>
   );
 });

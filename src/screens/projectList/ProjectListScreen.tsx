@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PillGroup } from '../../components/PillGroup';
 import { SignInRequiredBanner } from '../../components/SignInRequiredBanner';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import type { Project } from '../../domain/records';
 import { useDerivedRecords } from '../../hooks/useDerivedRecords';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { RouteProps } from '../../routes/types';
@@ -14,7 +15,8 @@ import { useLayout } from '../../theme/useLayout';
 import { ContinueCard } from './ContinueCard';
 import { EmptyProjectList } from './EmptyProjectList';
 import { ProjectCard } from './ProjectCard';
-import { listProjectItems, searchProjectItems } from './projectListModel';
+import { groupRows, listProjectItems, searchProjectItems } from './projectListModel';
+import { ProjectMenu } from './ProjectMenu';
 import { SearchBar } from './SearchBar';
 import { SyncNotice } from './SyncNotice';
 
@@ -27,6 +29,7 @@ export function ProjectListScreen({ navigation }: RouteProps<'ProjectList'>): Re
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<'active' | 'archived'>('active');
+  const [menuProject, setMenuProject] = useState<Project | null>(null);
   const allItems = useDerivedRecords(listProjectItems);
   const itemsByFilter = useMemo(() => {
     const matches = searchProjectItems(allItems, query);
@@ -80,14 +83,16 @@ export function ProjectListScreen({ navigation }: RouteProps<'ProjectList'>): Re
         />
       }>
       <FlatList
-        // FlatList cannot change numColumns while mounted.
-        key={columnCount}
-        numColumns={columnCount}
-        data={itemsByFilter[filter]}
-        keyExtractor={item => item.project.id}
-        renderItem={({ item }) => (
-          <View style={[tw`p-1.5`, { width: `${100 / columnCount}%` }]}>
-            <ProjectCard item={item} />
+        // The numColumns prop cannot change on rotation.
+        data={groupRows(itemsByFilter[filter], columnCount)}
+        keyExtractor={([item]) => item.project.id}
+        renderItem={({ item: row }) => (
+          <View style={tw`flex-row`}>
+            {row.map(item => (
+              <View key={item.project.id} style={[tw`p-1.5`, { width: `${100 / columnCount}%` }]}>
+                <ProjectCard item={item} onOpenMenu={setMenuProject} />
+              </View>
+            ))}
           </View>
         )}
         initialNumToRender={4}
@@ -113,6 +118,7 @@ export function ProjectListScreen({ navigation }: RouteProps<'ProjectList'>): Re
         onPress={() => navigation.navigate('ProjectForm', {})}
         style={[tw`absolute bottom-4 right-4 px-6`, FLOATING_SHADOW]}
       />
+      {menuProject && <ProjectMenu project={menuProject} onClose={() => setMenuProject(null)} />}
     </Screen>
   );
 }

@@ -59,6 +59,12 @@ export function searchProjectItems(items: ProjectListItem[], query: string): Pro
   return items.filter(item => words.every(word => item.searchText.includes(word)));
 }
 
+export function groupRows(items: ProjectListItem[], columnCount: number): ProjectListItem[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_row, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 /** The lot that this installation recorded last, unless its project is archived. */
 export function findLastRecordedLot(
   repository: RecordRepository,

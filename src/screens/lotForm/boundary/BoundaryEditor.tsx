@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { PositionButton } from '../../../components/PositionButton';
 import { StateCard } from '../../../components/StateCard';
 import type { LatLng } from '../../../domain/geometry/types';
@@ -10,6 +9,7 @@ import { useRepository } from '../../../hooks/useRecords';
 import { useTheme } from '../../../theme/themes';
 import { useLayout } from '../../../theme/useLayout';
 import { BoundaryChoiceSheet } from './BoundaryChoiceSheet';
+import { BoundaryHint } from './BoundaryHint';
 import { BoundaryMap } from './BoundaryMap';
 import { listOtherBoundaries } from './boundaryModel';
 import { ImportButton } from './ImportButton';
@@ -67,13 +67,7 @@ export function BoundaryEditor({
         </ScrollView>
       )}
       <View style={tw.style('gap-2', hasSideToolbar && 'w-80 justify-end')}>
-        {origin && (
-          <AppText variant="caption" color="muted" style={tw`min-h-9 text-center`}>
-            {selectedIndex === null
-              ? t('boundary.addHint')
-              : t('boundary.moveHint', { number: selectedIndex + 1 })}
-          </AppText>
-        )}
+        {origin && <BoundaryHint points={points} selectedIndex={selectedIndex} />}
         <View style={tw`flex-row gap-2`}>
           <ToolButton
             icon="rotate-left"

@@ -1,14 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Banner } from '../../../components/Banner';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { StatusChip } from '../../../components/StatusChip';
 import { createLocalProjection } from '../../../domain/geometry/localProjection';
 import { calculateDistance } from '../../../domain/geometry/polygon';
 import type { LatLng, Point } from '../../../domain/geometry/types';
-import { validateBoundary } from '../../../domain/geometry/validateBoundary';
 import type { Viewport } from '../../../graphics/map/viewport';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { formatViolation } from '../../../i18n/formatViolation';
 import { describeBoundary, type NamedBoundary } from './boundaryModel';
 import { BoundaryShapes } from './BoundaryShapes';
 import type { BoundaryEditing } from './useBoundaryEditing';
@@ -39,17 +36,7 @@ export function BoundaryMap({
     () => otherBoundaries.map(boundary => boundary.points.map(projectPosition)),
     [otherBoundaries, projectPosition],
   );
-  const status = useMemo(() => {
-    const problem = validateBoundary(points);
-    return problem && problem !== 'tooFewPoints' ? (
-      <Banner tone="error" message={formatViolation({ code: problem }, localization)} />
-    ) : (
-      <StatusChip
-        tone={problem ? 'neutral' : 'success'}
-        label={describeBoundary(points, localization)}
-      />
-    );
-  }, [points, localization]);
+  const description = useMemo(() => describeBoundary(points, localization), [points, localization]);
 
   function handleTap(point: Point, viewport: Viewport): void {
     const distances = corners.map(corner => calculateDistance(corner, point) * viewport.scaleX);
@@ -67,7 +54,7 @@ export function BoundaryMap({
       contentBounds={calculateViewBounds(corners)}
       unprojectPoint={unprojectPoint}
       onTap={handleTap}
-      topContent={status}
+      topContent={<StatusChip tone="neutral" label={description} />}
       renderShapes={viewport => (
         <BoundaryShapes
           viewport={viewport}
