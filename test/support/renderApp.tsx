@@ -70,9 +70,8 @@ export async function renderApp(app = new FakeApp()) {
 }
 
 export async function restartApp() {
-  const app = renderedApp.restartProcess();
   screen.unmount();
-  return renderApp(app);
+  return renderApp(renderedApp.restartProcess());
 }
 
 export function openRoute(routeName, params) {

@@ -25,7 +25,7 @@ export const lotForm: typeof english = {
   excludedHint: 'Zählt nicht zum Ergebnis. Der Bericht weist darauf hin.',
   targetStiffness: 'Mindeststeifigkeit',
   stiffnessUnit: 'Einheit',
-  unitLocked: 'Durch die Einzelversuche festgelegt.',
+  unitLocked: 'Durch die Einzelprüfungen festgelegt.',
   targetTempMin: 'Min. Temperatur',
   targetTempMax: 'Max. Temperatur',
   training: 'Schulungslos',
