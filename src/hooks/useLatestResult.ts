@@ -6,16 +6,16 @@ import { useAppServices } from './useAppServices';
 
 /**
  * Runs `task` whenever its identity changes, one run at a time and `cooldownMs` apart. Tasks that
- * are replaced in the meantime are skipped. Returns the latest result, or null before the first.
+ * are replaced in the meantime are skipped. Returns the latest result, or undefined at first.
  * A rejection goes to the nearest error boundary.
  */
 export function useLatestResult<T>(
   task: (yieldWhenDue: YieldWhenDue) => Promise<T>,
   cooldownMs = 0,
-): T | null {
+): T | undefined {
   const { clock } = useAppServices();
   const { showBoundary } = useErrorBoundary();
-  const [result, setResult] = useState<T | null>(null);
+  const [result, setResult] = useState<T>();
   const [{ startedTask, isFinished }, setRun] = useState({ startedTask: task, isFinished: false });
 
   if (isFinished && startedTask !== task) {

@@ -19,11 +19,11 @@ export function useLotResults({ lot, summary }: LotCompaction): LotResults {
   );
 }
 
-/** Returns null until the first scan finishes. `scanCells` must keep its identity. */
+/** Returns undefined until the first scan finishes. `scanCells` must keep its identity. */
 export function useCellScan<T>(
   compaction: LotCompaction,
   scanCells: (compaction: LotCompaction, yieldWhenDue: YieldWhenDue) => Promise<T>,
-): T | null {
+): T | undefined {
   const task = useCallback(
     (yieldWhenDue: YieldWhenDue) => scanCells(compaction, yieldWhenDue),
     [compaction, scanCells],

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/dom';
 import type { Lot, Session } from '../../../src/domain/records';
 import type { AccountStorage } from '../../../src/storage/accountStorage';
 import {
@@ -30,6 +31,9 @@ interface LotScenarioOptions {
   revealedText?: string | RegExp;
   finishState?: (context: ScenarioContext) => Promise<unknown>;
 }
+
+const LONG_LOT_NAME =
+  'Northbound carriageway, hard shoulder and slip road from km 12+400 to km 12+900';
 
 const YARD_LOT_OVERRIDES: Partial<Lot> = {
   boundary: [
@@ -92,8 +96,23 @@ async function selectPhonePosition({
   const fix = { ...getSitePosition(8, 8), accuracyM: 2.5, speedKmh: 0, headingDeg: null };
   app.services.locationClient.emitFix(fix);
   await advanceTime(0);
-  await pressControl('Use my position');
+  await pressControl('My position');
   await typeText('Plate load modulus', '112');
+}
+
+async function tapMapCenter({ advanceTime, revealText }: ScenarioContext): Promise<void> {
+  const map = screen.getByLabelText(/^Map of/);
+  const { x, y, width, height } = map.getBoundingClientRect();
+  const pointer = {
+    pointerId: 1,
+    pointerType: 'mouse',
+    clientX: x + width / 2,
+    clientY: y + height / 2,
+  };
+  fireEvent.pointerDown(map, { ...pointer, buttons: 1 });
+  fireEvent.pointerUp(map, pointer);
+  await advanceTime(0);
+  await revealText('First stiffness');
 }
 
 async function playReplay({ advanceTime, pressControl }: ScenarioContext): Promise<void> {
@@ -143,10 +162,15 @@ export const resultScenarios: Scenario[] = [
     lotOverrides: { ...LANE_LOT_OVERRIDES, laneLengthM: null, laneWidthM: 3 },
   }),
   createScenario('lot-result-positions-only', 'LotResult', {
-    lotOverrides: { targetStiffness: null },
+    lotOverrides: { targetStiffness: null, name: LONG_LOT_NAME },
     seedData: seedPositionsOnly,
   }),
   createScenario('lot-result-map', 'LotResult', { controlNames: ['Map'] }),
+  createScenario('lot-result-cell', 'LotResult', {
+    lotOverrides: ASPHALT_LOT_OVERRIDES,
+    controlNames: ['Map'],
+    finishState: tapMapCenter,
+  }),
   createScenario('lot-result-evaluation', 'LotResult', { controlNames: ['Evaluation'] }),
   createScenario('lot-result-passes', 'LotResult', {
     controlNames: ['Evaluation'],

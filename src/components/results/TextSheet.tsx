@@ -2,9 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { FormSpy } from 'react-final-form';
 import { object, type StringSchema } from 'yup';
 import { findViolations } from '../../domain/fieldSchemas';
+import { useLocalization } from '../../hooks/useLocalization';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { AppForm } from '../forms/AppForm';
-import { DiscardSheet } from '../forms/DiscardGuard';
 import { TextField } from '../forms/fields';
 import { Sheet } from '../overlay/Sheet';
 
@@ -30,6 +31,7 @@ export function TextSheet({
   onSubmit,
   onClose,
 }: TextSheetProps): ReactElement {
+  const { t } = useLocalization();
   const isDirtyRef = useRef(false);
   const [isDiscardPending, setIsDiscardPending] = useState(false);
 
@@ -39,26 +41,28 @@ export function TextSheet({
   }
 
   return (
-    <>
-      <Sheet
-        title={title}
-        onClose={() => (isDirtyRef.current ? setIsDiscardPending(true) : onClose())}>
-        <AppForm
-          initialValues={{ text: initialText }}
-          validate={values => findViolations(object({ text: schema }), values)}
-          onSubmit={submitText}>
-          {({ submitForm }) => (
-            <>
-              <FormSpy onChange={({ dirty = false }) => (isDirtyRef.current = dirty)} />
-              <TextField name="text" label={label} hint={hint} multiline autoFocus />
-              <Button label={submitLabel} onPress={submitForm} />
-            </>
-          )}
-        </AppForm>
-      </Sheet>
+    <Sheet
+      title={title}
+      onClose={() => (isDirtyRef.current ? setIsDiscardPending(true) : onClose())}>
       {isDiscardPending && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscardPending(false)} />
+        <Banner
+          tone="warning"
+          message={t('common.discard.title')}
+          action={{ label: t('common.discard.confirm'), onPress: onClose }}
+        />
       )}
-    </>
+      <AppForm
+        initialValues={{ text: initialText }}
+        validate={values => findViolations(object({ text: schema }), values)}
+        onSubmit={submitText}>
+        {({ submitForm }) => (
+          <>
+            <FormSpy onChange={({ dirty = false }) => (isDirtyRef.current = dirty)} />
+            <TextField name="text" label={label} hint={hint} multiline autoFocus />
+            <Button label={submitLabel} onPress={submitForm} />
+          </>
+        )}
+      </AppForm>
+    </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { MAX_MEASURED_VALUE } from '../recordLimits';
 import type { VerificationRules } from '../records';
 import type { LotSummary } from '../summary/types';
 import { removeRoundingError } from '../units';
@@ -64,11 +63,7 @@ export function evaluateCalibration(
   return { isUsable: true, line, rollerTarget, lowerStiffnessBound, isPassed };
 }
 
-/**
- * Rounds `rollerTarget` up to one decimal, so that the adopted target is never the more lenient
- * one. Returns null when a lot cannot store the value.
- */
-export function getAdoptableTarget({ rollerTarget }: UsableCalibration): number | null {
-  const targetStiffness = Math.ceil(removeRoundingError(rollerTarget * 10)) / 10;
-  return targetStiffness <= MAX_MEASURED_VALUE ? targetStiffness : null;
+/** The target as printed and adopted. It is rounded up, so it is never the more lenient one. */
+export function roundRollerTarget({ rollerTarget }: UsableCalibration): number {
+  return Math.ceil(removeRoundingError(rollerTarget * 10)) / 10;
 }

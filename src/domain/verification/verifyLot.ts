@@ -1,10 +1,12 @@
-import type { LayerKind, Lot, Verdict, VerificationRules } from '../records';
+import { classifyChange, type CellClass } from '../grid/cellClasses';
+import type { LayerKind, Lot, Verdict } from '../records';
 import type { LotSummary } from '../summary/types';
 import { removeRoundingError } from '../units';
 import { evaluateCalibration, type Calibration } from './calibration';
 import type { CalibrationPair } from './regression';
 
-export type GainStatus = 'increasing' | 'converged' | 'loosening' | 'notMeasured';
+/** The class of the mean stiffness change over the last pass. */
+export type GainStatus = CellClass<'change'>;
 
 export interface VerificationInput {
   lot: Lot;
@@ -29,15 +31,8 @@ export function checkMethod(lot: Lot, { lotCompliancePct }: LotSummary): boolean
     : removeRoundingError(lotCompliancePct) >= lot.requiredCompliancePct;
 }
 
-function classifyGain({ lastPassChangePct }: LotSummary, rules: VerificationRules): GainStatus {
-  if (lastPassChangePct === null) {
-    return 'notMeasured';
-  }
-  const meanChangePct = removeRoundingError(lastPassChangePct.mean);
-  if (meanChangePct < -rules.looseningLimitPct) {
-    return 'loosening';
-  }
-  return meanChangePct < rules.gainLimitPct ? 'converged' : 'increasing';
+function classifyGain(lot: Lot, { lastPassChangePct }: LotSummary): GainStatus {
+  return classifyChange(lastPassChangePct && removeRoundingError(lastPassChangePct.mean), lot);
 }
 
 function decideVerdict(isMethodPassed: boolean, calibration: Calibration | null): Verdict {
@@ -59,7 +54,7 @@ export function verifyLot({
   return {
     verdict: isMethodPassed === null ? null : decideVerdict(isMethodPassed, calibration),
     isMethodPassed,
-    gain: isEarthwork ? classifyGain(summary, rules) : null,
+    gain: isEarthwork ? classifyGain(lot, summary) : null,
     calibration,
   };
 }

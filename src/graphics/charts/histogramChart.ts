@@ -9,6 +9,10 @@ import { createLine, createRectangle } from './chartPaths';
 import { composeChart, createTargetLayer, type ChartLayer } from './composeChart';
 import type { Chart, ChartContext } from './types';
 
+const BAR_GAP = 0.5;
+/** Keeps a small weak area visible on a large lot. */
+const MIN_BAR_HEIGHT = 2;
+
 function getBinColor(bin: HistogramBin, { targetStiffness }: Lot): string {
   if (targetStiffness === null) {
     return MAP_COLORS.notMeasured;
@@ -16,22 +20,14 @@ function getBinColor(bin: HistogramBin, { targetStiffness }: Lot): string {
   return bin.min < targetStiffness ? MAP_COLORS.below : MAP_COLORS.onTarget;
 }
 
-function createBinLayer(
-  lot: Lot,
-  { bins }: Histogram,
-  frame: ChartFrame,
-  { colors }: ChartContext,
-): ChartLayer {
+function createBinLayer(lot: Lot, { bins }: Histogram, frame: ChartFrame): ChartLayer {
   return {
-    paths: bins.map(bin => ({
-      ...createRectangle(
-        frame.projectValues(bin.min, 0),
-        frame.projectValues(bin.max, bin.areaPct),
-        getBinColor(bin, lot),
-      ),
-      stroke: colors.card,
-      strokeWidth: 0.5,
-    })),
+    paths: bins.map(bin => {
+      const bottomLeft = frame.projectValues(bin.min, 0);
+      const { x, y } = frame.projectValues(bin.max, bin.areaPct);
+      const topRight = { x: x - BAR_GAP, y: Math.min(y, bottomLeft.y - MIN_BAR_HEIGHT) };
+      return createRectangle(bottomLeft, topRight, getBinColor(bin, lot));
+    }),
   };
 }
 
@@ -104,7 +100,7 @@ export function layoutHistogramChart(
     [
       frame,
       createDeviationLayer(t('result.charts.deviation', { deviation }), histogram, frame, context),
-      createBinLayer(lot, histogram, frame, context),
+      createBinLayer(lot, histogram, frame),
       createMeanLayer(t('result.charts.mean', { mean }), histogram, frame, context),
       createTargetLayer(lot, frame.getVerticalLine, context),
     ],

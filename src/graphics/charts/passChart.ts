@@ -40,7 +40,8 @@ function createAreaLayer(
     text: formatPassArea(pass, formatter),
   }));
   const passSpacing = frame.projectValues(1, 0).x - frame.projectValues(0, 0).x;
-  const labelledBars = estimateTextWidth(bars.map(bar => bar.text)) < passSpacing ? bars : [];
+  const labelWidth = estimateTextWidth(bars.map(bar => bar.text));
+  const labelledBars = labelWidth + BAR_LABEL_GAP < passSpacing ? bars : [];
   const label = t('result.charts.passArea', { unit: formatter.getUnit('area').symbol });
   return {
     paths: bars.map(({ passNumber, height }) =>

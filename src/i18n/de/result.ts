@@ -18,11 +18,11 @@ export const result: typeof english = {
     export: { label: 'Export', hint: 'Die Daten als CSV oder GeoJSON' },
   },
   tabs: { map: 'Karte', summary: 'Ergebnis', evaluation: 'Verlauf' },
-  verdict: { met: 'Ziele erreicht', notMet: 'Ziele verfehlt', none: 'Keine Bewertung' },
+  verdict: { met: 'Soll erreicht', notMet: 'Soll verfehlt', none: 'Keine Bewertung' },
   headline: {
-    compliance: 'Gewalzte Fläche im Ziel',
+    compliance: 'Gewalzte Fläche im Soll',
     coverage: 'Los gewalzt',
-    lotCompliance: 'Los im Ziel',
+    lotCompliance: 'Los im Soll',
   },
   target: { atLeast: 'mindestens {{value}}', excluded: 'Nicht bewertet' },
   statistics: { min: 'Min.', mean: 'Mittel', max: 'Max.' },
@@ -38,6 +38,10 @@ export const result: typeof english = {
     damagedData: 'Ein Teil der aufgezeichneten Daten ist beschädigt und fehlt in diesen Werten.',
     ignoredStiffness:
       'Eine Walze hat die Steifigkeit nicht in {{unit}} gemessen. Von ihrer Messfahrt zählen nur Übergänge und Temperatur.',
+    stiffnessNotMeasured:
+      'Die Steifigkeit wurde nicht gemessen. Keine Fläche erreicht daher ihren Sollwert.',
+    temperatureNotMeasured:
+      'Die Temperatur wurde nicht gemessen. Keine Fläche erreicht daher ihren Sollwert.',
     indicativePasses:
       'Die Übergänge sind Richtwerte: Die Lagegenauigkeit lag im Median bei {{accuracy}}.',
     unknownAccuracy:
@@ -72,7 +76,7 @@ export const result: typeof english = {
     lastTemperature: 'Temp. zuletzt',
   },
   charts: {
-    target: 'Ziel {{value}}',
+    target: 'Soll {{value}}',
     passTitle: 'Steifigkeit je Übergang',
     meanStiffness: 'Mittlere Steifigkeit',
     passArea: 'Gemessene Fläche, {{unit}}',

@@ -25,9 +25,9 @@ export const training: typeof english = {
     hint: 'Quadrate sind Markierungen, Kreise sind Schwachstellen. Eine Markierung gilt im Umkreis von {{distance}}.',
     none: 'Es wurde keine Stelle markiert.',
     inWeakArea: 'Bestätigt: Schwachstelle {{numbers}}',
-    belowTarget: 'Bestätigt: unter dem Ziel',
-    onTarget: 'Nicht bestätigt: im Ziel',
-    notComparable: 'Kein Messwert oder kein Ziel zum Vergleich',
+    belowTarget: 'Bestätigt: unter dem Soll',
+    onTarget: 'Nicht bestätigt: im Soll',
+    notComparable: 'Kein Messwert oder kein Sollwert zum Vergleich',
     minimum: 'Minimum dort: {{stiffness}}',
   },
   replay: {

@@ -14,17 +14,17 @@ export const verification: typeof english = {
   checks: { title: 'Prüfungen' },
   method: {
     title: 'Arbeitsverfahren',
-    finding: '{{actual}} des Prüfloses sind im Ziel; gefordert sind {{required}}.',
-    noLaneLength: 'Ohne Spurlänge ist unbekannt, welcher Anteil des Prüfloses im Ziel ist.',
-    rule: 'Mindestens {{required}} des gesamten Prüfloses müssen alle Ziele erreichen.',
+    finding: '{{actual}} des Prüfloses sind im Soll; gefordert sind {{required}}.',
+    noLaneLength: 'Ohne Spurlänge ist unbekannt, welcher Anteil des Prüfloses im Soll ist.',
+    rule: 'Mindestens {{required}} des gesamten Prüfloses müssen alle Sollwerte erreichen.',
   },
   gain: {
     title: 'Zuwachs',
-    increasing:
+    increased:
       'Der letzte Übergang änderte die Steifigkeit um {{change}}. Weitere Übergänge können noch helfen.',
-    converged:
+    unchanged:
       'Der letzte Übergang änderte die Steifigkeit um {{change}}. Weitere Übergänge helfen nicht.',
-    loosening:
+    decreased:
       'Der letzte Übergang änderte die Steifigkeit um {{change}}. Die Schicht lockert sich möglicherweise auf.',
     notMeasured: 'Keine Stelle des Prüfloses hat Steifigkeitswerte aus zwei Übergängen.',
     rule: 'Der mittlere Zuwachs im letzten Übergang soll unter {{gain}} liegen. Ein Abfall um mehr als {{loosening}} deutet auf Auflockerung hin.',
@@ -39,15 +39,15 @@ export const verification: typeof english = {
     found_one: '{{count}} Schwachstelle mit {{area}}.',
     found_other: '{{count}} Schwachstellen, zusammen {{area}}.',
     truncated: 'Die {{listedCount}} schwersten sind aufgeführt.',
-    notMeasured: 'Diese Prüfung braucht ein Steifigkeitsziel und Steifigkeitswerte.',
-    rule: 'Zusammenhängende Flächen ab {{area}} unter dem Steifigkeitsziel, geordnet nach Fläche × Unterschreitung.',
+    notMeasured: 'Diese Prüfung braucht eine Sollsteifigkeit und Steifigkeitswerte.',
+    rule: 'Zusammenhängende Flächen ab {{area}} unter der Sollsteifigkeit, geordnet nach Fläche × Unterschreitung.',
   },
   calibration: {
     title: 'Kalibrierung',
     passed:
-      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, erreicht das kalibrierte Ziel von {{target}}.',
+      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, erreicht den kalibrierten Sollwert von {{target}}.',
     failed:
-      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, verfehlt das kalibrierte Ziel von {{target}}.',
+      'Die untere Steifigkeitsgrenze des Prüfloses, {{bound}}, verfehlt den kalibrierten Sollwert von {{target}}.',
     problem: {
       tooFewSpotTests: '{{testCount}} von {{minTestCount}} nötigen Einzelprüfungen.',
       noVariance:
@@ -55,14 +55,14 @@ export const verification: typeof english = {
       weakCorrelation:
         'Die Korrelation ist zu schwach: r beträgt {{correlation}}, nötig sind {{minCorrelation}}.',
       noRequiredValue: 'Der geforderte Referenzwert wurde nicht eingegeben.',
-      targetNotPositive: 'Der geforderte Referenzwert ergibt kein Walzenziel über 0.',
+      targetNotPositive: 'Der geforderte Referenzwert ergibt keinen Sollwert über 0.',
     },
-    rule: 'Ab {{minTestCount}} Einzelprüfungen und r ≥ {{minCorrelation}} muss die mittlere Steifigkeit − {{factor}} × Standardabweichung das kalibrierte Ziel erreichen.',
+    rule: 'Ab {{minTestCount}} Einzelprüfungen und r ≥ {{minCorrelation}} muss die mittlere Steifigkeit − {{factor}} × Standardabweichung den kalibrierten Sollwert erreichen.',
     line: 'Ausgleichsgerade',
     correlation: 'Korrelation r',
     requiredValue: 'Geforderter Referenzwert',
     enterRequiredValue: 'Geforderten Wert eingeben',
-    rollerTarget: 'Kalibriertes Ziel',
+    rollerTarget: 'Kalibrierter Sollwert',
     lowerBound: 'Mittel − {{factor}} × Abweichung',
   },
   spotTests: {
@@ -83,16 +83,16 @@ export const verification: typeof english = {
     noReading: 'Dort hat die Walze keine Steifigkeit gemessen. Wählen Sie eine gewalzte Stelle.',
   },
   adopt: {
-    action: '{{target}} als Ziel setzen',
-    title: 'Kalibriertes Ziel übernehmen?',
+    action: '{{target}} als Soll setzen',
+    title: 'Kalibrierten Sollwert übernehmen?',
     message:
-      'Das Steifigkeitsziel des Prüfloses wird {{target}}. Karte und Bewertung werden neu berechnet.',
-    confirm: 'Ziel übernehmen',
-    done: 'Das Steifigkeitsziel ist jetzt {{target}}.',
+      'Die Sollsteifigkeit des Prüfloses wird {{target}}. Karte und Bewertung werden neu berechnet.',
+    confirm: 'Sollwert übernehmen',
+    done: 'Die Sollsteifigkeit ist jetzt {{target}}.',
   },
   rules: {
     title: 'Prüfregeln',
-    requiredCompliance: 'Geforderter Anteil des Prüfloses im Ziel',
+    requiredCompliance: 'Geforderter Anteil des Prüfloses im Soll',
     referenceKind: 'Referenzprüfung',
     referenceKindLocked: 'Zum Ändern löschen Sie zuerst die Einzelprüfungen.',
     plateLoadModulus: 'Lastplatte',

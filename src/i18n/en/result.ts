@@ -35,6 +35,8 @@ export const result = {
     damagedData: 'Part of the recorded data is damaged and is missing from these figures.',
     ignoredStiffness:
       'A roller did not measure stiffness in {{unit}}. Its session adds passes and temperature only.',
+    stiffnessNotMeasured: 'Stiffness has a target but was not measured, so no area meets it.',
+    temperatureNotMeasured: 'Temperature has a target but was not measured, so no area meets it.',
     indicativePasses: 'Pass counts are indicative: the median position accuracy was {{accuracy}}.',
     unknownAccuracy: 'Pass counts are indicative: the receiver reported no position accuracy.',
     wideLanes: 'The lanes are wider than the drum. Only the drum’s width counts as rolled.',

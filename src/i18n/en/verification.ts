@@ -13,9 +13,9 @@ export const verification = {
   },
   gain: {
     title: 'Compaction gain',
-    increasing: 'The last pass changed stiffness by {{change}}. More passes may still help.',
-    converged: 'The last pass changed stiffness by {{change}}. More passes will not help.',
-    loosening: 'The last pass changed stiffness by {{change}}. The layer may be loosening.',
+    increased: 'The last pass changed stiffness by {{change}}. More passes may still help.',
+    unchanged: 'The last pass changed stiffness by {{change}}. More passes will not help.',
+    decreased: 'The last pass changed stiffness by {{change}}. The layer may be loosening.',
     notMeasured: 'No part of the lot has stiffness readings from two passes.',
     rule: 'The mean change over the last pass should be below {{gain}}. A fall of more than {{loosening}} suggests loosening.',
   },
@@ -68,7 +68,7 @@ export const verification = {
     emptyMessage:
       'Test soft, medium and stiff places to relate the roller’s values to your reference.',
     locationHint: 'Tap the map where the test was made.',
-    usePosition: 'Use my position',
+    usePosition: 'My position',
     noReading: 'The roller measured no stiffness there. Choose a rolled spot.',
   },
   adopt: {

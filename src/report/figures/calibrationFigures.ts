@@ -1,11 +1,21 @@
 import type { Lot, ReferenceKind, SpotTest } from '../../domain/records';
-import type { Calibration, UsableCalibration } from '../../domain/verification/calibration';
+import {
+  roundRollerTarget,
+  type Calibration,
+  type UsableCalibration,
+} from '../../domain/verification/calibration';
 import type { RegressionLine } from '../../domain/verification/regression';
 import { verifyLot } from '../../domain/verification/verifyLot';
 import { appendUnit, roundDecimals, type Formatter } from '../../i18n/formatter';
 import type { Localization } from '../../i18n/localization';
 import { formatLocation } from './formatLocation';
-import { formatStiffnessValue, getDecimalCount, STIFFNESS_DECIMAL_COUNT } from './limitFormatting';
+import {
+  formatLimit,
+  formatStiffness,
+  formatStiffnessValue,
+  getDecimalCount,
+  STIFFNESS_DECIMAL_COUNT,
+} from './limitFormatting';
 import { sortByTimestamp } from './sortByTimestamp';
 import type { Figure, LotResults } from './types';
 
@@ -39,7 +49,8 @@ export function formatReferenceValue(value: number | null, lot: Lot, formatter: 
 function formatCorrelation(line: RegressionLine | null, lot: Lot, formatter: Formatter): string {
   const coefficient = line?.correlationCoefficient ?? null;
   const limit = lot.verificationRules.minCorrelationCoefficient;
-  return formatter.formatNumber(coefficient, getDecimalCount(coefficient, [limit], 3));
+  const decimalCount = getDecimalCount(coefficient, 3, value => value >= limit);
+  return formatter.formatNumber(coefficient, decimalCount);
 }
 
 function formatEquation({ intercept, slope }: RegressionLine, formatter: Formatter): string {
@@ -48,23 +59,24 @@ function formatEquation({ intercept, slope }: RegressionLine, formatter: Formatt
   return `y = ${formatter.formatNumber(intercept, 2)} ${operator} ${slopeText} x`;
 }
 
-/** A failed comparison is rounded outward, so that its two sides never print as equal. */
+/** Rounds the bound so that the two printed values compare as the exact values do. */
+function roundLowerBound(calibration: UsableCalibration): number | null {
+  const { lowerStiffnessBound, isPassed } = calibration;
+  if (lowerStiffnessBound === null) {
+    return null;
+  }
+  const bound = roundDecimals(lowerStiffnessBound, STIFFNESS_DECIMAL_COUNT, Math.floor);
+  return isPassed ? Math.max(bound, roundRollerTarget(calibration)) : bound;
+}
+
 function formatComparison(
-  { lowerStiffnessBound, rollerTarget, isPassed }: UsableCalibration,
+  calibration: UsableCalibration,
   lot: Lot,
   formatter: Formatter,
 ): { bound: string; target: string } {
-  function formatSide(value: number | null, roundOutward: (value: number) => number): string {
-    const round = isPassed ? Math.round : roundOutward;
-    const roundedValue = value && roundDecimals(value, STIFFNESS_DECIMAL_COUNT, round);
-    return appendUnit(
-      formatter.formatNumber(roundedValue, STIFFNESS_DECIMAL_COUNT),
-      lot.stiffnessUnit,
-    );
-  }
   return {
-    bound: formatSide(lowerStiffnessBound, Math.floor),
-    target: formatSide(rollerTarget, Math.ceil),
+    bound: formatStiffness(roundLowerBound(calibration), lot, formatter),
+    target: formatStiffness(roundRollerTarget(calibration), lot, formatter),
   };
 }
 
@@ -81,7 +93,7 @@ export function describeCalibration(
     testCount: spotTests.length,
     minTestCount: lot.verificationRules.minSpotTestCount,
     correlation: formatCorrelation(calibration.line, lot, formatter),
-    minCorrelation: formatter.formatSetting(lot.verificationRules.minCorrelationCoefficient),
+    minCorrelation: formatLimit(lot.verificationRules.minCorrelationCoefficient, formatter),
   });
 }
 
@@ -89,8 +101,8 @@ export function describeCalibrationRule(lot: Lot, { t, formatter }: Localization
   const rules = lot.verificationRules;
   return t('verification.calibration.rule', {
     minTestCount: rules.minSpotTestCount,
-    minCorrelation: formatter.formatSetting(rules.minCorrelationCoefficient),
-    factor: formatter.formatSetting(rules.standardDeviationFactor),
+    minCorrelation: formatLimit(rules.minCorrelationCoefficient, formatter),
+    factor: formatLimit(rules.standardDeviationFactor, formatter),
   });
 }
 
@@ -115,7 +127,7 @@ function createTargetFigures(
 ): Figure[] {
   const { requiredReferenceValue, standardDeviationFactor } = lot.verificationRules;
   const { bound, target } = formatComparison(calibration, lot, formatter);
-  const factor = formatter.formatSetting(standardDeviationFactor);
+  const factor = formatLimit(standardDeviationFactor, formatter);
   return [
     {
       label: t('verification.calibration.requiredValue'),

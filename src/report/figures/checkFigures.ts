@@ -61,7 +61,7 @@ export function describeGainCheck(
 ): CheckOutcome {
   const change = formatChange(summary.lastPassChangePct?.mean ?? null, lot, formatter);
   return {
-    isPassed: gain === 'notMeasured' ? null : gain === 'converged',
+    isPassed: gain === 'notMeasured' ? null : gain === 'unchanged',
     finding: t(`verification.gain.${gain}`, { change }),
     rule: t('verification.gain.rule', {
       gain: formatPercentLimit(lot.verificationRules.gainLimitPct, formatter),

@@ -1,3 +1,4 @@
+import { classifyChange } from '../../domain/grid/cellClasses';
 import type { Lot } from '../../domain/records';
 import { convertToUnit, removeRoundingError } from '../../domain/units';
 import { appendUnit, MISSING_VALUE, roundDecimals, type Formatter } from '../../i18n/formatter';
@@ -7,34 +8,39 @@ const MAX_DECIMAL_COUNT = 6;
 export const STIFFNESS_DECIMAL_COUNT = 1;
 
 /**
- * The fewest decimals, from `minDecimalCount`, at which `value` compares to each of `limits` as it
- * does unrounded: against a limit of 45, 44.96 is never printed as 45.0.
+ * The fewest decimals, from `minDecimalCount`, at which rounding keeps the class of `value`:
+ * against a target of 45, 44.96 is never printed as 45.0.
  */
 export function getDecimalCount(
   value: number | null,
-  limits: (number | null)[],
   minDecimalCount: number,
+  classifyValue: (value: number) => boolean | string,
 ): number {
   if (value === null || minDecimalCount === MAX_DECIMAL_COUNT) {
     return minDecimalCount;
   }
-  const exactValue = removeRoundingError(value);
   const roundedValue = roundDecimals(value, minDecimalCount);
-  const isOrderPreserved = limits.every(
-    limit => limit === null || Math.sign(roundedValue - limit) === Math.sign(exactValue - limit),
-  );
-  return isOrderPreserved ? minDecimalCount : getDecimalCount(value, limits, minDecimalCount + 1);
+  return classifyValue(roundedValue) === classifyValue(removeRoundingError(value))
+    ? minDecimalCount
+    : getDecimalCount(value, minDecimalCount + 1, classifyValue);
 }
 
-/** A percentage that the user entered. */
+function countDecimals(limit: number): number {
+  return getDecimalCount(limit, 0, value => value === limit);
+}
+
+/** Keeps every decimal that the user entered, because the report prints the rule as applied. */
+export function formatLimit(limit: number, formatter: Formatter): string {
+  return formatter.formatNumber(limit, countDecimals(limit));
+}
+
 export function formatPercentLimit(limitPct: number, formatter: Formatter): string {
-  return appendUnit(formatter.formatSetting(limitPct), '%');
+  return appendUnit(formatLimit(limitPct, formatter), '%');
 }
 
 /** Rounds down to the precision of `requiredCompliancePct`. */
 export function formatShare(sharePct: number | null, lot: Lot, formatter: Formatter): string {
-  const limitPct = lot.requiredCompliancePct;
-  return formatter.formatPercent(sharePct, getDecimalCount(limitPct, [limitPct], 0));
+  return formatter.formatPercent(sharePct, countDecimals(lot.requiredCompliancePct));
 }
 
 export function formatStiffnessValue(
@@ -42,7 +48,11 @@ export function formatStiffnessValue(
   lot: Lot,
   formatter: Formatter,
 ): string {
-  const decimalCount = getDecimalCount(stiffness, [lot.targetStiffness], STIFFNESS_DECIMAL_COUNT);
+  const decimalCount = getDecimalCount(
+    stiffness,
+    STIFFNESS_DECIMAL_COUNT,
+    value => value >= (lot.targetStiffness ?? 0),
+  );
   return formatter.formatNumber(stiffness, decimalCount);
 }
 
@@ -62,15 +72,16 @@ export function getTemperatureDecimalCount(
   formatter: Formatter,
 ): number {
   const unit = formatter.getUnit('temperature');
-  const [value, ...limits] = [tempC, lot.targetTempMin, lot.targetTempMax].map(storedValue =>
-    storedValue === null ? null : convertToUnit(storedValue, unit),
+  const minValue = convertToUnit(lot.targetTempMin ?? -Infinity, unit);
+  const maxValue = convertToUnit(lot.targetTempMax ?? Infinity, unit);
+  return getDecimalCount(
+    tempC === null ? null : convertToUnit(tempC, unit),
+    unit.decimalCount,
+    value => value >= minValue && value <= maxValue,
   );
-  return getDecimalCount(value, limits, unit.decimalCount);
 }
 
-/** A stiffness change, which the compaction gain check compares with two limits. */
 export function formatChange(changePct: number | null, lot: Lot, formatter: Formatter): string {
-  const { gainLimitPct, looseningLimitPct } = lot.verificationRules;
-  const decimalCount = getDecimalCount(changePct, [gainLimitPct, -looseningLimitPct], 0);
+  const decimalCount = getDecimalCount(changePct, 0, value => classifyChange(value, lot));
   return formatter.formatSignedPercent(changePct, decimalCount);
 }

@@ -1,3 +1,4 @@
+import { isSessionExcluded } from '../../domain/isSessionExcluded';
 import { isTemperatureApplicable } from '../../domain/lotRules';
 import type { Session } from '../../domain/records';
 import { verifyLot } from '../../domain/verification/verifyLot';
@@ -13,7 +14,7 @@ interface NoteRule {
 }
 
 function listIncludedSessions({ sessions, exclusions }: LotResults): Session[] {
-  return sessions.filter(session => !exclusions.some(({ sessionId }) => sessionId === session.id));
+  return sessions.filter(session => !isSessionExcluded(session, exclusions));
 }
 
 const NOTE_RULES = {
@@ -29,6 +30,16 @@ const NOTE_RULES = {
   ignoredStiffness: {
     tone: 'warning',
     isApplicable: ({ summary }) => summary.sessions.some(session => session.isStiffnessIgnored),
+  },
+  stiffnessNotMeasured: {
+    tone: 'warning',
+    isApplicable: ({ lot, summary }) =>
+      lot.targetStiffness !== null && summary.coveredCellCount > 0 && summary.stiffness === null,
+  },
+  temperatureNotMeasured: {
+    tone: 'warning',
+    isApplicable: ({ lot, summary }) =>
+      lot.targetTempMin !== null && summary.coveredCellCount > 0 && summary.tempC === null,
   },
   indicativePasses: {
     tone: 'warning',

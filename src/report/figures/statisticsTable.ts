@@ -30,7 +30,11 @@ export function createStatisticsTable(
 
   function formatPassCount(passCount: number | null): string {
     const minDecimalCount = Number.isInteger(passCount) ? 0 : 1;
-    const decimalCount = getDecimalCount(passCount, [lot.targetPasses], minDecimalCount);
+    const decimalCount = getDecimalCount(
+      passCount,
+      minDecimalCount,
+      value => value >= lot.targetPasses,
+    );
     return formatter.formatNumber(passCount, decimalCount);
   }
 

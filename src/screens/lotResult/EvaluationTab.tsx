@@ -52,7 +52,7 @@ export function EvaluationTab({ results, onShowChangeMap }: EvaluationTabProps):
       </Card>
       <ChartCard layoutChart={context => layoutPassChart(results.lot, results.summary, context)}>
         <Banner
-          tone={gain === 'loosening' ? 'warning' : 'neutral'}
+          tone={gain === 'decreased' ? 'warning' : 'neutral'}
           message={describeGainCheck(gain, results, localization).finding}
         />
         <FigureTableView table={evaluation.passTable} firstColumnFlex={0.85} />

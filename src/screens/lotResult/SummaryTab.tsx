@@ -75,7 +75,7 @@ export function SummaryTab({ compaction, results }: SummaryTabProps): ReactEleme
   const { lot } = results;
   const refreshControl = useSyncRefreshControl();
   const links = useLotLinks(lot.id);
-  const histogram = useCellScan(compaction, calculateHistogram);
+  const histogram = useCellScan(compaction, calculateHistogram) ?? null;
   const notes = createNotes(results, localization);
   return (
     <ScrollContent refreshControl={refreshControl}>

@@ -47,7 +47,7 @@ export function ReplayPlayer({ lotId, replay }: ReplayPlayerProps): ReactElement
     !isPlaying && frame?.elapsedS !== elapsedS,
     SEEK_NOTICE_DELAY_MS,
   );
-  if (frame === null) {
+  if (frame === undefined) {
     return <PendingResult label={t('training.replay.loading')} progressRatio={1} />;
   }
 

@@ -20,7 +20,7 @@ function ReplayLoader({ lotId }: { lotId: string }): ReactElement {
       [compactionService, lotId],
     ),
   );
-  if (replay === null) {
+  if (replay === undefined) {
     return <PendingResult label={t('training.replay.loading')} progressRatio={progressRatio} />;
   }
   if (replay.durationS === 0) {

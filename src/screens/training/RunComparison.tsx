@@ -39,7 +39,7 @@ export function RunComparison({ run, runSelector }: RunComparisonProps): ReactEl
     [compactionService, lotId, lastSampleMs, softSpotLocations],
   );
   const result = useLatestResult(compareRun, CELL_SCAN_COOLDOWN_MS);
-  if (result === null) {
+  if (result === undefined) {
     return <PendingResult label={localization.t('verification.analysing')} />;
   }
 

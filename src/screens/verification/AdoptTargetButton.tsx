@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/overlay/ConfirmSheet';
+import { MAX_MEASURED_VALUE } from '../../domain/recordLimits';
 import type { Lot } from '../../domain/records';
-import { getAdoptableTarget, type UsableCalibration } from '../../domain/verification/calibration';
+import { roundRollerTarget, type UsableCalibration } from '../../domain/verification/calibration';
 import { showToast } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRepository } from '../../hooks/useRecords';
@@ -20,8 +21,8 @@ export function AdoptTargetButton({
   const { t, formatter } = useLocalization();
   const repository = useRepository();
   const [isConfirming, setIsConfirming] = useState(false);
-  const targetStiffness = getAdoptableTarget(calibration);
-  if (targetStiffness === null || targetStiffness === lot.targetStiffness) {
+  const targetStiffness = roundRollerTarget(calibration);
+  if (targetStiffness > MAX_MEASURED_VALUE || targetStiffness === lot.targetStiffness) {
     return null;
   }
   const target = formatStiffnessTarget({ ...lot, targetStiffness }, formatter);

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { IconPlate } from '../../components/IconPlate';
-import { FigureGrid } from '../../components/results/FigureGrid';
 import { getVerdictIcon } from '../../components/results/getVerdictIcon';
+import { ValueRow } from '../../components/ValueRow';
 import { useLocalization } from '../../hooks/useLocalization';
 import { createHeadlineFigures } from '../../report/figures/summaryFigures';
 import type { LotResults } from '../../report/figures/types';
@@ -25,10 +25,11 @@ export function VerdictCard({ results }: { results: LotResults }): ReactElement 
       </View>
       <AppText variant="small">{reasons.join(' ')}</AppText>
       <Divider />
-      <FigureGrid
-        figures={Object.values(createHeadlineFigures(results, localization))}
-        columnCount={3}
-      />
+      <View style={tw`gap-1`}>
+        {Object.values(createHeadlineFigures(results, localization)).map(figure => (
+          <ValueRow key={figure.label} {...figure} />
+        ))}
+      </View>
     </Card>
   );
 }

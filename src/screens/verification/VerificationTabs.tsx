@@ -7,7 +7,7 @@ import { MapSplit } from '../../components/results/MapSplit';
 import { PendingResult } from '../../components/results/PendingResult';
 import { listSpotTestMarkers, listWeakAreaMarkers } from '../../components/results/resultMarkers';
 import { Tabs } from '../../components/Tabs';
-import { analyzeCells } from '../../domain/verification/analyzeCells';
+import { findWeakAreas } from '../../domain/verification/weakAreas';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useCellScan, useLotResults } from '../../hooks/useLotResults';
 import { createSpotTestRows } from '../../report/figures/calibrationFigures';
@@ -42,13 +42,12 @@ export function VerificationTabs({
   const navigation = useNavigation();
   const mapRef = useRef<MapHandle>(null);
   const results = useLotResults(compaction);
-  const analysis = useCellScan(compaction, analyzeCells);
-  if (analysis === null) {
+  const weakAreas = useCellScan(compaction, findWeakAreas);
+  if (weakAreas === undefined) {
     return <PendingResult label={t('verification.analysing')} />;
   }
 
   const { lot, layerKind } = results;
-  const { weakAreas } = analysis;
   const choices = (Object.keys(TAB_ICONS) as VerificationTab[])
     .filter(value => value !== 'calibration' || layerKind === 'earthwork')
     .map(value => ({ value, icon: TAB_ICONS[value], label: t(`verification.${value}.title`) }));
