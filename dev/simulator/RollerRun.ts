@@ -1,7 +1,7 @@
 import type { Point } from '../../src/domain/geometry/types';
 import { RADIANS_PER_DEGREE } from '../../src/domain/geometry/localProjection';
 import type { Lot } from '../../src/domain/records';
-import type { Sample } from '../../src/domain/sample';
+import { KMH_PER_METRE_PER_MS, type Sample } from '../../src/domain/sample';
 import { getSitePosition } from '../fixtures/recordFixtures';
 import { createGroundModel, type GroundModel } from './groundModel';
 import { createLotFrame, type LotFrame } from './lotFrame';
@@ -96,7 +96,7 @@ export class RollerRun {
       this.addNoise(this.machine.speedKmh, 0.02),
       Math.max(CREEP_SPEED_KMH, 3.6 * Math.sqrt(2 * ACCELERATION_M_PER_S2 * reversalDistanceM)),
     );
-    this.passDistanceM += (speedKmh * EPOCH_INTERVAL_MS) / 3600;
+    this.passDistanceM += (speedKmh * EPOCH_INTERVAL_MS) / KMH_PER_METRE_PER_MS;
     return speedKmh;
   }
 

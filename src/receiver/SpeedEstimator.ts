@@ -1,4 +1,5 @@
 import { createLocalProjection } from '../domain/geometry/localProjection';
+import { KMH_PER_METRE_PER_MS } from '../domain/sample';
 import { getElapsedMs, type Fix, type MeasurementTime } from './measurement';
 
 const MIN_INTERVAL_MS = 1000;
@@ -14,7 +15,7 @@ function calculateSpeedKmh(start: Fix, end: Fix, intervalMs: number): number | n
   if (distanceM < (end.accuracyM ?? 0) * DRIFT_TO_ACCURACY_RATIO) {
     return 0;
   }
-  const speedKmh = (distanceM / intervalMs) * 3600;
+  const speedKmh = (distanceM / intervalMs) * KMH_PER_METRE_PER_MS;
   return speedKmh <= MAX_SPEED_KMH ? speedKmh : null;
 }
 

@@ -68,13 +68,16 @@ export class ActiveSession {
 
   /** Returns false when the record cannot be written. */
   resumeSession(): boolean {
-    const isSaved = this.updateRecord({ state: 'recording' });
+    const isSaved = this.isEndedRemotely() || this.updateRecord({ state: 'recording' });
     this.setPauseReason(isSaved ? null : 'storageFull');
     return isSaved;
   }
 
   /** The pause takes effect at once. The promise resolves after the flush. */
   async pauseSession(reason: PauseReason): Promise<void> {
+    if (this.isCompleting || this.isEndedRemotely()) {
+      return;
+    }
     this.setPauseReason(reason);
     this.requestLaneDistance();
     this.writer.startSegment();
@@ -118,7 +121,7 @@ export class ActiveSession {
   }
 
   private handleFlushFailure(): void {
-    if (this.pauseReason !== 'storageFull' && !this.isCompleting) {
+    if (this.pauseReason !== 'storageFull') {
       this.pauseSession('storageFull');
     }
   }

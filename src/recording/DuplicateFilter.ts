@@ -13,7 +13,7 @@ export class DuplicateFilter {
     if (receiverTimeMs === null) {
       return true;
     }
-    const key = [receiverTimeMs, fix?.lat, fix?.lng, reading?.speedKmh, reading?.stiffness].join();
+    const key = [receiverTimeMs, fix?.lat, fix?.lng, reading?.gear, reading?.stiffness].join();
     if (this.currentKeys.has(key) || this.previousKeys.has(key)) {
       return false;
     }

@@ -1,6 +1,6 @@
 import { MAX_SAMPLE_INTERVAL_MS } from '../domain/grid/SessionSweep';
 import type { LaneLocation, RecordingMode, Session } from '../domain/records';
-import type { Sample } from '../domain/sample';
+import { KMH_PER_METRE_PER_MS, type Sample } from '../domain/sample';
 import type { CancelTimer, Clock } from '../platform/clock';
 import type { Measurement } from '../receiver/measurement';
 import type { AccountStorage } from '../storage/accountStorage';
@@ -119,7 +119,7 @@ export class SessionWriter {
     const signedSpeedKmh = getSignedSpeedKmh(sample);
     const meanSpeedKmh = (this.previousSignedSpeedKmh + signedSpeedKmh) / 2;
     this.previousSignedSpeedKmh = signedSpeedKmh;
-    this.progress.laneDistanceM += (meanSpeedKmh * intervalMs) / 3600;
+    this.progress.laneDistanceM += (meanSpeedKmh * intervalMs) / KMH_PER_METRE_PER_MS;
     const { laneIndex, laneDistanceM } = this.progress;
     const accuracyM = sample.lat === null ? null : sample.accuracyM;
     return { ...sample, laneIndex, laneDistanceM, accuracyM };

@@ -3,7 +3,7 @@ import type { connection as english } from '../en/connection';
 export const connection: typeof english = {
   title: 'Walze verbinden',
   machine: 'Maschine',
-  noMachine: 'Keine Walze verbunden',
+  noMachine: 'Walze wählen',
   newMachine: 'Neue Maschine',
   drum: 'Bandage',
   gps: 'GPS',
@@ -15,11 +15,15 @@ export const connection: typeof english = {
     reconnecting: 'Verbindet neu…',
   },
   statusHint: {
-    disconnected: 'Wählen Sie Ihre Walze aus der Liste.',
+    disconnected: 'Einschalten und in der Liste antippen.',
     connecting: 'Die Walze muss an und in der Nähe sein.',
     reconnecting: 'Die Walze sendet nicht mehr.',
   },
-  dataSource: { roller: 'Walzendaten', gnssReceiver: 'GNSS-Empfänger', phone: 'GPS dieses Geräts' },
+  dataSource: {
+    roller: 'Bordsensoren',
+    gnssReceiver: 'GNSS-Empfänger',
+    phone: 'GPS dieses Geräts',
+  },
   scan: {
     title: 'Empfänger in der Nähe',
     scanning: 'Suche läuft…',
@@ -60,6 +64,10 @@ export const connection: typeof english = {
     missingSensors: {
       title: 'Nur Übergänge und Tempo werden erfasst',
       detail: 'Mit einem Sollwert für Steifigkeit oder Temperatur kann das Los nicht bestehen.',
+    },
+    stiffnessUnit: {
+      title: 'Die Walze misst Steifigkeit in einer anderen Einheit',
+      detail: 'Ihre Werte zählen nur, wenn das Los dieselbe Einheit verwendet.',
     },
     editTargets: 'Sollwerte ändern',
   },
@@ -112,6 +120,8 @@ export const connection: typeof english = {
     title: 'Die Walze misst in {{machineUnit}}',
     message:
       'Dieses Los verwendet {{lotUnit}}, und beides lässt sich nicht umrechnen. Stellen Sie das Los auf {{machineUnit}} um oder erfassen Sie nur Übergänge und Temperatur.',
+    fixedUnit:
+      'Dieses Los ist in {{lotUnit}} kalibriert, daher erfasst diese Walze nur Übergänge und Temperatur.',
     earlierSessions: 'Bereits in {{lotUnit}} erfasste Steifigkeit zählt dann nicht mehr.',
     target: 'Mindeststeifigkeit',
     change: 'Auf {{machineUnit}} umstellen',
@@ -120,6 +130,7 @@ export const connection: typeof english = {
   settings: {
     title: 'Maschinendaten',
     name: 'Name der Maschine',
+    namePlaceholder: 'Modell oder Gerätenummer',
     type: 'Maschinentyp',
     drumWidth: 'Bandagenbreite',
     antennaOffset: 'Antennenabstand',

@@ -1,7 +1,7 @@
 export const connection = {
   title: 'Connect a roller',
   machine: 'Machine',
-  noMachine: 'No roller connected',
+  noMachine: 'Choose your roller',
   newMachine: 'New machine',
   drum: 'Drum',
   gps: 'GPS',
@@ -13,11 +13,15 @@ export const connection = {
     reconnecting: 'Reconnecting…',
   },
   statusHint: {
-    disconnected: 'Choose your roller from the list.',
+    disconnected: 'Switch it on, then tap it in the list.',
     connecting: 'Keep the machine switched on and nearby.',
     reconnecting: 'The roller has stopped sending.',
   },
-  dataSource: { roller: 'Roller data', gnssReceiver: 'GNSS receiver', phone: 'This device’s GPS' },
+  dataSource: {
+    roller: 'On-board sensors',
+    gnssReceiver: 'GNSS receiver',
+    phone: 'This device’s GPS',
+  },
   scan: {
     title: 'Receivers nearby',
     scanning: 'Searching…',
@@ -52,6 +56,10 @@ export const connection = {
     missingSensors: {
       title: 'Only passes and speed are recorded',
       detail: 'The lot cannot pass while it has a stiffness or temperature target.',
+    },
+    stiffnessUnit: {
+      title: 'The roller measures stiffness in another unit',
+      detail: 'Its stiffness counts only if the lot uses the same unit.',
     },
     editTargets: 'Edit the targets',
   },
@@ -104,6 +112,8 @@ export const connection = {
     title: 'The roller measures in {{machineUnit}}',
     message:
       'This lot uses {{lotUnit}}, and the two cannot be converted. Change the lot to {{machineUnit}}, or record only passes and temperature.',
+    fixedUnit:
+      'This lot is calibrated in {{lotUnit}}, so this roller adds only passes and temperature.',
     earlierSessions: 'Stiffness already recorded in {{lotUnit}} will no longer count.',
     target: 'Minimum stiffness',
     change: 'Change to {{machineUnit}}',
@@ -112,6 +122,7 @@ export const connection = {
   settings: {
     title: 'Machine data',
     name: 'Machine name',
+    namePlaceholder: 'Model or fleet number',
     type: 'Machine type',
     drumWidth: 'Drum width',
     antennaOffset: 'Antenna offset',

@@ -29,6 +29,14 @@ export function ConnectionHero(): ReactElement {
     ...(machine ? [t(`common.machineType.${machine.type}`)] : []),
     t(`connection.dataSource.${getDataSource(connectionState)}`),
   ].join(' · ');
+  const machineValues = [
+    {
+      label: t('connection.drum'),
+      value: formatter.formatQuantity('width', machine?.drumWidthM ?? null),
+    },
+    { label: t('connection.stiffnessUnit'), value: machine?.stiffnessUnit ?? MISSING_VALUE },
+    { label: t('connection.gps'), value: accuracy },
+  ];
 
   return (
     <HeroCard
@@ -38,14 +46,7 @@ export function ConnectionHero(): ReactElement {
       badge={
         <StatusChip label={t(`connection.status.${status}`)} {...STATUS_APPEARANCES[status]} />
       }
-      secondaryValues={[
-        {
-          label: t('connection.drum'),
-          value: formatter.formatQuantity('width', machine?.drumWidthM ?? null),
-        },
-        { label: t('connection.stiffnessUnit'), value: machine?.stiffnessUnit ?? MISSING_VALUE },
-        { label: t('connection.gps'), value: accuracy },
-      ]}>
+      secondaryValues={status === 'disconnected' ? [] : machineValues}>
       <AppText aria-live="polite" variant="caption" color="onHeroMuted">
         {status === 'connected' ? description : t(`connection.statusHint.${status}`)}
       </AppText>

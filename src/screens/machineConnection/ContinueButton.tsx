@@ -45,7 +45,7 @@ export function ContinueButton({ lot }: { lot: Lot }): ReactElement {
         size="large"
         icon="sliders"
         label={t('connection.enterMachineData')}
-        onPress={() => navigation.navigate('MachineSettings')}
+        onPress={() => navigation.navigate('MachineSettings', { lotId: lot.id })}
       />
     );
   }

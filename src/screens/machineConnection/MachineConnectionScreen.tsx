@@ -18,7 +18,7 @@ import { PhoneGpsSection } from './PhoneGpsSection';
 import { ReceiverList } from './ReceiverList';
 import { TestValues } from './TestValues';
 
-function MachineChoices({ access }: { access: Access }): ReactElement {
+function MachineChoices({ lotId, access }: { lotId: string; access: Access }): ReactElement {
   const { t } = useLocalization();
   const isRecording = useRecorderState(state => state.recording?.pauseReason === null);
   const { bluetoothProblem, locationProblem } = access;
@@ -34,22 +34,19 @@ function MachineChoices({ access }: { access: Access }): ReactElement {
       {bluetoothProblem && !isRecording && <AccessCard problem={bluetoothProblem} />}
       {locationProblem && <AccessCard problem={locationProblem} />}
       {access.areReceiversAvailable && !isRecording && <ReceiverList />}
-      {access.isPhoneGpsAvailable && !isRecording && <PhoneGpsSection />}
+      {access.isPhoneGpsAvailable && !isRecording && <PhoneGpsSection lotId={lotId} />}
     </>
   );
 }
 
 function MachineStatus({ lot }: { lot: Lot }): ReactElement {
   const { hasTwoColumns } = useLayout();
-  // The list stays in view while a connection attempt may be aimed at the wrong machine.
-  const hasConnected = useConnectionState(
-    ({ status }) => status === 'connected' || status === 'reconnecting',
-  );
+  const isConnected = useConnectionState(state => state.status === 'connected');
   return (
     <>
       <ConnectionHero />
       <MachineBanner lot={lot} />
-      {(hasConnected || hasTwoColumns) && <TestValues />}
+      {(isConnected || hasTwoColumns) && <TestValues lotId={lot.id} />}
     </>
   );
 }
@@ -59,17 +56,23 @@ export function MachineConnectionScreen({ route }: RouteProps<'MachineConnection
   const lot = useRecord('lots', route.params.lotId);
   const access = useAccess();
   const isDisconnected = useConnectionState(state => state.status === 'disconnected');
+  // Without a machine, an access problem takes the top of the screen.
   const isStatusHidden =
     isDisconnected && (access.bluetoothProblem ?? access.locationProblem) !== null;
+  const hasActiveSession = useRecorderState(state => state.recording !== null);
+  const machineChoices = <MachineChoices lotId={lot.id} access={access} />;
   useAutomaticConnection(lot, access);
 
   return (
-    <Screen title={t('connection.title')} subtitle={lot.name} footer={<ContinueButton lot={lot} />}>
+    <Screen
+      title={t('connection.title')}
+      subtitle={lot.name}
+      footer={(hasActiveSession || !isStatusHidden) && <ContinueButton lot={lot} />}>
       <ScrollContent isNarrow={isStatusHidden}>
         {isStatusHidden ? (
-          <MachineChoices access={access} />
+          machineChoices
         ) : (
-          <Columns left={<MachineStatus lot={lot} />} right={<MachineChoices access={access} />} />
+          <Columns left={<MachineStatus lot={lot} />} right={machineChoices} />
         )}
       </ScrollContent>
     </Screen>

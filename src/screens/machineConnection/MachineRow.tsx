@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconPlate } from '../../components/IconPlate';
 import type { MachineType } from '../../domain/records';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useConnectionState } from '../../hooks/useRecorder';
 import { useTheme } from '../../theme/themes';
 import { getSignalLevel, SIGNAL_THRESHOLDS_DBM } from './connectionModel';
 import { SignalBars } from './SignalBars';
@@ -17,6 +18,16 @@ interface MachineRowProps {
   rssiDbm: number | null;
   isSelected: boolean;
   onSelect(): void;
+}
+
+function SelectionMark(): ReactElement {
+  const { colors } = useTheme();
+  const isConnected = useConnectionState(state => state.status === 'connected');
+  return isConnected ? (
+    <Icon name="circle-check" size={24} color="success" />
+  ) : (
+    <ActivityIndicator aria-hidden color={colors.success} />
+  );
 }
 
 export function MachineRow({
@@ -63,11 +74,7 @@ export function MachineRow({
           {subtitle}
         </AppText>
       </View>
-      {isSelected ? (
-        <Icon name="circle-check" size={24} color="success" />
-      ) : (
-        rssiDbm !== null && <SignalBars rssiDbm={rssiDbm} />
-      )}
+      {isSelected ? <SelectionMark /> : rssiDbm !== null && <SignalBars rssiDbm={rssiDbm} />}
     </AppPressable>
   );
 }

@@ -9,7 +9,7 @@ import { MachineRow } from './MachineRow';
 import { SectionHeading } from './SectionHeading';
 
 /** The machines that are recorded without a receiver. */
-export function PhoneGpsSection(): ReactElement {
+export function PhoneGpsSection({ lotId }: { lotId: string }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { connection } = useAccountServices().recording;
@@ -20,7 +20,7 @@ export function PhoneGpsSection(): ReactElement {
 
   function addMachine(): void {
     connection.connectMachine(null);
-    navigation.navigate('MachineSettings');
+    navigation.navigate('MachineSettings', { lotId });
   }
 
   return (

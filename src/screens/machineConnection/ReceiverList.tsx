@@ -61,7 +61,8 @@ export function ReceiverList(): ReactElement {
         trailing={
           hasEnded ? (
             <IconButton
-              variant="tinted"
+              variant="link"
+              style={tw`-my-3`}
               icon="rotate"
               label={t('connection.scan.repeat')}
               onPress={scanner.startScan}

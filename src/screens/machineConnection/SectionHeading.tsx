@@ -12,7 +12,7 @@ interface SectionHeadingProps {
 export function SectionHeading(props: SectionHeadingProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`-mb-1 min-h-12 justify-center pl-1`}>
+    <View style={tw`-mb-1 pl-1 pt-2`}>
       <CardHeading {...props} />
     </View>
   );

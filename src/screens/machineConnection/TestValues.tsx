@@ -15,7 +15,7 @@ function LiveTiles(): ReactElement {
   return <MetricTiles sample={sample} stiffnessUnit={stiffnessUnit} />;
 }
 
-export function TestValues(): ReactElement {
+export function TestValues({ lotId }: { lotId: string }): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function TestValues(): ReactElement {
             label={t('connection.settings.title')}
             isDisabled={status === 'connecting'}
             style={tw`min-h-14 grow`}
-            onPress={() => navigation.navigate('MachineSettings')}
+            onPress={() => navigation.navigate('MachineSettings', { lotId })}
           />
           <Button
             variant="secondary"

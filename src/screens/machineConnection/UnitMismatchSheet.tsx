@@ -23,12 +23,7 @@ interface UnitMismatchSheetProps {
   onClose(): void;
 }
 
-export function UnitMismatchSheet({
-  lot,
-  machineUnit,
-  onContinue,
-  onClose,
-}: UnitMismatchSheetProps): ReactElement {
+function UnitChangeForm({ lot, machineUnit, onContinue }: UnitMismatchSheetProps): ReactElement {
   const { t } = useLocalization();
   const repository = useRepository();
   const hasRecordedStiffness = useChildRecords('sessions', lot.id).some(({ machineSettings }) =>
@@ -43,7 +38,7 @@ export function UnitMismatchSheet({
   }
 
   return (
-    <Sheet title={t('connection.unitMismatch.title', units)} onClose={onClose}>
+    <>
       <AppText variant="small" color="muted">
         {t('connection.unitMismatch.message', units)}
       </AppText>
@@ -67,6 +62,24 @@ export function UnitMismatchSheet({
           </>
         )}
       </AppForm>
+    </>
+  );
+}
+
+export function UnitMismatchSheet(props: UnitMismatchSheetProps): ReactElement {
+  const { lot, machineUnit, onContinue, onClose } = props;
+  const { t } = useLocalization();
+  // Spot tests store roller values in the unit of the lot.
+  const isUnitFixed = useChildRecords('spotTests', lot.id).length > 0;
+  return (
+    <Sheet title={t('connection.unitMismatch.title', { machineUnit })} onClose={onClose}>
+      {isUnitFixed ? (
+        <AppText variant="small" color="muted">
+          {t('connection.unitMismatch.fixedUnit', { lotUnit: lot.stiffnessUnit })}
+        </AppText>
+      ) : (
+        <UnitChangeForm {...props} />
+      )}
       <Button variant="secondary" label={t('connection.unitMismatch.keep')} onPress={onContinue} />
     </Sheet>
   );

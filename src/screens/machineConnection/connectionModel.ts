@@ -3,7 +3,7 @@ import type { Lot, Machine, Session } from '../../domain/records';
 import type { Pairing } from '../../recording/machineRegistry';
 import type { RecordRepository } from '../../storage/records/recordRepository';
 
-export type MachineNotice = 'otherMachine' | 'missingSensors' | 'machineType';
+export type MachineNotice = 'otherMachine' | 'missingSensors' | 'stiffnessUnit' | 'machineType';
 
 /** The minimum RSSI of each signal bar. */
 export const SIGNAL_THRESHOLDS_DBM = [-Infinity, -85, -72, -60];
@@ -43,6 +43,9 @@ export function findMachineNotice(
     (lot.targetStiffness !== null || lot.targetTempMin !== null)
   ) {
     return 'missingSensors';
+  }
+  if (findMismatchedUnit(lot, machine) !== null) {
+    return 'stiffnessUnit';
   }
   return machine.type === lot.machineType ? null : 'machineType';
 }

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { ChoiceField, TextField } from '../../components/forms/fields';
+import { FieldSuggestions } from '../../components/forms/FieldSuggestions';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/NumberField';
 import { ScrollContent } from '../../components/layout/Screen';
 import { findViolations } from '../../domain/fieldSchemas';
+import { COMMON_STIFFNESS_UNITS } from '../../domain/lotRules';
 import type { MachineSettings } from '../../domain/records';
 import { machineSettingsSchema } from '../../domain/recordSchemas';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useConnectionState } from '../../hooks/useRecorder';
+import { useRecord } from '../../hooks/useRecords';
 import { getReportedSettings, resolveMachineSettings } from '../../recording/machineSettings';
+import type { RouteProps } from '../../routes/types';
 import { RollerDiagram } from './RollerDiagram';
 
 const MACHINE_TYPES = ['tandem', 'compactor'] as const;
@@ -20,11 +24,15 @@ function parseFormValues(values: MachineSettings): MachineSettings {
 }
 
 /** Edits the settings of the connected machine. */
-export function MachineSettingsScreen(): ReactElement {
+export function MachineSettingsScreen({ route }: RouteProps<'MachineSettings'>): ReactElement {
   const { t } = useLocalization();
   const { connection } = useAccountServices().recording;
   const connectionState = useConnectionState(state => state);
-  const settings = resolveMachineSettings(connectionState, connectionState.machine);
+  const lot = useRecord('lots', route.params.lotId);
+  const settings = resolveMachineSettings(
+    connectionState,
+    connectionState.machine ?? { type: lot.machineType },
+  );
   const reported = getReportedSettings(connectionState);
   const { dataSource } = settings;
 
@@ -82,6 +90,9 @@ export function MachineSettingsScreen(): ReactElement {
             autoCorrect={false}
             readOnly={reported.stiffnessUnit !== null}
           />
+        )}
+        {dataSource === 'roller' && reported.stiffnessUnit === null && (
+          <FieldSuggestions name="stiffnessUnit" suggestions={COMMON_STIFFNESS_UNITS} />
         )}
       </ScrollContent>
     </FormScreen>
