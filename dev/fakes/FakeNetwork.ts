@@ -1,3 +1,4 @@
+import type { SyncRoute } from '../../src/domain/api/syncRequests';
 import type { ApiClient, ApiRequest } from '../../src/networking/apiClient';
 import { ApiError } from '../../src/networking/ApiError';
 
@@ -40,8 +41,8 @@ export class FakeNetwork implements ApiClient {
     return this.apiClient.getUrl(request);
   }
 
-  listRequests(endpointName: string): LoggedRequest[] {
-    return this.requests.filter(request => request.endpointName === endpointName);
+  listRequests(route: SyncRoute): LoggedRequest[] {
+    return this.requests.filter(request => request.endpointName.includes(route));
   }
 
   async deliverDelayedRequests(): Promise<void> {

@@ -1,30 +1,10 @@
 import { ValidationError } from 'yup';
 import { HttpError } from '../../functions/src/http/HttpError';
-import { pullEndpoint } from '../../functions/src/sync/pullEndpoint';
-import { pushEndpoint } from '../../functions/src/sync/pushEndpoint';
-import {
-  reportDownloadEndpoint,
-  reportRemovalEndpoint,
-  reportUploadEndpoint,
-} from '../../functions/src/sync/reportEndpoints';
-import {
-  sampleDownloadEndpoint,
-  sampleUploadEndpoint,
-} from '../../functions/src/sync/sampleEndpoints';
-import type { SyncEndpoint } from '../../functions/src/sync/types';
+import { SYNC_ENDPOINTS } from '../../functions/src/sync/routes';
 import { HTTP_STATUS_BY_ERROR_CODE, type ApiErrorBody } from '../../src/domain/api/errorCodes';
+import type { SyncRoute } from '../../src/domain/api/syncRequests';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeRecordDatabase } from './FakeRecordDatabase';
-
-const ENDPOINTS_BY_NAME: Record<string, SyncEndpoint<unknown>> = {
-  pushRecords: pushEndpoint,
-  pullRecords: pullEndpoint,
-  uploadSamples: sampleUploadEndpoint,
-  downloadSamples: sampleDownloadEndpoint,
-  uploadReportFile: reportUploadEndpoint,
-  downloadReportFile: reportDownloadEndpoint,
-  removeReportFile: reportRemovalEndpoint,
-};
 
 interface FakeUserData {
   database: FakeRecordDatabase;
@@ -32,7 +12,7 @@ interface FakeUserData {
 }
 
 interface FakeRequest {
-  endpointName: string;
+  route: SyncRoute;
   userId: string;
   query: Record<string, string>;
   /** A string is JSON. */
@@ -66,8 +46,8 @@ export class FakeServer {
     return userData;
   }
 
-  async handleRequest({ endpointName, userId, query, body }: FakeRequest): Promise<FakeResponse> {
-    const { inputSchema, handleRequest } = ENDPOINTS_BY_NAME[endpointName];
+  async handleRequest({ route, userId, query, body }: FakeRequest): Promise<FakeResponse> {
+    const { inputSchema, handleRequest } = SYNC_ENDPOINTS[route];
     const isJson = typeof body === 'string';
     try {
       const input = inputSchema.validateSync(isJson ? JSON.parse(body) : query, { strict: isJson });

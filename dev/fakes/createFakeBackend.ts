@@ -1,5 +1,6 @@
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 import { HttpError } from '../../functions/src/http/HttpError';
+import type { SyncRoute } from '../../src/domain/api/syncRequests';
 import { createApiClient, type TokenSource } from '../../src/networking/apiClient';
 import { ApiError } from '../../src/networking/ApiError';
 import type { Backend } from '../../src/networking/backend';
@@ -43,9 +44,9 @@ function createTokenSource(authClient: FakeAuthClient): TokenSource {
 }
 
 function callServer(server: FakeServer, config: InternalAxiosRequestConfig): Promise<FakeResponse> {
-  const [endpointName, queryText] = axios.getUri(config).slice(FUNCTIONS_URL.length).split('?');
+  const [path, queryText] = axios.getUri(config).split('?');
   return server.handleRequest({
-    endpointName,
+    route: path.split('/').at(-1) as SyncRoute,
     userId: String(config.headers.Authorization).replace('Bearer ', ''),
     query: Object.fromEntries(new URLSearchParams(queryText)),
     body: config.data,

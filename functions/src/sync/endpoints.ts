@@ -1,22 +1,13 @@
-import type { HttpsFunction } from 'firebase-functions/https';
+import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { getUserDocument } from '../firebaseAdmin';
 import { createUserEndpoint } from '../http/createEndpoint';
+import { deployRegion } from '../parameters';
 import { createFirestoreFileStore } from './firestoreFileStore';
 import { createFirestoreRecordDatabase } from './firestoreRecordDatabase';
-import { pullEndpoint } from './pullEndpoint';
-import { pushEndpoint } from './pushEndpoint';
-import {
-  reportDownloadEndpoint,
-  reportRemovalEndpoint,
-  reportUploadEndpoint,
-} from './reportEndpoints';
-import { sampleDownloadEndpoint, sampleUploadEndpoint } from './sampleEndpoints';
+import { SYNC_ENDPOINTS } from './routes';
 import type { SyncEndpoint } from './types';
 
-function createSyncFunction<Input>({
-  handleRequest,
-  ...options
-}: SyncEndpoint<Input>): HttpsFunction {
+function createRouteHandler({ handleRequest, ...options }: SyncEndpoint<unknown>): HttpsFunction {
   return createUserEndpoint(options, request => {
     const userDocument = getUserDocument(request.userId);
     return handleRequest({
@@ -27,10 +18,22 @@ function createSyncFunction<Input>({
   });
 }
 
-export const pushRecords = createSyncFunction(pushEndpoint);
-export const pullRecords = createSyncFunction(pullEndpoint);
-export const uploadSamples = createSyncFunction(sampleUploadEndpoint);
-export const downloadSamples = createSyncFunction(sampleDownloadEndpoint);
-export const uploadReportFile = createSyncFunction(reportUploadEndpoint);
-export const downloadReportFile = createSyncFunction(reportDownloadEndpoint);
-export const removeReportFile = createSyncFunction(reportRemovalEndpoint);
+const handlersByPath = new Map(
+  Object.entries(SYNC_ENDPOINTS).map(([route, endpoint]) => [
+    `/${route}`,
+    createRouteHandler(endpoint),
+  ]),
+);
+
+/** One function serves every route, so a sync waits for at most one cold start. */
+export const sync = onRequest(
+  { region: deployRegion, memory: '512MiB' },
+  async (request, response) => {
+    const handleRequest = handlersByPath.get(request.path);
+    if (handleRequest === undefined) {
+      response.sendStatus(404);
+    } else {
+      await handleRequest(request, response);
+    }
+  },
+);

@@ -5,6 +5,20 @@ import type { RecordKey } from '../recordKey';
 import type { AnyRecord } from '../records';
 import { isReportFileKey, MAX_REPORT_FILE_BYTE_COUNT } from '../reportFiles';
 
+/** The paths below the `sync` function. */
+export type SyncRoute =
+  | 'pushRecords'
+  | 'pullRecords'
+  | 'uploadSamples'
+  | 'downloadSamples'
+  | 'uploadReportFile'
+  | 'downloadReportFile'
+  | 'removeReportFile';
+
+export function getSyncEndpointName(route: SyncRoute): string {
+  return `sync/${route}`;
+}
+
 /** Limits of one push or pull. The length is that of the records as JSON. */
 export const MAX_BATCH_RECORD_COUNT = 100;
 const MAX_BATCH_JSON_LENGTH = 200_000;
@@ -42,13 +56,11 @@ export const sampleDownloadSchema = object({ sessionId: idSchema, byteOffset: co
 export const sampleUploadSchema = sampleDownloadSchema.shape({ installationId: idSchema });
 
 export const reportFileSchema = object({
-  remoteKey: string()
-    .required()
-    .test({
-      message: '${path} must be a report file key',
-      skipAbsent: true,
-      test: isReportFileKey,
-    }),
+  remoteKey: string().required().test({
+    message: '${path} must be a report file key',
+    skipAbsent: true,
+    test: isReportFileKey,
+  }),
 }).noUnknown();
 
 /** Without `byteOffset` the response is the whole file, otherwise at most one part. */

@@ -1,4 +1,5 @@
 import {
+  getSyncEndpointName,
   MAX_PART_BYTE_COUNT,
   type ReportUpload,
   type UploadResponse,
@@ -14,18 +15,27 @@ export function createFunctionsReportStore(apiClient: ApiClient): ReportStore {
       while (byteOffset < file.byteCount) {
         const query: ReportUpload = { remoteKey, byteOffset, fileByteCount: file.byteCount };
         const response = await apiClient.postBytes<UploadResponse>(
-          { endpointName: 'uploadReportFile', userId, query, timeoutMs: PART_TIMEOUT_MS },
+          {
+            endpointName: getSyncEndpointName('uploadReportFile'),
+            userId,
+            query,
+            timeoutMs: PART_TIMEOUT_MS,
+          },
           await file.readBytes(byteOffset, MAX_PART_BYTE_COUNT),
         );
         byteOffset = response.storedByteCount;
       }
     },
     async getUrl({ userId, remoteKey }) {
-      return apiClient.getUrl({ endpointName: 'downloadReportFile', userId, query: { remoteKey } });
+      return apiClient.getUrl({
+        endpointName: getSyncEndpointName('downloadReportFile'),
+        userId,
+        query: { remoteKey },
+      });
     },
     async remove({ userId, remoteKey }) {
       await apiClient
-        .postJson({ endpointName: 'removeReportFile', userId }, { remoteKey })
+        .postJson({ endpointName: getSyncEndpointName('removeReportFile'), userId }, { remoteKey })
         .catch(ignoreNotFound);
     },
   };

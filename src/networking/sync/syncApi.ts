@@ -1,9 +1,10 @@
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
-import type {
-  PullResponse,
-  PushResponse,
-  SyncOperation,
-  UploadResponse,
+import {
+  getSyncEndpointName,
+  type PullResponse,
+  type PushResponse,
+  type SyncOperation,
+  type UploadResponse,
 } from '../../domain/api/syncRequests';
 import type { AccountStorage } from '../../storage/accountStorage';
 import type { Backend } from '../backend';
@@ -60,22 +61,35 @@ export function createSyncApi({
   return {
     pushRecords: operations =>
       runMutation(() =>
-        apiClient.postJson({ endpointName: 'pushRecords', userId }, { installationId, operations }),
+        apiClient.postJson(
+          { endpointName: getSyncEndpointName('pushRecords'), userId },
+          { installationId, operations },
+        ),
       ),
     pullRecords: cursor =>
       runQuery(['records', cursor], () =>
-        apiClient.postJson({ endpointName: 'pullRecords', userId }, { cursor }),
+        apiClient.postJson(
+          { endpointName: getSyncEndpointName('pullRecords'), userId },
+          { cursor },
+        ),
       ),
     uploadSamples(sessionId, byteOffset, bytes) {
       const query = { sessionId, byteOffset, installationId };
       return runMutation(() =>
-        apiClient.postBytes({ ...partRequest, endpointName: 'uploadSamples', query }, bytes),
+        apiClient.postBytes(
+          { ...partRequest, endpointName: getSyncEndpointName('uploadSamples'), query },
+          bytes,
+        ),
       );
     },
     downloadSamples(sessionId, byteOffset) {
       const query = { sessionId, byteOffset };
       return runQuery(['samples', query], () =>
-        apiClient.getBytes({ ...partRequest, endpointName: 'downloadSamples', query }),
+        apiClient.getBytes({
+          ...partRequest,
+          endpointName: getSyncEndpointName('downloadSamples'),
+          query,
+        }),
       );
     },
     uploadReportFile: (remoteKey, file) =>
