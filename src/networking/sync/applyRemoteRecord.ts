@@ -83,23 +83,26 @@ function applyLiveRecord(context: SyncContext, remote: LiveRemoteRecord): void {
   }
 }
 
-export function isParentMissing(
-  { replica }: SyncContext,
-  { collection, record }: RemoteRecord,
-): boolean {
-  const parentKey = record && getParentKey(collection, record);
-  return parentKey !== null && replica.tree.getRecord(parentKey) === undefined;
+/**
+ * The feed is ordered by last change, so a child can arrive before its parent. A concurrent local
+ * change does not wait for the parent: the conflict has to reach the user.
+ */
+export function mustDeferRecord({ replica }: SyncContext, remote: RemoteRecord): boolean {
+  const parentKey = remote.record && getParentKey(remote.collection, remote.record);
+  if (parentKey === null || replica.tree.getRecord(parentKey) !== undefined) {
+    return false;
+  }
+  const change = replica.journal.queue.getValue(remote);
+  return change === undefined || isChangeApplied(change, remote);
 }
 
-/**
- * Reconciles a pulled record with the local one. It is idempotent, so a pull can be repeated after
- * an interruption. The feed is ordered by last change, so a child can arrive before its parent.
- */
+/** Reconciles a pulled record with the local one. It is idempotent, so a pull can be repeated. */
 export function applyRemoteRecord(context: SyncContext, remote: RemoteRecord): void {
   const { journal } = context.replica;
   const { record } = remote;
-  if (isParentMissing(context, remote)) {
+  if (mustDeferRecord(context, remote)) {
     journal.deferredRecords.setValue(remote, remote);
+    journal.queue.removeValue(remote);
     return;
   }
   if (record === null) {

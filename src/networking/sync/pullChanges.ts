@@ -2,7 +2,7 @@ import type { RemoteRecord } from '../../domain/api/syncRequests';
 import { COLLECTION_NAMES } from '../../domain/collections';
 import { isRecordId } from '../../domain/fieldSchemas';
 import { createTimeSlicer } from '../../platform/timeSlicer';
-import { applyRemoteRecord, isParentMissing } from './applyRemoteRecord';
+import { applyRemoteRecord, mustDeferRecord } from './applyRemoteRecord';
 import type { SyncContext } from './types';
 
 /** Ids become file names. A collection is unknown when a newer version of the app added it. */
@@ -22,7 +22,7 @@ async function applyPage(context: SyncContext, page: RemoteRecord[]): Promise<vo
     }
     remoteRecords = deferredRecords
       .listValues()
-      .filter(remote => !isParentMissing(context, remote));
+      .filter(remote => !mustDeferRecord(context, remote));
   } while (remoteRecords.length > 0);
 }
 

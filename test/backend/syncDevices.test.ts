@@ -1,0 +1,49 @@
+import { seedLot } from '../../dev/fixtures/recordFixtures';
+import { BASE_SAMPLE, generatePasses, seedSession } from '../../dev/fixtures/sessionFixtures';
+import { RandomEditScenario } from '../support/RandomEditScenario';
+import { createEmulatorDevices } from './support/emulatorDevices';
+
+/** The emulator starts a process for each concurrent request. */
+const TEST_TIMEOUT_MS = 300_000;
+const MINUTE_MS = 60_000;
+
+function syncConcurrently(devices) {
+  return Promise.all(devices.map(device => device.syncOnce()));
+}
+
+jest.setTimeout(TEST_TIMEOUT_MS);
+
+test('two devices end with equal data and no silent loss after 200 random edits with faults', async () => {
+  const [phone, tablet] = await createEmulatorDevices(2);
+  const scenario = new RandomEditScenario([phone, tablet], 2027);
+
+  await scenario.runEdits(200);
+  await scenario.settleDevices();
+
+  expect(scenario.resolvedConflictCount).toBeGreaterThan(0);
+  expect(tablet.getRecordsById()).toEqual(phone.getRecordsById());
+  expect(await scenario.ledger.listLosses(phone)).toEqual([]);
+  expect(await scenario.ledger.listLosses(tablet)).toEqual([]);
+});
+
+test('20 devices of one account sync at once without an error or a loss', async () => {
+  const devices = await createEmulatorDevices(20);
+  const lot = seedLot(devices[0].storage);
+  await devices[0].syncOnce();
+  // These pulls can time out while the emulator starts its processes.
+  do {
+    await syncConcurrently(devices);
+  } while (devices.some(({ status }) => status.phase !== 'idle'));
+  for (const [index, { storage }] of devices.entries()) {
+    const startMs = BASE_SAMPLE.timestampMs + index * MINUTE_MS;
+    await seedSession(storage, lot, generatePasses(lot, [{ stiffness: 30 + index }], { startMs }));
+  }
+
+  await syncConcurrently(devices);
+  expect(devices.map(({ status }) => status.phase)).toEqual(Array(20).fill('idle'));
+  await syncConcurrently(devices);
+
+  const summaries = await Promise.all(devices.map(device => device.loadSummary(lot)));
+  expect(summaries[0].passCount.max).toBe(20);
+  expect(summaries).toEqual(Array(20).fill(summaries[0]));
+});
