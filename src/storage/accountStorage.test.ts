@@ -51,6 +51,14 @@ describe('deleteAccountStorage', () => {
     expect(platform.fileSystem.listFilePaths()).toEqual([]);
   });
 
+  it('is not undone by a lot that is loaded afterwards', async () => {
+    const harness = await createRolledLot();
+    await harness.storage.stopBackgroundWork();
+    await deleteAccountStorage(harness.platform, harness.storage.userId);
+    await expect(harness.loadResult()).rejects.toThrow('closed');
+    expect(harness.storage.keyValueStore.listKeys()).toEqual([]);
+  });
+
   it('keeps the files of another account', async () => {
     const { platform } = await createRolledLot();
     await deleteAccountStorage(platform, 'user');

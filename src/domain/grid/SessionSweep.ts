@@ -4,7 +4,7 @@ import { calculateUnrolledWidthMm } from './cellArea';
 import { encodeStiffness, encodeTemperature, NOT_MEASURED, SPEED_SCALE } from './cellEncoding';
 import { advanceDrum, createDrumState, type DrumLayout, type DrumState } from './drumSwath';
 import { createRectangle } from './lotGeometry';
-import { rasterizeSwath } from './rasterizeSwath';
+import { createSwathRasterizer } from './rasterizeSwath';
 import {
   addRecentCell,
   advanceRecentCells,
@@ -63,13 +63,19 @@ function hasPosition(sample: Sample): sample is Sample & LatLng {
 /** Converts the samples of one session to passes over cells. It updates `state` in place. */
 export class SessionSweep {
   private readonly pass: Pass;
+  private readonly rasterizeSwath: (swath: readonly Point[]) => void;
 
   constructor(
     private readonly state: SweepState,
     private readonly geometry: LotGeometry,
-    private readonly onPass: PassListener,
+    onPass: PassListener,
   ) {
     const { drumWidthM } = state.settings;
+    this.rasterizeSwath = createSwathRasterizer(geometry.cellWidthM, (column, row) => {
+      if (addRecentCell(state.recentCells, column, row)) {
+        onPass(column, row, this.pass);
+      }
+    });
     this.pass = {
       stiffnessCode: NOT_MEASURED,
       temperatureCode: NOT_MEASURED,
@@ -116,7 +122,7 @@ export class SessionSweep {
     pass.stiffnessCode = encodeStiffness(stiffness);
     pass.temperatureCode = encodeTemperature(sample.tempC);
     pass.speedCode = Math.round((sample.speedKmh ?? 0) * SPEED_SCALE);
-    rasterizeSwath(this.createSwath(step, sample), this.geometry.cellWidthM, this.coverCell);
+    this.rasterizeSwath(this.createSwath(step, sample));
   }
 
   private createSwath(step: TravelStep, sample: Sample): Point[] {
@@ -127,10 +133,4 @@ export class SessionSweep {
     const leftX = (sample.laneIndex ?? 0) * cellWidthM;
     return createRectangle({ x: leftX, y: step.start.y }, { x: leftX + cellWidthM, y: step.end.y });
   }
-
-  private readonly coverCell = (column: number, row: number): void => {
-    if (addRecentCell(this.state.recentCells, column, row)) {
-      this.onPass(column, row, this.pass);
-    }
-  };
 }

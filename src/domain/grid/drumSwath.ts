@@ -12,12 +12,17 @@ const MAX_GEAR_MISMATCH_M = 2;
 
 export type DrumLayout = Pick<MachineSettings, 'drumWidthM' | 'antennaOffsetM'>;
 
+interface DrumEnds {
+  left: Point;
+  right: Point;
+}
+
 export interface DrumState {
   /** Measured direction of the machine's front, clockwise from north. Reverse gear does not flip it. */
   bearingRad: number | null;
   turnFilter: TurnFilter;
-  /** The smoothed `bearingRad` as a unit vector. */
-  forward: Point;
+  /** At the end of the previous step. */
+  drumEnds: DrumEnds | null;
   /** The distance for which the gear has contradicted `bearingRad`. */
   gearMismatchM: number;
 }
@@ -26,7 +31,7 @@ export function createDrumState(): DrumState {
   return {
     bearingRad: null,
     turnFilter: createTurnFilter(),
-    forward: { x: 0, y: 1 },
+    drumEnds: null,
     gearMismatchM: 0,
   };
 }
@@ -37,23 +42,17 @@ function calculateTurnRad(bearingRad: number, axisRad: number): number {
   return differenceRad - Math.PI * Math.round(differenceRad / Math.PI);
 }
 
-function createSwath(
-  { start, end }: TravelStep,
-  startForward: Point,
-  endForward: Point,
-  { drumWidthM, antennaOffsetM }: DrumLayout,
-): Point[] {
+function locateDrum({ x, y }: Point, bearingRad: number, layout: DrumLayout): DrumEnds {
+  const { antennaOffsetM, drumWidthM } = layout;
+  const east = Math.sin(bearingRad);
+  const north = Math.cos(bearingRad);
+  const centerX = x + antennaOffsetM * east;
+  const centerY = y + antennaOffsetM * north;
   const halfWidthM = drumWidthM / 2;
-  const startX = start.x + antennaOffsetM * startForward.x;
-  const startY = start.y + antennaOffsetM * startForward.y;
-  const endX = end.x + antennaOffsetM * endForward.x;
-  const endY = end.y + antennaOffsetM * endForward.y;
-  return [
-    { x: startX - halfWidthM * startForward.y, y: startY + halfWidthM * startForward.x },
-    { x: startX + halfWidthM * startForward.y, y: startY - halfWidthM * startForward.x },
-    { x: endX + halfWidthM * endForward.y, y: endY - halfWidthM * endForward.x },
-    { x: endX - halfWidthM * endForward.y, y: endY + halfWidthM * endForward.x },
-  ];
+  return {
+    left: { x: centerX - halfWidthM * north, y: centerY + halfWidthM * east },
+    right: { x: centerX + halfWidthM * north, y: centerY - halfWidthM * east },
+  };
 }
 
 /**
@@ -85,10 +84,12 @@ export function advanceDrum(
   } else {
     state.bearingRad += contradictsGear ? Math.PI : 0;
     state.gearMismatchM = 0;
+    state.drumEnds = null;
     state.turnFilter = createTurnFilter();
   }
-  const previousForward = state.forward;
   const smoothedRad = state.bearingRad - state.turnFilter.lagRad;
-  state.forward = { x: Math.sin(smoothedRad), y: Math.cos(smoothedRad) };
-  return createSwath(step, isContinuous ? previousForward : state.forward, state.forward, layout);
+  const start = state.drumEnds ?? locateDrum(step.start, smoothedRad, layout);
+  const end = locateDrum(step.end, smoothedRad, layout);
+  state.drumEnds = end;
+  return [start.left, start.right, end.right, end.left];
 }

@@ -1,6 +1,8 @@
-import { listCrossings } from '../geometry/polygon';
 import type { Point } from '../geometry/types';
 import { CELL_SIZE_M } from './lotGeometry';
+
+/** A power of two above the row count of the longest step. */
+const MAX_ROW_COUNT = 512;
 
 /** The first column or row whose centre is at or above `coordinateM`. */
 export function getFirstCellIndex(coordinateM: number, cellSizeM: number): number {
@@ -8,27 +10,49 @@ export function getFirstCellIndex(coordinateM: number, cellSizeM: number): numbe
   return Math.ceil(coordinateM / cellSizeM - 0.5) | 0;
 }
 
-/** Visits each cell whose centre is in `swath`, a quadrilateral that can intersect itself. */
-export function rasterizeSwath(
-  swath: readonly Point[],
+/**
+ * The returned function visits each cell whose centre is in a convex polygon. A swath that noise
+ * has made concave is filled at most to its convex hull.
+ */
+export function createSwathRasterizer(
   cellWidthM: number,
   visitCell: (column: number, row: number) => void,
-): void {
-  const minY = Math.min(swath[0].y, swath[1].y, swath[2].y, swath[3].y);
-  const maxY = Math.max(swath[0].y, swath[1].y, swath[2].y, swath[3].y);
-  const endRow = getFirstCellIndex(maxY, CELL_SIZE_M);
-  for (let row = getFirstCellIndex(minY, CELL_SIZE_M); row < endRow; row++) {
-    const crossings = listCrossings(swath, (row + 0.5) * CELL_SIZE_M);
-    if (crossings.length > 2) {
-      crossings.sort((first, second) => first - second);
-    }
-    for (let index = 0; index < crossings.length; index += 2) {
-      const firstColumn = getFirstCellIndex(crossings[index], cellWidthM);
-      const secondColumn = getFirstCellIndex(crossings[index + 1], cellWidthM);
-      const endColumn = Math.max(firstColumn, secondColumn);
-      for (let column = Math.min(firstColumn, secondColumn); column < endColumn; column++) {
-        visitCell(column, row);
+): (swath: readonly Point[]) => void {
+  // Two edges cross each row. The first one leaves its column here for the second one.
+  const openColumnsByRow = new Array<number | null>(MAX_ROW_COUNT).fill(null);
+
+  function traceEdge({ x, y }: Point, upper: Point, firstRow: number, endRow: number): void {
+    const slope = (upper.x - x) / (upper.y - y);
+    for (let row = firstRow; row < endRow; row++) {
+      const edgeColumn = getFirstCellIndex(x + slope * ((row + 0.5) * CELL_SIZE_M - y), cellWidthM);
+      const rowIndex = row & (MAX_ROW_COUNT - 1);
+      const openColumn = openColumnsByRow[rowIndex];
+      openColumnsByRow[rowIndex] = openColumn === null ? edgeColumn : null;
+      if (openColumn !== null) {
+        for (let column = openColumn; column < edgeColumn; column++) {
+          visitCell(column, row);
+        }
+        for (let column = edgeColumn; column < openColumn; column++) {
+          visitCell(column, row);
+        }
       }
     }
   }
+
+  return swath => {
+    let start = swath[swath.length - 1];
+    let startRow = getFirstCellIndex(start.y, CELL_SIZE_M);
+    for (let index = 0; index < swath.length; index++) {
+      const end = swath[index];
+      const endRow = getFirstCellIndex(end.y, CELL_SIZE_M);
+      // Adjacent swaths trace their common edge from the same end, so rounding leaves no hole.
+      if (startRow < endRow) {
+        traceEdge(start, end, startRow, endRow);
+      } else if (endRow < startRow) {
+        traceEdge(end, start, endRow, startRow);
+      }
+      start = end;
+      startRow = endRow;
+    }
+  };
 }

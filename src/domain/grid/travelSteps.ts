@@ -17,7 +17,7 @@ const MAX_SPEED_KMH = 100;
 export interface TravelStep {
   start: Point;
   end: Point;
-  /** Unit vector from `start` to `end`. */
+  /** The vector from `start` to `end`. */
   direction: Point;
   lengthM: number;
   /** Excludes the time for which the machine was stationary. */
@@ -75,17 +75,17 @@ function trackStop(state: TravelState, stepStart: TrackPoint, current: TrackPoin
 }
 
 function createStep(state: TravelState, start: TrackPoint, end: TrackPoint): TravelStep {
-  const lengthM = calculateDistance(start.point, end.point);
-  const x = (end.point.x - start.point.x) / lengthM;
-  const y = (end.point.y - start.point.y) / lengthM;
+  const x = end.point.x - start.point.x;
+  const y = end.point.y - start.point.y;
+  const { direction, isConnected } = state;
   return {
     start: start.point,
     end: end.point,
     direction: { x, y },
-    lengthM,
+    lengthM: Math.sqrt(x * x + y * y),
     durationMs: end.timestampMs - start.timestampMs,
-    isConnected: state.isConnected,
-    isReversal: state.direction !== null && state.direction.x * x + state.direction.y * y < 0,
+    isConnected,
+    isReversal: direction !== null && direction.x * x + direction.y * y < 0,
   };
 }
 

@@ -10,11 +10,13 @@ export interface LotReference {
 export interface LotRegistry {
   acquireLot(lotId: string): LotReference;
   findModel(lotId: string): LotModel | undefined;
+  /** Final: a lot that is acquired afterwards does not load. */
   stopModels(): void;
 }
 
 export function createLotRegistry(options: LotModelOptions): LotRegistry {
   const entriesByLotId = new Map<string, { model: LotModel; references: Set<LotReference> }>();
+  let isStopped = false;
 
   function acquireLot(lotId: string): LotReference {
     const entry = entriesByLotId.get(lotId) ?? {
@@ -32,9 +34,13 @@ export function createLotRegistry(options: LotModelOptions): LotRegistry {
         }
       },
     };
-    entriesByLotId.set(lotId, entry);
-    references.add(reference);
-    model.notifyRecords();
+    if (isStopped) {
+      model.stopUpdates();
+    } else {
+      entriesByLotId.set(lotId, entry);
+      references.add(reference);
+      model.notifyRecords();
+    }
     return reference;
   }
 
@@ -42,6 +48,7 @@ export function createLotRegistry(options: LotModelOptions): LotRegistry {
     acquireLot,
     findModel: lotId => entriesByLotId.get(lotId)?.model,
     stopModels() {
+      isStopped = true;
       entriesByLotId.forEach(({ model, references }) => {
         model.stopUpdates();
         references.clear();
