@@ -66,7 +66,7 @@ function listBursts(bytes: Uint8Array, lines: ValidLine[]): LogBurst[] {
   }));
 }
 
-/** No log is 1,024 weeks old: such a date stems from a receiver that missed the rollover. */
+/** A date that is at least 1,024 weeks old counts as a missed week rollover. */
 function getSentenceTimeMs(sentence: Sentence): number | null {
   if (sentence.type !== 'RMC' || sentence.dateMs === null || sentence.timeOfDayMs === null) {
     return null;

@@ -40,3 +40,17 @@ test.each([1970, 2031])('the receiver date takes precedence over a phone date in
 
   expect(clock.getUnixTimeMs(NOON_MS)).toBe(DATE_MS + NOON_MS);
 });
+
+test.each([
+  [1, DATE_MS],
+  [2, NEXT_DATE_MS],
+])('a change of the date needs two sentences (%d sent)', (sentenceCount, expectedDateMs) => {
+  const clock = createReceiverClock(DATE_MS);
+  clock.setDate(DATE_MS, NOON_MS);
+
+  for (let sentenceIndex = 0; sentenceIndex < sentenceCount; sentenceIndex++) {
+    clock.setDate(NEXT_DATE_MS, NOON_MS);
+  }
+
+  expect(clock.getUnixTimeMs(NOON_MS)).toBe(expectedDateMs + NOON_MS);
+});

@@ -3,11 +3,13 @@ import type { MeasurementTime } from '../receiver/measurement';
 
 /** A measurement that is older by more than this follows a step of the receiver clock. */
 const MAX_DUPLICATE_AGE_MS = 2000;
+const MAX_UNCONFIRMED_JUMP_MS = 60_000;
 
 /** Assigns strictly increasing timestamps to the samples of one session. */
 export class SampleTimeline {
   private monotonicOffsetMs: number;
   private receiverOffsetMs = 0;
+  private isJumpPending = false;
 
   /**
    * @param deviceTimestampMs Timestamp of the last sample of this device, or 0.
@@ -22,12 +24,20 @@ export class SampleTimeline {
     this.monotonicOffsetMs = startTimeMs - clock.getMonotonicMs();
   }
 
-  /** Returns null for a measurement that repeats an epoch. */
+  /** Returns null for a measurement that repeats an epoch or has an implausible time. */
   assignTimestamp({ receiverTimeMs, receivedAtMs }: MeasurementTime): number | null {
     if (receiverTimeMs === null) {
       this.lastTimestampMs = this.extrapolateTimestamp(receivedAtMs);
       return this.lastTimestampMs;
     }
+    // One wrong time in the future would shift every later timestamp, so a jump needs two epochs.
+    const jumpMs = receiverTimeMs - this.extrapolateTimestamp(receivedAtMs);
+    const isJump = this.lastTimestampMs > 0 && jumpMs > MAX_UNCONFIRMED_JUMP_MS;
+    this.isJumpPending = isJump && !this.isJumpPending;
+    return this.isJumpPending ? null : this.applyReceiverTime(receiverTimeMs, receivedAtMs);
+  }
+
+  private applyReceiverTime(receiverTimeMs: number, receivedAtMs: number): number | null {
     if (receiverTimeMs > this.lastTimestampMs) {
       this.receiverOffsetMs = 0;
     }

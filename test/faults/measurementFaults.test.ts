@@ -43,6 +43,17 @@ describe('a wrong clock', () => {
     expect(await recordTwoPasses({ onReversal })).toEqual(await recordTwoPasses());
   });
 
+  test('one epoch from the future does not shift the later samples', async () => {
+    const harness = await startRollerRecording();
+    await harness.sendEpochs(1000);
+
+    await harness.sendEpochs(100, { timestampMs: harness.receiverTimeMs + 100 * HOUR_MS });
+    await harness.sendEpochs(1000);
+    await harness.stopRecording();
+
+    expect((await harness.readSamples()).at(-1).timestampMs).toBe(harness.receiverTimeMs);
+  });
+
   test('the recording time of phone fixes ignores a phone clock that goes back', async () => {
     const harness = await startPhoneRecording();
     await harness.emitPhoneFixes(5);
