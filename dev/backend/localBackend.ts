@@ -7,6 +7,8 @@ import { EMULATOR_PORTS, EMULATOR_REGION } from './emulatorConfig';
 import { spawnEmulators, type EmulatorOptions, type EmulatorProcess } from './emulatorProcess';
 import { startSmtpSink } from './smtpSink';
 
+export const BUILD_FUNCTIONS_ARGUMENTS = ['run', '--silent', 'build', '--workspace', 'functions'];
+
 interface LocalBackendOptions extends EmulatorOptions {
   onMail?(recipient: string): void;
 }
@@ -36,7 +38,7 @@ export async function startLocalBackend(
   for (const [emulatorName, port] of Object.entries(EMULATOR_PORTS)) {
     await requireFreePort(port, `${emulatorName} emulator`);
   }
-  execFileSync('npm', ['run', '--silent', 'build', '--workspace', 'functions'], {
+  execFileSync('npm', BUILD_FUNCTIONS_ARGUMENTS, {
     stdio: 'inherit',
   });
 

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { readBuildSetting } from '../../scripts/buildSettings';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../backend/emulatorConfig';
 import { EMULATOR_LOG_PATH } from '../backend/emulatorProcess';
-import { startLocalBackend } from '../backend/localBackend';
+import { BUILD_FUNCTIONS_ARGUMENTS, startLocalBackend } from '../backend/localBackend';
 import { readSignInCode } from '../backend/mailbox';
 import { createMissingTestLogins, TEST_LOGINS } from '../backend/testLogins';
 import { findChromiumPath } from '../browser/launchBrowser';
@@ -14,14 +14,22 @@ import { runScript, type AddCleanup } from './runScript';
 const METRO_PORT = 8081;
 const DATA_DIRECTORY = 'build/emulator-data';
 
-async function runPhoneBundler(addCleanup: AddCleanup, isOpenToLan: boolean): Promise<never> {
+/** Runs Metro for phones and rebuilds the functions on each change. Rejects when either exits. */
+function runBundlers(addCleanup: AddCleanup, isOpenToLan: boolean): Promise<never> {
   const hostArguments = isOpenToLan ? [] : ['--host', LOOPBACK_HOST];
-  const exitCode = await runChildProcess(
-    addCleanup,
+  const commands = [
     ['react-native', 'start', '--no-interactive', '--port', String(METRO_PORT), ...hostArguments],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
+    ['npm', ...BUILD_FUNCTIONS_ARGUMENTS, '--', '--watch'],
+  ];
+  return Promise.race(
+    commands.map(async command => {
+      // esbuild watches until its standard input closes.
+      const exitCode = await runChildProcess(addCleanup, command, {
+        stdio: ['pipe', 'ignore', 'inherit'],
+      });
+      throw new Error(`"${command.join(' ')}" exited with code ${exitCode}.`);
+    }),
   );
-  throw new Error(`Metro exited with code ${exitCode}.`);
 }
 
 function printOverview(previewUrl: string, host: string): void {
@@ -63,5 +71,5 @@ runScript(async addCleanup => {
   addCleanup(previewServer.stop);
 
   printOverview(previewServer.url, lanHost || LOOPBACK_HOST);
-  return Promise.race([runPhoneBundler(addCleanup, isOpenToLan), emulators.waitForFailure()]);
+  return Promise.race([runBundlers(addCleanup, isOpenToLan), emulators.waitForFailure()]);
 });

@@ -4,7 +4,7 @@ import { TEST_ACCOUNT, TEST_PASSWORD } from '../../dev/fixtures/accountFixtures'
 import { seedLot } from '../../dev/fixtures/recordFixtures';
 import { generatePasses, seedSession } from '../../dev/fixtures/sessionFixtures';
 import { requestCode, signInWithPassword, typeLatestCode } from '../support/accountActions';
-import { connectMachine } from '../support/liveActions';
+import { startRecording } from '../support/liveActions';
 import {
   advanceTime,
   applyChange,
@@ -19,7 +19,7 @@ const PROJECT_NAME = 'North ring road';
 let app;
 let authClient;
 
-beforeEach(async () => {
+async function openAccountScreen() {
   app = new FakeApp();
   authClient = app.services.backend.authClient;
   app.services.device.setOnline(false);
@@ -27,7 +27,7 @@ beforeEach(async () => {
   await seedSession(app.storage, lot, generatePasses(lot, [{}]));
   await renderApp(app);
   await openRoute('Account');
-});
+}
 
 async function submitDisplayName(displayName) {
   await pressControl('Display name');
@@ -53,6 +53,8 @@ async function confirmDeletion(password) {
 }
 
 describe('display name', () => {
+  beforeEach(openAccountScreen);
+
   test('is saved and shown', async () => {
     await submitDisplayName(' Night shift ');
 
@@ -77,6 +79,8 @@ describe('display name', () => {
 });
 
 describe('password', () => {
+  beforeEach(openAccountScreen);
+
   test('is saved at once after a recent sign-in', async () => {
     authClient.isSignInRecent = true;
 
@@ -103,6 +107,8 @@ describe('password', () => {
 });
 
 describe('sign-out', () => {
+  beforeEach(openAccountScreen);
+
   test('warns about unsynced work', async () => {
     await pressControl('Sign out');
 
@@ -142,6 +148,8 @@ describe('sign-out', () => {
 });
 
 describe('account deletion', () => {
+  beforeEach(openAccountScreen);
+
   test('removes the account and its local records and files', async () => {
     const { keyValueStore } = app.storage;
 
@@ -173,10 +181,9 @@ describe('account deletion', () => {
 });
 
 test('sign-out and deletion are not offered during a recording', async () => {
-  const [lot] = app.storage.repository.listRecords('lots');
-  await connectMachine(app);
+  await startRecording();
 
-  await applyChange(() => app.accountServices.recording.recorder.startRecording(lot.id));
+  await openRoute('Account');
 
   expect(screen.getByText(/Stop the recording before/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Sign out|Delete account/ })).toBeNull();

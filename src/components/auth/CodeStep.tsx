@@ -6,6 +6,7 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useAuthRequest } from '../../hooks/useAuthRequest';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useLocalization } from '../../hooks/useLocalization';
+import { hasAuthErrorReason } from '../../networking/auth/AuthError';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -38,7 +39,16 @@ export function CodeStep({
   useBackButton(onBack);
 
   function submitCode(submittedCode: string): Promise<void> {
-    return runRequest(() => action.onSubmit({ email, code: submittedCode }));
+    return runRequest(async () => {
+      try {
+        await action.onSubmit({ email, code: submittedCode });
+      } catch (error) {
+        if (hasAuthErrorReason(error, 'wrongCode', 'expiredCode', 'tooManyAttempts')) {
+          setCode('');
+        }
+        throw error;
+      }
+    });
   }
 
   function changeCode(nextCode: string): void {

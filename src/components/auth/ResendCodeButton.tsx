@@ -1,6 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../theme/themes';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 /** A new code invalidates the previous one, so the previous e-mail gets time to arrive. */
@@ -14,6 +17,7 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ sentAtMs, onPress }: ResendCodeButtonProps): ReactElement {
   const { t } = useLocalization();
+  const { tw } = useTheme();
   const { clock } = useAppServices();
   const [nowMs, setNowMs] = useState(sentAtMs);
   const elapsedMs = Math.max(0, nowMs - sentAtMs);
@@ -26,16 +30,13 @@ export function ResendCodeButton({ sentAtMs, onPress }: ResendCodeButtonProps): 
     }
   }, [clock, isWaiting]);
 
-  return (
-    <Button
-      variant="secondary"
-      label={
-        isWaiting
-          ? t('account.code.resendCountdown', { seconds: remainingS })
-          : t('account.code.resend')
-      }
-      isDisabled={isWaiting}
-      onPress={onPress}
-    />
+  return isWaiting ? (
+    <View style={tw`min-h-12 items-center justify-center`}>
+      <AppText variant="small" color="muted">
+        {t('account.code.resendCountdown', { seconds: remainingS })}
+      </AppText>
+    </View>
+  ) : (
+    <Button variant="secondary" size="small" label={t('account.code.resend')} onPress={onPress} />
   );
 }

@@ -31,10 +31,10 @@ export const account: typeof english = {
   },
   code: {
     label: 'Anmeldecode',
-    instruction: 'Geben Sie den Code aus der E-Mail ein:',
+    instruction: 'Wir haben einen Code gesendet an',
     validity: 'Er ist {{minutes}} Minuten gültig. Nicht da? Prüfen Sie den Spam-Ordner.',
     resend: 'Neuen Code senden',
-    resendCountdown: 'Neuer Code in {{seconds}} s',
+    resendCountdown: 'Neuer Code in {{seconds}} s möglich',
     resent: 'Ein neuer Code ist unterwegs.',
     changeEmail: 'E-Mail ändern',
     changeMethod: 'Anders bestätigen',

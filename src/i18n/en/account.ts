@@ -3,7 +3,7 @@ export const account = {
     name: 'Rollmap',
     tagline: 'Every pass on the map.',
     liveMap: 'See what is left to roll while you roll',
-    report: 'Share the compaction report from the site',
+    report: 'Share the report from the site',
     offline: 'Work offline and sync later',
   },
   signIn: {
@@ -32,7 +32,7 @@ export const account = {
     instruction: 'Enter the code we sent to',
     validity: 'It is valid for {{minutes}} minutes. Not there? Check your spam folder.',
     resend: 'Send a new code',
-    resendCountdown: 'New code in {{seconds}} s',
+    resendCountdown: 'You can ask for a new code in {{seconds}} s',
     resent: 'A new code is on its way.',
     changeEmail: 'Change e-mail',
     changeMethod: 'Choose another way',

@@ -27,8 +27,8 @@ export class AuthError extends Error {
   }
 }
 
-export function hasAuthErrorReason(error: unknown, reason: AuthErrorReason): boolean {
-  return error instanceof AuthError && error.reason === reason;
+export function hasAuthErrorReason(error: unknown, ...reasons: AuthErrorReason[]): boolean {
+  return error instanceof AuthError && reasons.includes(error.reason);
 }
 
 const REASONS_BY_ERROR_CODE: Record<string, AuthErrorReason | undefined> = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Polygon, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/themes';
 import { MAP_COLORS } from '../../theme/tokens';
 
@@ -73,6 +73,7 @@ export function CompactionIllustration(): ReactElement {
           <Rect x={11.4} y={3.5} width={3.4} height={2} rx={0.3} />
           <Rect x={10.4} y={2.9} width={1.3} height={3.2} rx={0.4} />
           <Rect x={14.4} y={2.9} width={1.3} height={3.2} rx={0.4} />
+          <Polygon points="16.5,3.5 17.8,4.5 16.5,5.5" strokeLinejoin="round" />
         </G>
       </Svg>
     </View>

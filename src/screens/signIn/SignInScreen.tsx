@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CredentialsForm } from '../../components/auth/CredentialsForm';
@@ -12,13 +12,16 @@ import { BrandCard, BrandPanel } from './brandPanels';
 export function SignInScreen(): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
-  const { hasTwoColumns, isLandscape } = useLayout();
+  const { height, hasTwoColumns, isLandscape } = useLayout();
+  const [availableHeight, setAvailableHeight] = useState(height);
   const signIn = useAccountStore(state => state.signIn);
   const hasPanel = hasTwoColumns && isLandscape;
   return (
     <SafeFrame>
-      <View style={tw`flex-1 flex-row`}>
-        {hasPanel && <BrandPanel />}
+      <View
+        onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+        style={tw`flex-1 flex-row`}>
+        {hasPanel && <BrandPanel availableHeight={availableHeight} />}
         <View style={tw`flex-1`}>
           <ScrollContent
             contentContainerStyle={tw.style(
@@ -30,7 +33,7 @@ export function SignInScreen(): ReactElement {
                 {t('account.signIn.title')}
               </AppText>
             ) : (
-              <BrandCard />
+              <BrandCard availableHeight={availableHeight} />
             )}
             <CredentialsForm label={t('account.signIn.title')} onSubmit={signIn} />
           </ScrollContent>

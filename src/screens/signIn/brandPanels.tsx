@@ -7,16 +7,21 @@ import { Icon } from '../../components/Icon';
 import { LOGO_SVG } from '../../graphics/logo';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../theme/themes';
-import { useLayout } from '../../theme/useLayout';
 import { CompactionIllustration } from './CompactionIllustration';
 
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 680;
+const MIN_HEIGHT_FOR_CARD = 440;
 const LOGO_SIZE = 56;
 const FEATURES = [
   { icon: 'map-location-dot', messageKey: 'account.brand.liveMap' },
   { icon: 'file-circle-check', messageKey: 'account.brand.report' },
   { icon: 'cloud-arrow-up', messageKey: 'account.brand.offline' },
 ] as const;
+
+interface BrandProps {
+  /** The height above the keyboard. Decoration is omitted when the form needs the space. */
+  availableHeight: number;
+}
 
 function BrandHeading(): ReactElement {
   const { t } = useLocalization();
@@ -37,23 +42,25 @@ function BrandHeading(): ReactElement {
 }
 
 /** Above the form, in portrait. */
-export function BrandCard(): ReactElement {
+export function BrandCard({ availableHeight }: BrandProps): ReactElement | null {
   const { tw } = useTheme();
-  const { height } = useLayout();
+  if (availableHeight < MIN_HEIGHT_FOR_CARD) {
+    return null;
+  }
   return (
     <View style={tw`gap-5 overflow-hidden rounded-hero bg-heroMiddle p-5`}>
       <HeroGradient />
       <BrandHeading />
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <CompactionIllustration />}
+      {availableHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && <CompactionIllustration />}
     </View>
   );
 }
 
 /** Beside the form, in landscape. */
-export function BrandPanel(): ReactElement {
+export function BrandPanel({ availableHeight }: BrandProps): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
-  const hasIllustration = useLayout().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasIllustration = availableHeight >= MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <View style={tw`flex-1 py-4 pl-4`}>
       <View
