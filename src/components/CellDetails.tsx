@@ -24,7 +24,7 @@ export function CellDetails({ compaction, point }: CellDetailsProps): ReactEleme
   }
   return (
     <>
-      <FigureGrid figures={createCellFigures(cell, compaction.lot, localization)} columnCount={3} />
+      <FigureGrid figures={createCellFigures(cell, compaction.lot, localization)} />
       <Divider />
       <ValueRow
         label={t('verification.weakAreas.location')}

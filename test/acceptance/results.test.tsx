@@ -35,7 +35,7 @@ test('acceptance 8: the evaluation shows +25 % for a cell whose stiffness rose f
   await pressControl('Evaluation');
   expect(screen.root).toHaveTextContent(/Mean stiffness change\+25\s%/);
 
-  await pressControl('Change map');
+  await pressControl('Stiffness change map');
   await tapMap({ x: 200, y: 200 });
-  expect(screen.getByLabelText('Change: +25 %')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total change: +25 %')).toBeOnTheScreen();
 });

@@ -4,12 +4,7 @@ import type { Figure } from '../../report/figures/types';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
 
-interface FigureGridProps {
-  figures: Figure[];
-  columnCount: 2 | 3;
-}
-
-export function FigureGrid({ figures, columnCount }: FigureGridProps): ReactElement {
+export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-y-2`}>
@@ -18,7 +13,7 @@ export function FigureGrid({ figures, columnCount }: FigureGridProps): ReactElem
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={tw`w-1/${columnCount} justify-between pr-1`}>
+          style={tw`w-1/2 justify-between pr-2`}>
           <AppText variant="fieldLabel" color="muted">
             {label}
           </AppText>

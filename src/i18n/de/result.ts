@@ -69,11 +69,13 @@ export const result: typeof english = {
   cell: {
     hint: 'Für Werte tippen',
     notCovered: 'Diese Stelle wurde nicht gewalzt oder liegt außerhalb des Prüfloses.',
-    passes: '{{passCount}} von {{targetPasses}}',
-    firstStiffness: 'Erster Wert',
-    lastStiffness: 'Letzter Wert',
-    evaluatedTemperature: 'Temp. bewertet',
-    lastTemperature: 'Temp. zuletzt',
+    passes: '{{passCount}} (Soll {{targetPasses}})',
+    firstStiffness: 'Erste Steifigkeit',
+    lastStiffness: 'Letzte Steifigkeit',
+    totalChange: 'Zuwachs gesamt',
+    lastPassChange: 'Zuwachs zuletzt',
+    evaluatedTemperature: 'Bewertete Temp.',
+    lastTemperature: 'Letzte Temp.',
   },
   charts: {
     target: 'Soll {{value}}',

@@ -67,7 +67,7 @@ export const verification = {
     emptyTitle: 'No spot tests yet',
     emptyMessage:
       'Test soft, medium and stiff places to relate the roller’s values to your reference.',
-    locationHint: 'Tap the map where the test was made.',
+    locationHint: 'Tap the tested spot.',
     usePosition: 'My position',
     noReading: 'The roller measured no stiffness there. Choose a rolled spot.',
   },
@@ -86,7 +86,7 @@ export const verification = {
     referenceKindLocked: 'To change it, delete the spot tests first.',
     plateLoadModulus: 'Plate load',
     density: 'Density',
-    minSpotTestCount: 'Spot tests needed',
+    minSpotTestCount: 'Tests needed',
     minCorrelation: 'Minimum r',
     deviationFactor: 'Standard deviations below the mean',
     gainLimit: 'No further gain below',

@@ -11,15 +11,15 @@ export function createCellFigures(cell: Cell, lot: Lot, { t, formatter }: Locali
   }
 
   const entries = [
-    [t('result.cell.firstStiffness'), formatStiffness(cell.firstStiffness, lot, formatter)],
-    [t('result.cell.lastStiffness'), formatStiffness(cell.lastStiffness, lot, formatter)],
-    [t('result.evaluation.change'), formatChange(cell.stiffnessChangePct, lot, formatter)],
     [
       t('common.parameter.passes'),
       t('result.cell.passes', { passCount: cell.passCount, targetPasses: lot.targetPasses }),
     ],
     [t('common.parameter.speed'), formatter.formatQuantity('speed', cell.meanSpeedKmh)],
-    [t('result.evaluation.lastPassChange'), formatChange(cell.lastPassChangePct, lot, formatter)],
+    [t('result.cell.firstStiffness'), formatStiffness(cell.firstStiffness, lot, formatter)],
+    [t('result.cell.lastStiffness'), formatStiffness(cell.lastStiffness, lot, formatter)],
+    [t('result.cell.totalChange'), formatChange(cell.stiffnessChangePct, lot, formatter)],
+    [t('result.cell.lastPassChange'), formatChange(cell.lastPassChangePct, lot, formatter)],
   ];
   if (lot.machineType === 'tandem' || cell.lastTempC !== null) {
     entries.push(

@@ -57,7 +57,9 @@ export function ResultTabs({ compaction, tab, onTabChange }: ResultTabsProps): R
           views={listMapViews(lot, layerKind)}
           view={view}
           onViewChange={setView}
-          topContent={<MapPill>{t('result.cell.hint')}</MapPill>}
+          topContent={
+            <MapPill>{t(view === 'targets' ? 'result.cell.hint' : `map.view.${view}`)}</MapPill>
+          }
         />
       }
       tabs={tabs.length > 1 && <Tabs choices={choices} value={visibleTab} onChange={onTabChange} />}

@@ -91,7 +91,7 @@ export function SummaryTab({ compaction, results }: SummaryTabProps): ReactEleme
         />
       </Card>
       <Card>
-        <FigureGrid figures={createRecordingFigures(results, localization)} columnCount={2} />
+        <FigureGrid figures={createRecordingFigures(results, localization)} />
       </Card>
       {renderNotes(notes, 'info')}
       <Card style={tw`gap-1 py-3`}>

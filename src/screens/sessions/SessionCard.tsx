@@ -44,7 +44,7 @@ export function SessionCard({ row, results }: SessionCardProps): ReactElement {
         />
       )}
       <View style={tw`rounded-block bg-inset p-3`}>
-        <FigureGrid figures={row.figures} columnCount={2} />
+        <FigureGrid figures={row.figures} />
       </View>
       <View style={tw`gap-1`}>
         {row.machineFigures.map(figure => (

@@ -28,7 +28,6 @@ export function EstimateCard({ rows }: { rows: EstimateRow[] }): ReactElement {
             )}
           </View>
           <FigureGrid
-            columnCount={2}
             figures={[
               { label: t('training.driver'), value: estimated },
               { label: t('training.measured'), value: measured },
