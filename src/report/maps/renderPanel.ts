@@ -1,16 +1,13 @@
 import { RADIANS_PER_DEGREE } from '../../domain/geometry/localProjection';
-import { rotatePoint } from '../../domain/geometry/rotatePoint';
-import type { Point } from '../../domain/geometry/types';
 import type { MapView } from '../../domain/grid/cellClasses';
 import type { LotGeometry } from '../../domain/grid/types';
 import { buildCellPaths } from '../../graphics/map/cellPaths';
 import { buildGridPath, getGridSpacing } from '../../graphics/map/gridLines';
-import { buildPolygonPath } from '../../graphics/map/viewport';
 import type { Localization } from '../../i18n/localization';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { LIGHT_COLORS } from '../../theme/tokens';
 import { markup, trustMarkup, type Markup } from '../layout/markup';
-import { CONTENT_WIDTH, PAGE_SIZE } from '../layout/styleSheet';
+import { CONTENT_WIDTH } from '../layout/styleSheet';
 import type { ReportContext } from '../reportContext';
 import {
   getPanelHeight,
@@ -26,6 +23,7 @@ import {
   renderLanes,
   renderNorthArrow,
 } from './panelAnnotations';
+import { renderOutline } from './renderOutline';
 import { formatPoint } from './svgElements';
 
 /** Paper resolves smaller cells than a screen, so cells merge later. */
@@ -33,9 +31,6 @@ const PRINT_DETAIL_FACTOR = 2.5;
 
 /** Pixels per metre. At a smaller scale the outline would hide the cells of a narrow lot. */
 const MIN_TRIMMED_SCALE = 1;
-
-/** A rectangle around any panel. */
-const SURROUNDING_PATH = `M-10 -10H${PAGE_SIZE.width}V${PAGE_SIZE.height}H-10Z`;
 
 export interface MapContent {
   view: MapView;
@@ -68,17 +63,6 @@ async function renderCells(
     ({ color, pathData }) => markup`<path fill="${color}" d="${trustMarkup(pathData)}"/>`,
   );
   return markup`<g class="cells" transform="${transform}">${elements}</g>`;
-}
-
-/** Shades the surroundings of the lot, which also trims the cells along its edge. */
-function renderOutline(panel: MapPanel, outline: readonly Point[]): Markup {
-  const { rotationRad, viewport } = panel;
-  const outlinePath = buildPolygonPath(
-    viewport,
-    outline.map(point => rotatePoint(point, rotationRad)),
-  );
-  return markup`<path d="${SURROUNDING_PATH}${outlinePath}" fill="${LIGHT_COLORS.inset}" fill-rule="evenodd"
-    stroke="${LIGHT_COLORS.text}" stroke-width="${hasDistanceAxis(panel) ? 0.7 : 1.5}"/>`;
 }
 
 function renderGrid({ viewport }: MapPanel, { formatter }: Localization): Markup {

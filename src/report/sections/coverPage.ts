@@ -33,7 +33,7 @@ function createSignatures({ localization: { t } }: ReportContext): Layout {
       { width: 110, layout: createText(t(`report.signature.${party}`), { variant: 'label' }) },
       { layout: createCaption(t('report.signature.hint'), 'right') },
     ];
-    return { layout: createStack([createSpacer(30), createDivider('dark'), createRow(labels)], 4) };
+    return { layout: createStack([createSpacer(22), createDivider('dark'), createRow(labels)], 4) };
   });
   return createRow(columns, { gap: 32 });
 }

@@ -19,6 +19,8 @@ import { useTheme } from '../../theme/themes';
 import { ReportThumbnail } from './ReportThumbnail';
 import { useShareReport } from './useShareReport';
 
+const MAX_FILE_SIZE_MB = MAX_REPORT_FILE_BYTE_COUNT / 2 ** 20;
+
 const UPLOAD_STATE_ICONS = {
   pending: { name: 'cloud-arrow-up', color: 'muted' },
   uploaded: { name: 'circle-check', color: 'success' },
@@ -83,13 +85,43 @@ function ReportHeading({ report }: ReportProps): ReactElement {
   );
 }
 
+function ReportDelivery({ report }: ReportProps): ReactElement {
+  const { t } = useLocalization();
+  const { tw } = useTheme();
+  const shareReport = useShareReport(useRecord('lots', report.lotId));
+  const localFailure = useAccountServices().syncService.getReportFailure(report.id);
+  const { uploadState } = report;
+  const icon = UPLOAD_STATE_ICONS[uploadState];
+  return (
+    <>
+      <View style={tw`flex-row items-center gap-2`}>
+        <Icon size={14} {...icon} />
+        <AppText variant="caption" color={icon.color} style={tw`flex-1`}>
+          {t(`report.list.uploadState.${uploadState}`)}
+        </AppText>
+        {localFailure !== 'fileMissing' && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon="share-nodes"
+            label={t('report.list.share')}
+            aria-label={t('report.list.shareRevision', { number: report.revisionNumber })}
+            onPress={() => shareReport(report)}
+          />
+        )}
+      </View>
+      {uploadState === 'failed' && (
+        <AppText variant="caption">
+          {t(`report.list.failure.${localFailure ?? 'otherDevice'}`, { sizeMb: MAX_FILE_SIZE_MB })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 export const ReportCard = memo(
   ({ report, isOutdated }: ReportProps & { isOutdated: boolean }): ReactElement => {
     const { t } = useLocalization();
-    const { tw } = useTheme();
-    const { syncService } = useAccountServices();
-    const shareReport = useShareReport(useRecord('lots', report.lotId));
-    const { uploadState } = report;
     return (
       <Card>
         <ReportHeading report={report} />
@@ -102,30 +134,7 @@ export const ReportCard = memo(
           />
         )}
         <Divider />
-        <View style={tw`flex-row items-center gap-2`}>
-          <Icon size={14} {...UPLOAD_STATE_ICONS[uploadState]} />
-          <AppText
-            variant="caption"
-            color={UPLOAD_STATE_ICONS[uploadState].color}
-            style={tw`flex-1`}>
-            {t(`report.list.uploadState.${uploadState}`)}
-          </AppText>
-          <Button
-            variant="secondary"
-            size="small"
-            icon="share-nodes"
-            label={t('report.list.share')}
-            aria-label={t('report.list.shareRevision', { number: report.revisionNumber })}
-            onPress={() => shareReport(report)}
-          />
-        </View>
-        {uploadState === 'failed' && (
-          <AppText variant="caption">
-            {t(`report.list.failure.${syncService.getReportFailure(report.id) ?? 'otherDevice'}`, {
-              sizeMb: MAX_REPORT_FILE_BYTE_COUNT / 2 ** 20,
-            })}
-          </AppText>
-        )}
+        <ReportDelivery report={report} />
       </Card>
     );
   },

@@ -41,23 +41,18 @@ export const ReportPreview = memo(({ lotId, inputVersion }: ReportPreviewProps):
   const { clock, HtmlView } = useAppServices();
   const { storage } = useAccountServices();
   const { localization, ...options } = useReportOptions(lotId);
-  const [progressRatio, onProgress] = useState(0);
+  const language = useSetting('language');
+  const unitSystem = useSetting('unitSystem');
+  const [progressRatio, setProgressRatio] = useState(0);
   const {
     data: html,
     isError,
     refetch,
   } = useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: [
-      'reportPreview',
-      lotId,
-      inputVersion,
-      options,
-      useSetting('language'),
-      useSetting('unitSystem'),
-    ],
+    queryKey: ['reportPreview', lotId, inputVersion, options, language, unitSystem],
     async queryFn({ signal }) {
-      onProgress(0);
+      setProgressRatio(0);
       const inputs = await loadReportInputs(storage, lotId);
       return buildReportHtml(inputs, {
         ...options,
@@ -65,7 +60,7 @@ export const ReportPreview = memo(({ lotId, inputVersion }: ReportPreviewProps):
         clock,
         revisionNumber: null,
         signal,
-        onProgress,
+        onProgress: setProgressRatio,
       });
     },
   });
