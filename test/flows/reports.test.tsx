@@ -175,3 +175,12 @@ test('a failed upload says what to do', async () => {
   expect(screen.getByText('Upload failed')).toBeOnTheScreen();
   expect(screen.getByText(/Create a new report/)).toBeOnTheScreen();
 });
+
+test('the deletion of its project replaces the open report', async () => {
+  const { app, lot } = await openCompliantLot('Report');
+  await createReport();
+
+  await applyChange(() => app.storage.repository.deleteRecord('projects', lot.projectId));
+
+  expect(screen.getByText('This item no longer exists')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import type { Localization } from '../../i18n/localization';
 import { createSessionRows, type SessionRow } from '../figures/sessionRows';
+import { sortByTimestamp } from '../figures/sortByTimestamp';
 import type { Figure } from '../figures/types';
 import { createDivider, createRow, createStack, type Layout } from '../layout/boxes';
 import type { Section } from '../layout/pagination';
@@ -40,10 +41,18 @@ function createSessionEntry(row: SessionRow, { t }: Localization): Layout {
   return createTableRow(createRow(columns), 7);
 }
 
-export function createSessionsSection({ inputs, localization }: ReportContext): Section {
-  const rows = createSessionRows(inputs, localization).map(row =>
-    createSessionEntry(row, localization),
-  );
+/** Formats one session at a time: a hundred at once would block the JavaScript thread. */
+export async function createSessionsSection({
+  inputs,
+  localization,
+  yieldWhenDue,
+}: ReportContext): Promise<Section> {
+  const rows: Layout[] = [];
+  for (const session of sortByTimestamp(inputs.sessions, 'startedAt')) {
+    const [row] = createSessionRows({ ...inputs, sessions: [session] }, localization);
+    rows.push(createSessionEntry({ ...row, number: rows.length + 1 }, localization));
+    await yieldWhenDue();
+  }
   return {
     title: localization.t('report.sessions'),
     blocks: rows.length === 0 ? [] : [{ header: createDivider(), rows }],
