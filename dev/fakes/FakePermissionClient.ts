@@ -11,8 +11,6 @@ export class FakePermissionClient implements PermissionClient {
     location: 'granted',
     notifications: 'granted',
   };
-  /** The response of the user to the system prompt, which only a `denied` permission shows. */
-  promptResponse: PermissionState = 'granted';
   readonly requestedPermissions: PermissionName[] = [];
   readonly openedSettingsPages: SettingsPage[] = [];
 
@@ -20,10 +18,11 @@ export class FakePermissionClient implements PermissionClient {
     return this.states[name];
   }
 
+  /** The user accepts the system prompt, which only a `denied` permission shows. */
   async requestPermission(name: PermissionName): Promise<PermissionState> {
     this.requestedPermissions.push(name);
     if (this.states[name] === 'denied') {
-      this.states[name] = this.promptResponse;
+      this.states[name] = 'granted';
     }
     return this.states[name];
   }

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-/** A read or parse error is rethrown as one line that starts with `path`. */
+/** A read or parse error is rethrown with a message that starts with `path`. */
 export function parseFile<T>(path: string, parseBytes: (bytes: Buffer) => T): T {
   try {
     return parseBytes(readFileSync(path));
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
-    throw new Error(`${path}: ${message.replace(/\s+/g, ' ')}`);
+    throw new Error(`${path}: ${message}`);
   }
 }

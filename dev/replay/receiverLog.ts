@@ -8,7 +8,7 @@ const LINE_FEED = 0x0a;
 const MAX_REORDERING_MS = 2000;
 
 /** Consecutive lines of a log that arrive at the same time. */
-export interface LogBurst {
+interface LogBurst {
   /** Since the previous burst. */
   delayMs: number;
   bytes: Uint8Array;

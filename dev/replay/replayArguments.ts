@@ -5,7 +5,7 @@ const USAGE =
   'usage: npm run replay -- LOT.json LOG.nmea [LOG.nmea ...] [--lane-number N] [--boundary FILE] ' +
   '[--samples-output FILE.jsonl] [--pdf-output FILE.pdf]';
 
-export interface ReplayArguments {
+interface ReplayArguments {
   lotPath: string;
   logPaths: string[];
   laneNumber: number;

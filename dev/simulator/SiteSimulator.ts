@@ -1,6 +1,6 @@
 import type { Lot } from '../../src/domain/records';
 import type { Sample } from '../../src/domain/sample';
-import type { CancelTimer, Clock } from '../../src/platform/clock';
+import type { Clock } from '../../src/platform/clock';
 import type { FakeBluetoothClient } from '../fakes/FakeBluetoothClient';
 import type { FakeLocationClient } from '../fakes/FakeLocationClient';
 import type { FakePeripheral } from '../fakes/FakePeripheral';
@@ -58,7 +58,7 @@ export class SiteSimulator {
   private lot: Lot | null = null;
   private phoneRun: RollerRun | null = null;
   private phoneEpochCount = 0;
-  private cancelTimer: CancelTimer | null = null;
+  private isTimerStarted = false;
   /** Receiver time, as the number of epoch intervals since the Unix epoch. */
   private epochIndex = 0;
 
@@ -97,12 +97,11 @@ export class SiteSimulator {
     this.receivers.forEach(({ peripheral }) => peripheral.dropLink());
   }
 
-  dispose(): void {
-    this.cancelTimer?.();
-  }
-
   private startTimer(): void {
-    this.cancelTimer ??= this.options.clock.startInterval(() => this.runTick(), EPOCH_INTERVAL_MS);
+    if (!this.isTimerStarted) {
+      this.isTimerStarted = true;
+      this.options.clock.startInterval(() => this.runTick(), EPOCH_INTERVAL_MS);
+    }
   }
 
   private runTick(): void {

@@ -5,7 +5,7 @@ import { seedSession } from '../fixtures/sessionFixtures';
 import { DEFAULT_SEED, EPOCH_INTERVAL_MS, RollerRun } from './RollerRun';
 import { SIMULATED_ROLLERS } from './simulatedMachines';
 
-export interface SimulatedSessionOptions {
+interface SimulatedSessionOptions {
   seed?: number;
   /** The share of the complete run, in 0..1. */
   completionRatio?: number;

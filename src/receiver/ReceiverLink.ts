@@ -2,10 +2,12 @@ import type { BluetoothClient, BluetoothLink } from '../platform/bluetoothClient
 import type { Clock } from '../platform/clock';
 
 export const LINK_TIMEOUT_MS = 3000;
-export const RETRY_INTERVAL_MS = 5000;
+const RETRY_INTERVAL_MS = 5000;
+/** The first service discovery of a peripheral can outlast the retry interval. */
+const FIRST_CONNECTION_TIMEOUT_MS = 15_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
-export interface ReceiverLinkListener {
+interface ReceiverLinkListener {
   onBytes(bytes: Uint8Array): void;
   /** A link that delivered valid data was closed or became silent. */
   onLinkLost(): void;
@@ -26,6 +28,7 @@ export class ReceiverLink {
   private deadlineMs = Infinity;
   private nextAttemptMs = 0;
   private peripheralId = '';
+  private hasReceivedData = false;
   private link: BluetoothLink | null = null;
   private closePromise = Promise.resolve();
 
@@ -37,6 +40,7 @@ export class ReceiverLink {
 
   connectPeripheral(peripheralId: string): void {
     this.peripheralId = peripheralId;
+    this.hasReceivedData = false;
     this.startAttempt();
   }
 
@@ -47,6 +51,7 @@ export class ReceiverLink {
 
   /** Only valid sentences extend the deadline, so a link that truncates its data is reopened. */
   confirmValidData(): void {
+    this.hasReceivedData = true;
     this.setPhase('receiving', this.clock.getMonotonicMs() + LINK_TIMEOUT_MS);
   }
 
@@ -90,11 +95,15 @@ export class ReceiverLink {
   }
 
   private openLink(): void {
-    this.setPhase('opening', this.nextAttemptMs);
+    const firstDeadlineMs = this.clock.getMonotonicMs() + FIRST_CONNECTION_TIMEOUT_MS;
+    this.setPhase('opening', this.hasReceivedData ? this.nextAttemptMs : firstDeadlineMs);
     this.closePromise = Promise.resolve();
     this.link = this.bluetoothClient.openLink(this.peripheralId, {
       onOpen: () => {
-        this.deadlineMs = Math.max(this.deadlineMs, this.clock.getMonotonicMs() + LINK_TIMEOUT_MS);
+        this.deadlineMs = Math.max(
+          this.nextAttemptMs,
+          this.clock.getMonotonicMs() + LINK_TIMEOUT_MS,
+        );
       },
       onData: this.listener.onBytes,
       onClose: () => this.handleClose(),

@@ -12,13 +12,13 @@ export type SourcePlatform = Pick<
   'bluetoothClient' | 'clock' | 'device' | 'locationClient'
 >;
 
-export interface SourceListener extends Omit<DecoderListener, 'onValidData'> {
+interface SourceListener extends Omit<DecoderListener, 'onValidData'> {
   onStatusChange(status: SourceStatus): void;
   /** Called on each timer tick and platform event: the moment to evaluate timeouts. */
   onTick(): void;
 }
 
-export interface MeasurementSource {
+interface MeasurementSource {
   /** Replaces the current source. A null `peripheralId` selects the location of the phone alone. */
   openSource(peripheralId: string | null): void;
   closeSource(): void;

@@ -10,7 +10,7 @@ export const SCAN_DURATION_MS = 20_000;
 /** Receivers advertise several times a second, each time with another RSSI. */
 const MIN_RSSI_CHANGE_DB = 5;
 
-export interface ScanState {
+interface ScanState {
   status: 'idle' | 'scanning' | 'finished' | 'failed';
   /** In order of discovery, so that a row does not move while the user aims at it. */
   advertisements: readonly Advertisement[];

@@ -3,7 +3,7 @@ import type { Sample } from '../domain/sample';
 import type { ColorThresholds } from '../domain/settings';
 import type { CabWarning } from './types';
 
-export interface WarningInputs {
+interface WarningInputs {
   sample: Sample;
   lot: Lot;
   thresholds: ColorThresholds;

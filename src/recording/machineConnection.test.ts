@@ -58,6 +58,16 @@ test('the settings of a GNSS receiver are remembered after a restart', async () 
   expect(getMachine(harness)).toMatchObject({ ...settings, dataSource: 'gnssReceiver' });
 });
 
+test('a slow first connection is not cancelled by the retry interval', async () => {
+  const harness = new RecordingHarness();
+  harness.peripheral.connectionResponse = 'ignore';
+
+  harness.connection.connectMachine(harness.peripheral.advertisement);
+  await harness.advanceTime(14_000);
+
+  expect(harness.peripheral.connectionAttemptCount).toBe(1);
+});
+
 test('choosing another source closes the previous link', async () => {
   const harness = new RecordingHarness();
   await harness.connectRoller();

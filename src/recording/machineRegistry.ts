@@ -14,7 +14,7 @@ export interface Pairing {
   peripheral: Peripheral | null;
 }
 
-export interface MachineRegistry {
+interface MachineRegistry {
   /** The most recently used pairing is first. */
   listPairings(): Pairing[];
   /** Creates or updates the machine and its pairing. Throws when a write fails. */

@@ -3,7 +3,7 @@ import type { Lot, Machine, Session } from '../../domain/records';
 import type { Pairing } from '../../recording/machineRegistry';
 import type { RecordRepository } from '../../storage/records/recordRepository';
 
-export type MachineNotice = 'otherMachine' | 'missingSensors' | 'stiffnessUnit' | 'machineType';
+type MachineNotice = 'otherMachine' | 'missingSensors' | 'stiffnessUnit' | 'machineType';
 
 /** The minimum RSSI of each signal bar. */
 export const SIGNAL_THRESHOLDS_DBM = [-Infinity, -85, -72, -60];

@@ -50,6 +50,7 @@ export function MachineSettingsScreen({ route }: RouteProps<'MachineSettings'>):
         <TextField
           name="name"
           label={t('connection.settings.name')}
+          placeholder={t('connection.settings.namePlaceholder')}
           readOnly={reported.name !== null}
         />
         <ChoiceField
