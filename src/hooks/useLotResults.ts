@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { getLotStatus } from '../domain/lotRules';
 import type { YieldWhenDue } from '../platform/timeSlicer';
 import type { LotResults } from '../report/figures/types';
 import type { LotCompaction } from '../storage/compaction/types';
@@ -28,5 +29,6 @@ export function useCellScan<T>(
     (yieldWhenDue: YieldWhenDue) => scanCells(compaction, yieldWhenDue),
     [compaction, scanCells],
   );
-  return useLatestResult(task, CELL_SCAN_COOLDOWN_MS);
+  const isRecording = getLotStatus(useChildRecords('sessions', compaction.lot.id)) === 'recording';
+  return useLatestResult(task, isRecording ? CELL_SCAN_COOLDOWN_MS : 0);
 }

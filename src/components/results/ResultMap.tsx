@@ -4,13 +4,10 @@ import type { MapView } from '../../domain/grid/cellClasses';
 import type { RollerPose } from '../../graphics/map/rollerPose';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { LotCompaction } from '../../storage/compaction/types';
-import { useLayout } from '../../theme/useLayout';
 import { CellDetails } from '../CellDetails';
 import { LotMap } from '../map/LotMap';
-import { MapViewButton, MapViewTabs } from '../map/MapViewTabs';
+import { MapViewButton, MapViewTabs, useHasViewTabs } from '../map/MapViewTabs';
 import { Sheet } from '../overlay/Sheet';
-
-const MIN_HEIGHT_FOR_VIEW_TABS = 700;
 
 interface ResultMapProps {
   compaction: LotCompaction;
@@ -24,7 +21,7 @@ interface ResultMapProps {
 /** A lot map with its view selector. A tap opens the values of a cell. */
 export function ResultMap({ views, onViewChange, ...mapProps }: ResultMapProps): ReactElement {
   const { t } = useLocalization();
-  const hasViewTabs = useLayout().height >= MIN_HEIGHT_FOR_VIEW_TABS;
+  const hasViewTabs = useHasViewTabs();
   const [selectedPoint, setSelectedPoint] = useState<Point | null>(null);
   const viewSelection = { views, value: mapProps.view, onChange: onViewChange };
   return (

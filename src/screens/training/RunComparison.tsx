@@ -7,6 +7,7 @@ import { MapSplit } from '../../components/results/MapSplit';
 import { PendingResult } from '../../components/results/PendingResult';
 import { listWeakAreaMarkers } from '../../components/results/resultMarkers';
 import { TrainingCard } from '../../components/results/TrainingCard';
+import type { Lot } from '../../domain/records';
 import { compareTrainingRun } from '../../domain/training/compareTrainingRun';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useLatestResult } from '../../hooks/useLatestResult';
@@ -18,25 +19,26 @@ import { MarkCard } from './MarkCard';
 import { createEstimateRows, createMarkRows, type MeasuredRun } from './trainingModel';
 
 interface RunComparisonProps {
+  lot: Lot;
   run: MeasuredRun;
   runSelector: ReactNode;
 }
 
-export function RunComparison({ run, runSelector }: RunComparisonProps): ReactElement {
+export function RunComparison({ lot, run, runSelector }: RunComparisonProps): ReactElement {
   const localization = useLocalization();
   const { compactionService } = useAccountServices().storage;
   const mapRef = useRef<MapHandle>(null);
-  const { lotId, lastSampleMs, softSpotLocations } = run;
+  const { lastSampleMs, softSpotLocations } = run;
 
   // The driver judged the lot at the end of this run, so later sessions must not count.
   const compareRun = useCallback(
     async (yieldWhenDue: YieldWhenDue) => {
-      const replay = await compactionService.openReplay(lotId);
+      const replay = await compactionService.openReplay(lot.id);
       const { compaction } = await replay.seekTime(replay.getElapsedS(lastSampleMs));
       const comparison = await compareTrainingRun({ softSpotLocations }, compaction, yieldWhenDue);
       return { compaction, comparison };
     },
-    [compactionService, lotId, lastSampleMs, softSpotLocations],
+    [compactionService, lot, lastSampleMs, softSpotLocations],
   );
   const result = useLatestResult(compareRun, CELL_SCAN_COOLDOWN_MS);
   if (result === undefined) {
@@ -55,10 +57,10 @@ export function RunComparison({ run, runSelector }: RunComparisonProps): ReactEl
       map={<LotMap ref={mapRef} compaction={compaction} view="stiffness" markers={markers} />}>
       <ScrollContent>
         {runSelector}
-        <DownloadBanner lotId={lotId} />
+        <DownloadBanner lotId={lot.id} />
         <EstimateCard rows={createEstimateRows(run, comparison, localization)} />
         <MarkCard rows={markRows} onShowPoint={point => mapRef.current?.showPoint(point)} />
-        <TrainingCard lotId={lotId} />
+        <TrainingCard lotId={lot.id} />
       </ScrollContent>
     </MapSplit>
   );

@@ -40,6 +40,7 @@ function TrainingContent({
   return (
     <SampleReadBoundary key={run.id}>
       <RunComparison
+        lot={lot}
         run={run}
         runSelector={
           runs.length > 1 && <PillGroup choices={choices} value={run.id} onChange={setSelectedId} />
