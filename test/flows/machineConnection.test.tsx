@@ -110,7 +110,7 @@ describe('automatic connection', () => {
     const app = await restartApp();
 
     await pressControl('Back to the recording');
-    await pressControl('Connect');
+    await pressControl('Resume');
     await advanceTime(1000);
     await pressControl('Continue');
     await pressControl('Resume');
