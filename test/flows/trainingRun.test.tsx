@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createLotGeometry } from '../../src/domain/grid/lotGeometry';
 import { startRecording } from '../support/liveActions';
-import { advanceTime, getControl, openRoute, pressControl, restartApp } from '../support/renderApp';
+import {
+  advanceTime,
+  getControl,
+  getRouteName,
+  openRoute,
+  pressControl,
+  restartApp,
+} from '../support/renderApp';
 
 async function startTrainingRun() {
   const context = await startRecording({ isTraining: true });
@@ -58,6 +65,15 @@ test('takes no mark without a position', async () => {
   app.simulator.controls.positionQuality = 'none';
   await advanceTime(11_000);
   expect(getControl('Feels soft here')).toBeDisabled();
+});
+
+test('opens the comparison above the result after the stop', async () => {
+  await startTrainingRun();
+  await pressControl('Stop');
+  await pressControl('Stop and compare');
+  expect(getRouteName()).toBe('Training');
+  await pressControl('Back');
+  expect(getRouteName()).toBe('LotResult');
 });
 
 test('stores the estimates with the completed session', async () => {

@@ -3,6 +3,7 @@ import { DEFAULT_COLOR_THRESHOLDS } from '../../../src/domain/settings';
 import { FakeGoogleMap } from '../../fakes/FakeGoogleMap';
 import {
   ASPHALT_LOT_OVERRIDES,
+  createRectangleBoundary,
   getSitePosition,
   LANE_LOT_OVERRIDES,
   seedLot,
@@ -82,11 +83,10 @@ function defineScenario(
 
 function defineEventScenario(
   state: string,
-  applyEvent: (context: ScenarioContext) => unknown,
+  applyEvent: (context: ScenarioContext, lot: Lot) => unknown,
 ): Scenario {
   return defineScenario(state, async context => {
-    await startRecording(context);
-    await applyEvent(context);
+    await applyEvent(context, await startRecording(context));
     await context.advanceTime(11_000);
   });
 }
@@ -127,6 +127,24 @@ export const liveScenarios: Scenario[] = [
   ),
   defineEventScenario('storage-full', ({ app }) => {
     app.services.fileSystem.freeByteCount = 0;
+  }),
+  defineEventScenario('outside-lot', ({ app }, lot) =>
+    app.storage.repository.updateRecord('lots', lot.id, {
+      boundary: createRectangleBoundary(14, 14),
+    }),
+  ),
+  defineEventScenario('interrupted', ({ app }) => {
+    const { recorder, connection } = app.accountServices.recording;
+    connection.disconnectMachine();
+    // A scenario cannot restart the app, so it sets the state that a restart leads to.
+    recorder.store.setState(({ recording }) => ({
+      recording: recording && { ...recording, pauseReason: 'interrupted' },
+    }));
+  }),
+  defineEventScenario('remotely-ended', ({ app: { storage } }) => {
+    for (const { id, startedAt } of storage.repository.listRecords('sessions')) {
+      storage.repository.updateRecord('sessions', id, { state: 'completed', endedAt: startedAt });
+    }
   }),
   defineEventScenario('other-lot', context => openLot(context, {})),
   defineScenario('lane-prompt', context => startRecording(context, LANE_LOT)),

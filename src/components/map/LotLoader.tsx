@@ -30,7 +30,8 @@ export function LotLoadStatus({ state, onRetry }: LotLoadStatusProps): ReactElem
     );
   }
   return (
-    <View style={tw`min-h-40 flex-1 items-center justify-center rounded-card bg-neutralTint p-6`}>
+    <View
+      style={tw`min-h-40 flex-1 items-center justify-center rounded-card border border-outline bg-card p-6`}>
       <View style={tw`w-full max-w-60 items-center gap-3`}>
         <AppText variant="label" color="muted">
           {t('map.loading')}

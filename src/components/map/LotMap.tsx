@@ -4,13 +4,13 @@ import { Path } from 'react-native-svg';
 import { createLocalProjection } from '../../domain/geometry/localProjection';
 import type { Point } from '../../domain/geometry/types';
 import type { MapView } from '../../domain/grid/cellClasses';
-import { findCellAt, getCellCenter, getCellPosition } from '../../domain/grid/cellLookup';
-import type { Cell, LotGeometry } from '../../domain/grid/types';
+import { findCellAt } from '../../domain/grid/cellLookup';
+import type { Cell } from '../../domain/grid/types';
 import type { LotLocation } from '../../domain/records';
 import { buildLegend } from '../../graphics/map/legend';
 import { getLotBounds } from '../../graphics/map/lotBounds';
 import type { RollerPose } from '../../graphics/map/rollerPose';
-import { buildPolygonPath, toScreenPoint, type Viewport } from '../../graphics/map/viewport';
+import { buildPolygonPath, type Viewport } from '../../graphics/map/viewport';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
@@ -22,10 +22,9 @@ import { MapCanvas, type MapFrameProps } from './MapCanvas';
 import { MapLegend } from './MapLegend';
 import { MapPill } from './MapPill';
 import { MarkerLayer, type MapMarker } from './MarkerLayer';
-import { OutlinePath } from './OutlinePath';
 import { RollerShape } from './RollerShape';
+import { SelectedCell } from './SelectedCell';
 
-const MIN_SELECTION_SIZE = 14;
 const DRAWING_NOTICE_DELAY_MS = 400;
 
 export interface MapSelection {
@@ -42,14 +41,6 @@ interface LotMapProps extends MapFrameProps {
   markers?: readonly MapMarker[];
   selectedPoint?: Point | null;
   onSelect?: (selection: MapSelection) => void;
-}
-
-function buildSelectionPath(viewport: Viewport, geometry: LotGeometry, point: Point): string {
-  const { cellWidthM, cellHeightM } = geometry;
-  const center = toScreenPoint(viewport, getCellCenter(geometry, getCellPosition(geometry, point)));
-  const width = Math.max(cellWidthM * viewport.scaleX, MIN_SELECTION_SIZE);
-  const height = Math.max(cellHeightM * viewport.scaleY, MIN_SELECTION_SIZE);
-  return `M${center.x - width / 2} ${center.y - height / 2}h${width}v${height}h${-width}Z`;
 }
 
 export function LotMap({
@@ -105,10 +96,7 @@ export function LotMap({
         {lot.mode === 'lane' && <LaneLayer compaction={compaction} viewport={viewport} />}
         <MarkerLayer markers={markers} viewport={viewport} />
         {selectedPoint && (
-          <OutlinePath
-            testID="selectedCell"
-            pathData={buildSelectionPath(viewport, geometry, selectedPoint)}
-          />
+          <SelectedCell point={selectedPoint} geometry={geometry} viewport={viewport} />
         )}
         {roller && <RollerShape pose={roller} viewport={viewport} />}
       </>

@@ -3,14 +3,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import type { Bounds, Point } from '../../domain/geometry/types';
-import {
-  freezeCamera,
-  getDetailScale,
-  moveCamera,
-  resolveViewport,
-  zoomCamera,
-  type Camera,
-} from '../../graphics/map/camera';
 import { buildGridPath, getGridSpacing } from '../../graphics/map/gridLines';
 import { toPlanePoint, type Size, type Viewport } from '../../graphics/map/viewport';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -19,10 +11,10 @@ import { BaseMapButton } from './BaseMapButton';
 import { MapControls } from './MapControls';
 import { MapScaleBar } from './MapScaleBar';
 import { useBaseMap, type UnprojectPoint } from './useBaseMap';
+import { useMapCamera } from './useMapCamera';
 import { useMapGestures } from './useMapGestures';
 
 export interface MapHandle {
-  showBounds(bounds: Bounds): void;
   showPoint(point: Point): void;
   startFollowing(): void;
 }
@@ -49,8 +41,6 @@ interface MapCanvasProps extends MapFrameProps {
   onTap?: (point: Point, viewport: Viewport) => void;
   /** Returns SVG elements in screen coordinates. */
   renderShapes: (viewport: Viewport) => ReactNode;
-  /** Returns absolutely positioned views. */
-  renderOverlay?: (viewport: Viewport) => ReactNode;
   footer?: ReactNode;
 }
 
@@ -64,7 +54,6 @@ export function MapCanvas({
   isLaneMap = false,
   onTap,
   renderShapes,
-  renderOverlay,
   topContent,
   extraButtons,
   footer,
@@ -73,42 +62,29 @@ export function MapCanvas({
   const { formatter } = useLocalization();
   const { tw, colors } = useTheme();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const [camera, setCamera] = useState<Camera>({ mode: isFollowingInitially ? 'follow' : 'fit' });
   const baseMap = useBaseMap(unprojectPoint);
-  const frame = {
-    size,
-    contentBounds,
-    followedPoint,
-    isLaneMap,
-    maxAutomaticScale: baseMap.maxScale,
-  };
-  const viewport = resolveViewport(camera, frame);
+  const camera = useMapCamera(
+    { size, contentBounds, followedPoint, isLaneMap, maxAutomaticScale: baseMap.maxScale },
+    isFollowingInitially,
+  );
+  const { viewport } = camera;
   const hasSize = size.width > 0 && size.height > 0;
   const isGridVisible = !baseMap.isVisibleAt(viewport);
   const gridSpacing = getGridSpacing(viewport, formatter);
 
   const gesture = useMapGestures({
-    onMove: motion => setCamera(current => moveCamera(current, frame, motion)),
+    onMove: camera.applyMotion,
     onTap(screenPoint) {
-      // A tap can change contentBounds, and the map must not move under the finger.
-      if (onTap && camera.mode === 'fit') {
-        setCamera(freezeCamera(camera, frame));
+      if (onTap) {
+        // A tap can change contentBounds, and the map must not move under the finger.
+        camera.stopFitting();
+        onTap(toPlanePoint(viewport, screenPoint), viewport);
       }
-      onTap?.(toPlanePoint(viewport, screenPoint), viewport);
     },
   });
-
   useImperativeHandle(ref, () => ({
-    showBounds: bounds =>
-      setCamera(freezeCamera({ mode: 'fit' }, { ...frame, contentBounds: bounds })),
-    showPoint: center =>
-      setCamera({
-        mode: 'manual',
-        center,
-        scale: Math.max(viewport.scaleY, getDetailScale(frame)),
-      }),
-    startFollowing: () =>
-      setCamera(current => (current.mode === 'follow' ? current : { mode: 'follow' })),
+    showPoint: camera.showPoint,
+    startFollowing: () => camera.selectMode('follow'),
   }));
 
   return (
@@ -140,15 +116,14 @@ export function MapCanvas({
             )}
           </View>
         </GestureDetector>
-        {hasSize && renderOverlay?.(viewport)}
         {hasSize && !isLaneMap && <MapScaleBar {...gridSpacing} isAboveLogo={!isGridVisible} />}
         <MapControls
           mapHeight={size.height}
           isLaneMap={isLaneMap}
           canFollow={followedPoint !== null}
-          isFollowing={camera.mode === 'follow'}
-          onZoom={zoomFactor => setCamera(zoomCamera(camera, frame, zoomFactor))}
-          onModeChange={mode => setCamera({ mode })}>
+          isFollowing={camera.isFollowing}
+          onZoom={camera.applyZoom}
+          onModeChange={camera.selectMode}>
           {extraButtons}
           {baseMap.isAvailable && <BaseMapButton />}
         </MapControls>

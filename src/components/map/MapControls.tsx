@@ -31,9 +31,16 @@ export function MapControls({
   const { t } = useLocalization();
   const { tw } = useTheme();
   const nextMode = canFollow && !isFollowing ? 'follow' : 'fit';
+  const isModeButtonInColumn = mapHeight >= 3 * MAP_BUTTON_SIZE;
+  const modeButton = (
+    <MapButton
+      icon={canFollow ? 'location-crosshairs' : 'expand'}
+      label={t(`map.${nextMode}`)}
+      isActive={canFollow && isFollowing}
+      onPress={() => onModeChange(nextMode)}
+    />
+  );
   const hasRoomBelowColumn = mapHeight >= 4 * BUTTON_PITCH + BUTTON_GAP;
-  // A lane map has no scale bar or logo on the left, and its lanes end at the column.
-  const fallbackPosition = isLaneMap ? 'left-1' : 'right-18';
   return (
     <>
       <View
@@ -48,20 +55,18 @@ export function MapControls({
           label={t('map.zoomOut')}
           onPress={() => onZoom(1 / BUTTON_ZOOM_FACTOR)}
         />
-        <MapButton
-          icon={canFollow ? 'location-crosshairs' : 'expand'}
-          label={t(`map.${nextMode}`)}
-          isActive={canFollow && isFollowing}
-          onPress={() => onModeChange(nextMode)}
-        />
+        {isModeButtonInColumn && modeButton}
       </View>
       <View
         pointerEvents="box-none"
         style={tw.style(
-          'absolute bottom-2 flex-row gap-2',
-          hasRoomBelowColumn ? 'right-2' : fallbackPosition,
+          'absolute bottom-2 left-1 flex-row gap-2',
+          hasRoomBelowColumn ? 'right-2' : 'right-18',
+          // A lane map has no scale bar or logo, so a button on its left covers the least.
+          isLaneMap && !hasRoomBelowColumn ? 'justify-between' : 'justify-end',
         )}>
         {children}
+        {!isModeButtonInColumn && modeButton}
       </View>
     </>
   );

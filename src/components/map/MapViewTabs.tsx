@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapView } from '../../domain/grid/cellClasses';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useLayout } from '../../theme/useLayout';
 import type { IconName } from '../Icon';
 import { Tabs } from '../Tabs';
 import { MapChoiceButton } from './MapChoiceButton';
+
+const MIN_SAFE_HEIGHT_FOR_TABS = 700;
 
 const VIEW_ICONS: Record<MapView, IconName> = {
   targets: 'bullseye',
@@ -19,6 +23,11 @@ interface MapViewSelectorProps {
   views: readonly MapView[];
   value: MapView;
   onChange: (view: MapView) => void;
+}
+
+export function useHasViewTabs(): boolean {
+  const { top, bottom } = useSafeAreaInsets();
+  return useLayout().height - top - bottom >= MIN_SAFE_HEIGHT_FOR_TABS;
 }
 
 export function MapViewTabs({ views, ...selection }: MapViewSelectorProps): ReactElement {

@@ -3,105 +3,93 @@ import { View } from 'react-native';
 import type { Size } from '../../graphics/map/viewport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../theme/themes';
-import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { Metric, MetricName } from './metricModel';
-import { measureNumberWidthEm, TabularNumber } from './TabularNumber';
+import { MetricValue } from './MetricValue';
 
-const LINE_HEIGHT_EM = 1.2;
-const MAX_VALUE_FONT_SIZE = 88;
-const MIN_WIDTH_FOR_FULL_LABEL = 116;
+const MIN_LABEL_SIZE = 11;
+const LABEL_LINE_HEIGHT_EM = 1.35;
+const VERTICAL_PADDING_EM = 0.4;
+const HORIZONTAL_PADDING_EM = 0.5;
 
-/** Room for three digits and a separator, so that usual values share one font size. */
-const MIN_NUMBER_WIDTH_EM = 2.35;
-const MODE_WIDTH_EM = 5.8;
+/** The longest unabbreviated label with its state icon. */
+const FULL_LABEL_WIDTH_EM = 8;
 
-function fitFontSize(name: MetricName, value: string, area: Size): number {
-  const widthEm =
-    name === 'mode' ? MODE_WIDTH_EM : Math.max(measureNumberWidthEm(value), MIN_NUMBER_WIDTH_EM);
-  const fontSize = Math.min(
-    area.width / widthEm,
-    area.height / LINE_HEIGHT_EM,
-    MAX_VALUE_FONT_SIZE,
-  );
-  // The area is empty until the first layout, and Android rejects a font size of 0.
-  return Math.max(Math.floor(fontSize), 1);
+/** The longest abbreviated label or caption in either language. */
+const LABEL_WIDTHS_EM: Record<MetricName, number> = {
+  stiffness: 5.6,
+  temperature: 5.6,
+  speed: 5.6,
+  frequency: 3.8,
+  amplitude: 3.8,
+  jump: 3.8,
+  mode: 6.4,
+};
+
+/** The height of a tile without its value. */
+export function getTileBaseHeight(maxLabelSize: number): number {
+  return 2 * (LABEL_LINE_HEIGHT_EM + VERTICAL_PADDING_EM) * maxLabelSize;
 }
 
 interface MetricTileProps extends Metric {
   name: MetricName;
   /** Share of the width of the row. */
   flex: number;
+  maxLabelSize: number;
 }
 
 /** Fills the height of its row, and shows the value as large as the remaining space allows. */
-export const MetricTile = memo(
-  ({
-    name,
-    flex,
-    value,
-    caption,
-    stateColor,
-    stateIcon,
-    stateLabel,
-  }: MetricTileProps): ReactElement => {
-    const { t } = useLocalization();
-    const { tw, colors } = useTheme();
-    const { fontScale } = useLayout();
-    const [valueArea, setValueArea] = useState<Size>({ width: 0, height: 0 });
-    const fontSize = fitFontSize(name, value, valueArea);
-    const textStyle = { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM };
-    const fullLabel = t(`common.parameter.${name}`);
-    const isWide = valueArea.width >= MIN_WIDTH_FOR_FULL_LABEL * fontScale;
-    const textProps = {
-      variant: isWide ? 'label' : 'fieldLabel',
-      numberOfLines: 1,
-      adjustsFontSizeToFit: true,
-    } as const;
+export const MetricTile = memo((props: MetricTileProps): ReactElement => {
+  const { name, flex, maxLabelSize, value, caption, stateColor, stateIcon, stateLabel } = props;
+  const { t } = useLocalization();
+  const { tw, colors } = useTheme();
+  const [valueArea, setValueArea] = useState<Size>({ width: 0, height: 0 });
+  const fittedLabelSize = Math.max(valueArea.width / LABEL_WIDTHS_EM[name], MIN_LABEL_SIZE);
+  const fontSize = Math.min(fittedLabelSize, maxLabelSize);
+  const labelProps = {
+    variant: 'fieldLabel',
+    numberOfLines: 1,
+    allowFontScaling: false,
+    adjustsFontSizeToFit: true,
+    style: { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT_EM },
+  } as const;
+  const fullLabel = t(`common.parameter.${name}`);
+  const isWide = valueArea.width >= FULL_LABEL_WIDTH_EM * fontSize;
 
-    return (
+  return (
+    <View
+      accessible
+      aria-label={fullLabel}
+      aria-valuetext={[value, caption, stateLabel].filter(Boolean).join(' ')}
+      testID={`${name}Tile`}
+      style={[
+        tw`min-w-0 flex-row gap-1.5 rounded-block border border-outline bg-card`,
+        {
+          flex,
+          paddingVertical: VERTICAL_PADDING_EM * maxLabelSize,
+          paddingHorizontal: HORIZONTAL_PADDING_EM * maxLabelSize,
+        },
+      ]}>
       <View
-        accessible
-        aria-label={fullLabel}
-        aria-valuetext={[value, caption, stateLabel].filter(Boolean).join(' ')}
-        testID={`${name}Tile`}
-        style={[
-          tw`min-w-0 flex-row gap-1.5 rounded-block border border-outline bg-card px-1.5 py-1`,
-          { flex },
-        ]}>
-        <View
-          style={[tw`my-1.5 w-1 rounded-full`, { backgroundColor: stateColor ?? colors.outline }]}
-        />
-        <View style={tw.style('min-w-0 flex-1 pr-0.5', isWide && 'py-1')}>
-          <View style={tw`flex-row items-center`}>
-            <AppText {...textProps} style={tw`flex-1`}>
-              {isWide ? fullLabel : t(`map.metric.shortLabel.${name}`)}
-            </AppText>
-            {stateIcon && <Icon name={stateIcon} size={isWide ? 16 : 12} />}
-          </View>
-          <View
-            style={tw`flex-1 justify-center`}
-            onLayout={event => setValueArea(event.nativeEvent.layout)}>
-            <View style={tw`absolute`}>
-              {name === 'mode' ? (
-                <AppText
-                  variant="value"
-                  allowFontScaling={false}
-                  numberOfLines={1}
-                  style={textStyle}>
-                  {value}
-                </AppText>
-              ) : (
-                <TabularNumber text={value} textStyle={textStyle} />
-              )}
-            </View>
-          </View>
-          <AppText {...textProps} color="muted">
-            {caption}
+        style={[tw`my-1.5 w-1 rounded-full`, { backgroundColor: stateColor ?? colors.outline }]}
+      />
+      <View style={tw`min-w-0 flex-1`}>
+        <View style={tw`flex-row items-center justify-between`}>
+          <AppText {...labelProps}>
+            {isWide ? fullLabel : t(`map.metric.shortLabel.${name}`)}
           </AppText>
+          {stateIcon && <Icon name={stateIcon} size={fontSize} />}
         </View>
+        <View
+          style={tw`flex-1 justify-center`}
+          onLayout={event => setValueArea(event.nativeEvent.layout)}>
+          <MetricValue text={value} isNumeric={name !== 'mode'} area={valueArea} />
+        </View>
+        <AppText {...labelProps} color="muted">
+          {caption || '\u00A0'}
+        </AppText>
       </View>
-    );
-  },
-);
+    </View>
+  );
+});

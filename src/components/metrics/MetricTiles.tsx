@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../theme/themes';
+import { BREAKPOINTS } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { createMetrics, type MetricName, type MetricSource } from './metricModel';
-import { MetricTile } from './MetricTile';
+import { getTileBaseHeight, MetricTile } from './MetricTile';
 
-/** Padding, label and caption of a tile at a font scale of 1, in dp. */
-const TILE_TEXT_HEIGHT = 42;
+const PHONE_LABEL_SIZE = 12;
+const TABLET_LABEL_SIZE = 16;
+const MODE_TILE_FLEX = 1.55;
 
 /** Height of all values of the `rows` layout, as a share of the window height. */
 const VALUE_HEIGHT_RATIO = 0.105;
@@ -16,20 +18,20 @@ const MIN_VALUE_HEIGHT = 64;
 
 interface TileRow {
   /** Share of the height that remains for the values. */
-  grow: number;
-  flexByName: Partial<Record<MetricName, number>>;
+  flexGrow: number;
+  names: MetricName[];
 }
 
 const TILE_ROWS: Record<'rows' | 'pane', TileRow[]> = {
   rows: [
-    { grow: 5, flexByName: { stiffness: 1, temperature: 1, speed: 1 } },
-    { grow: 3, flexByName: { frequency: 1, amplitude: 1, jump: 1, mode: 1.4 } },
+    { flexGrow: 5, names: ['stiffness', 'temperature', 'speed'] },
+    { flexGrow: 3, names: ['frequency', 'amplitude', 'jump', 'mode'] },
   ],
   pane: [
-    { grow: 6, flexByName: { stiffness: 1 } },
-    { grow: 4, flexByName: { temperature: 1, speed: 1 } },
-    { grow: 3, flexByName: { frequency: 1, amplitude: 1 } },
-    { grow: 3, flexByName: { jump: 1, mode: 1 } },
+    { flexGrow: 6, names: ['stiffness'] },
+    { flexGrow: 4, names: ['temperature', 'speed'] },
+    { flexGrow: 3, names: ['frequency', 'amplitude'] },
+    { flexGrow: 3, names: ['jump', 'mode'] },
   ],
 };
 
@@ -47,19 +49,25 @@ export function MetricTiles({
 }: MetricTilesProps): ReactElement {
   const localization = useLocalization();
   const { tw } = useTheme();
-  const { height, fontScale } = useLayout();
+  const { width, height, fontScale } = useLayout();
   const thresholds = useSetting('colorThresholds');
   const metrics = createMetrics({ ...source, ...localization, thresholds });
-  const textHeight = TILE_TEXT_HEIGHT * fontScale;
-  const naturalHeight = 2 * textHeight + Math.max(height * VALUE_HEIGHT_RATIO, MIN_VALUE_HEIGHT);
+  const isTablet = Math.min(width, height) >= BREAKPOINTS.twoColumns;
+  const maxLabelSize = (isTablet ? TABLET_LABEL_SIZE : PHONE_LABEL_SIZE) * fontScale;
+  const flexBasis = getTileBaseHeight(maxLabelSize);
+  const naturalHeight = 2 * flexBasis + Math.max(height * VALUE_HEIGHT_RATIO, MIN_VALUE_HEIGHT);
   return (
     <View style={[tw`gap-2`, isFilling ? tw`flex-1` : { height: naturalHeight }]}>
-      {TILE_ROWS[layout].map(({ grow, flexByName }, rowIndex) => (
-        <View
-          key={rowIndex}
-          style={[tw`flex-row gap-2`, { flexGrow: grow, flexBasis: textHeight }]}>
-          {(Object.entries(flexByName) as [MetricName, number][]).map(([name, flex]) => (
-            <MetricTile key={name} name={name} flex={flex} {...metrics[name]} />
+      {TILE_ROWS[layout].map(({ flexGrow, names }) => (
+        <View key={names[0]} style={[tw`flex-row gap-2`, { flexGrow, flexBasis }]}>
+          {names.map(name => (
+            <MetricTile
+              key={name}
+              name={name}
+              flex={layout === 'rows' && name === 'mode' ? MODE_TILE_FLEX : 1}
+              maxLabelSize={maxLabelSize}
+              {...metrics[name]}
+            />
           ))}
         </View>
       ))}

@@ -32,7 +32,7 @@ const DETAIL_EXTENT_M = 28;
 const MIN_SCALE = 0.002;
 
 /** Keeps fitted content clear of the map buttons and the axis labels, in dp. */
-const FIT_INSETS = { left: 52, right: 72, vertical: 28 };
+const FIT_INSETS = { left: 62, right: 72, vertical: 28 };
 
 function clampScale(scale: number): number {
   return Math.min(Math.max(scale, MIN_SCALE), MAX_SCALE);
@@ -64,12 +64,6 @@ export function resolveViewport(camera: Camera, frame: CameraFrame): Viewport {
   return frame.isLaneMap
     ? { ...fitted, scaleY: scale, center: { x: fitted.center.x, y: center.y } }
     : { ...frame.size, scaleX: scale, scaleY: scale, center };
-}
-
-/** Keeps the current view when the content or the followed point changes. */
-export function freezeCamera(camera: Camera, frame: CameraFrame): Camera {
-  const { center, scaleY } = resolveViewport(camera, frame);
-  return { mode: 'manual', scale: scaleY, center };
 }
 
 /** Zooms around the centre of the map. A following camera keeps following. */

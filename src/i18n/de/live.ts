@@ -2,7 +2,7 @@ import type { live as english } from '../en/live';
 
 export const live: typeof english = {
   status: {
-    ready: 'Startbereit',
+    idle: 'Zeichnet nicht auf',
     notConnected: 'Nicht verbunden',
     recording: 'Zeichnet auf',
     manual: 'Pausiert',
@@ -18,7 +18,9 @@ export const live: typeof english = {
   openRecording: 'Zur Aufzeichnung',
   openConnection: 'Verbindung zur Walze',
   openResult: 'Zwischenergebnis zeigen',
-  noRoller: 'Keine Walze',
+  openOtherLot: 'Los öffnen',
+  roller: 'Walze',
+  noRoller: 'Getrennt',
   noGps: 'Kein GPS',
   gps: 'GPS',
   darkTheme: 'Zum dunklen Design wechseln',
@@ -52,7 +54,7 @@ export const live: typeof english = {
       detail: 'Bisheriges bleibt erhalten. Platz freigeben, dann weiter.',
     },
     interrupted: {
-      title: 'Aufzeichnung unterbrochen',
+      title: 'Unterbrochen',
       detail: 'Alles ist gespeichert. Fortsetzen oder beenden.',
     },
     linkLost: {

@@ -1,6 +1,6 @@
 export const live = {
   status: {
-    ready: 'Ready to record',
+    idle: 'Not recording',
     notConnected: 'Not connected',
     recording: 'Recording',
     manual: 'Paused',
@@ -16,6 +16,8 @@ export const live = {
   openRecording: 'Back to the recording',
   openConnection: 'Roller connection',
   openResult: 'Show the result so far',
+  openOtherLot: 'Open that lot',
+  roller: 'Roller',
   noRoller: 'No roller',
   noGps: 'No GPS',
   gps: 'GPS',
@@ -53,7 +55,7 @@ export const live = {
       detail: 'Reconnecting… Recording resumes by itself.',
     },
     reconnecting: { title: 'Roller connection lost', detail: 'Reconnecting…' },
-    manual: { title: 'Recording paused', detail: 'Passes are not counted.' },
+    manual: { title: 'Paused', detail: 'Passes are not counted.' },
     searching: { title: 'Waiting for GPS', detail: 'It needs a clear view of the sky.' },
     lost: { title: 'GPS signal lost', detail: 'Passes are not counted until it returns.' },
     poorAccuracy: {

@@ -7,6 +7,7 @@ import { useConnectionState, useLiveState } from '../../hooks/useRecorder';
 import type { LiveState, PositionStatus } from '../../recording/types';
 import { useTheme } from '../../theme/themes';
 import type { Tone } from '../../theme/tokens';
+import { useLiveLayout } from './useLiveLayout';
 import { usePositionStatus } from './useLotRecording';
 import { useRecordingCommands } from './useRecordingCommands';
 
@@ -20,6 +21,7 @@ const POSITION_TONES: Record<PositionStatus, Tone> = {
 export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
   const { t, formatter } = useLocalization();
   const { tw } = useTheme();
+  const { hasLargeMap } = useLiveLayout();
   const { openConnection } = useRecordingCommands(lot.id);
   const isConnected = useConnectionState(state => state.status === 'connected');
   const machineName = useConnectionState(state => state.machine?.name);
@@ -33,13 +35,18 @@ export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
   }
 
   const positionLabel = useLiveState(formatPosition);
-  const machineLabel = (isConnected && machineName) || t('live.noRoller');
+  const machineLabel = isConnected
+    ? (hasLargeMap && machineName) || t('live.roller')
+    : t('live.noRoller');
   return (
     <AppPressable
       aria-label={t('live.openConnection')}
       accessibilityHint={`${machineLabel}, ${positionLabel}`}
       onPress={openConnection}
-      style={tw`min-h-14 max-w-28 shrink items-end justify-center gap-1`}>
+      style={tw.style(
+        'min-h-14 gap-1',
+        hasLargeMap ? 'mr-1 shrink flex-row items-center' : 'items-end justify-center',
+      )}>
       {positionStatus !== null && (
         <StatusChip
           icon="satellite"

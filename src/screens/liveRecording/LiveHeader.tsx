@@ -8,22 +8,25 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useConnectionState, useLiveState } from '../../hooks/useRecorder';
 import { useTheme } from '../../theme/themes';
 import { ConnectionChips } from './ConnectionChips';
+import { useLiveLayout } from './useLiveLayout';
 import { useLotRecording } from './useLotRecording';
 
 function RecordingStatus({ lotId }: { lotId: string }): ReactElement | string {
   const { t, formatter } = useLocalization();
+  const { isNarrow } = useLiveLayout();
   const recording = useLotRecording(lotId);
   const isConnected = useConnectionState(state => state.status === 'connected');
   const recordingTimeS = useLiveState(state => state.recordingTimeS);
   if (recording === null) {
-    return t(`live.status.${isConnected ? 'ready' : 'notConnected'}`);
+    return t(`live.status.${isConnected ? 'idle' : 'notConnected'}`);
   }
   const isPaused = recording.pauseReason !== null;
   const statusText = t(`live.status.${recording.pauseReason ?? 'recording'}`);
   return (
     <>
       <Icon name={isPaused ? 'pause' : 'circle'} size={10} color={isPaused ? 'warning' : 'error'} />
-      {` ${formatter.formatTimer(recordingTimeS)} · ${statusText}`}
+      {` ${formatter.formatTimer(recordingTimeS)}`}
+      {!isNarrow && ` · ${statusText}`}
     </>
   );
 }

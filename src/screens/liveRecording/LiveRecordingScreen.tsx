@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { SafeFrame } from '../../components/layout/Screen';
 import { MapViewButton, MapViewTabs } from '../../components/map/MapViewTabs';
 import { MetricTiles } from '../../components/metrics/MetricTiles';
-import { RecordingBar } from '../../components/RecordingBar';
 import type { MapView } from '../../domain/grid/cellClasses';
 import type { Lot } from '../../domain/records';
 import { listLiveMapViews } from '../../graphics/map/legend';
 import { useAppServices } from '../../hooks/useAppServices';
-import { useConnectionState, useLiveState, useRecorderState } from '../../hooks/useRecorder';
+import { useConnectionState, useLiveState } from '../../hooks/useRecorder';
 import { useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../routes/types';
 import { useTheme } from '../../theme/themes';
@@ -21,6 +20,7 @@ import { HiddenMapPanel } from './training/HiddenMapPanel';
 import { SoftSpotControls } from './training/SoftSpotControls';
 import { useTrainingRun } from './training/useTrainingRun';
 import { useLiveLayout } from './useLiveLayout';
+import { useOtherActiveLotId } from './useLotRecording';
 
 function useKeepAwake(): void {
   const { device } = useAppServices();
@@ -46,7 +46,9 @@ function LiveMetrics({ lot }: { lot: Lot }): ReactElement {
 }
 
 function MapPanel({ lot }: { lot: Lot }): ReactElement {
-  const { hasViewTabs } = useLiveLayout();
+  const layout = useLiveLayout();
+  // On a phone the lane buttons take the row of the tabs.
+  const hasViewTabs = layout.hasViewTabs && (lot.mode === 'area' || layout.hasLargeMap);
   const layer = useRecord('layers', lot.layerId);
   const [view, setView] = useState<MapView>('targets');
   const selectorProps = {
@@ -72,9 +74,7 @@ export function LiveRecordingScreen({ route }: RouteProps<'LiveRecording'>): Rea
   const { paneWidth, isPaneTall } = useLiveLayout();
   const lot = useRecord('lots', route.params.lotId);
   const trainingRun = useTrainingRun(lot.id);
-  const isOtherLotActive = useRecorderState(
-    ({ recording }) => recording !== null && recording.lotId !== lot.id,
-  );
+  const otherLotId = useOtherActiveLotId(lot.id);
   const hasPane = paneWidth !== null;
   const isHeaderBesidePane = hasPane && !isPaneTall;
   useKeepAwake();
@@ -94,19 +94,13 @@ export function LiveRecordingScreen({ route }: RouteProps<'LiveRecording'>): Rea
             tw.style('mr-3 gap-2', !hasPane && 'ml-3', isHeaderBesidePane && 'pt-2'),
             { width: paneWidth },
           ]}>
-          {lot.mode === 'lane' && !isOtherLotActive && <LaneControls lot={lot} />}
+          {lot.mode === 'lane' && otherLotId === null && <LaneControls lot={lot} />}
           {trainingRun ? (
             <SoftSpotControls lot={lot} trainingRun={trainingRun} />
           ) : (
             <LiveMetrics lot={lot} />
           )}
-          {isOtherLotActive ? (
-            <View style={tw`-mx-4`}>
-              <RecordingBar />
-            </View>
-          ) : (
-            <RecordingControls lot={lot} />
-          )}
+          <RecordingControls lot={lot} />
         </View>
       </View>
     </SafeFrame>

@@ -13,7 +13,7 @@ import { SplitLanesSheet } from './lanes/SplitLanesSheet';
 import { EstimateSheet } from './training/EstimateSheet';
 import { TrainingChoiceSheet } from './training/TrainingChoiceSheet';
 import { useTrainingRun } from './training/useTrainingRun';
-import { useLotRecording } from './useLotRecording';
+import { useLotRecording, useOtherActiveLotId } from './useLotRecording';
 import { useRecordingCommands } from './useRecordingCommands';
 
 interface MainAction {
@@ -27,6 +27,7 @@ export function RecordingControls({ lot }: { lot: Lot }): ReactElement {
   const { tw } = useTheme();
   const recorder = useRecorder();
   const recording = useLotRecording(lot.id);
+  const otherLotId = useOtherActiveLotId(lot.id);
   const trainingRun = useTrainingRun(lot.id);
   const commands = useRecordingCommands(lot.id);
   const machine = useConnectionState(state => state.machine);
@@ -52,11 +53,15 @@ export function RecordingControls({ lot }: { lot: Lot }): ReactElement {
     if (recording?.pauseReason === null || recording?.pauseReason === 'linkLost') {
       return { label: t('live.pause'), icon: 'pause', onPress: recorder.pauseRecording };
     }
-    if (machine === null) {
-      return { label: t('live.connect'), icon: 'link', onPress: commands.openConnection };
-    }
     if (recording !== null) {
       return { label: t('live.resume'), icon: 'play', onPress: commands.resumeRecording };
+    }
+    if (otherLotId !== null) {
+      const openOtherLot = (): void => commands.switchLot(otherLotId);
+      return { label: t('live.openOtherLot'), icon: 'arrow-right', onPress: openOtherLot };
+    }
+    if (machine === null) {
+      return { label: t('live.connect'), icon: 'link', onPress: commands.openConnection };
     }
     const onPress = laneSplit ? () => setSheet('splitLanes') : startWithCurrentLanes;
     return { label: t('live.start'), icon: 'play', onPress };
@@ -102,7 +107,7 @@ export function RecordingControls({ lot }: { lot: Lot }): ReactElement {
       {sheet === 'estimate' && trainingRun && (
         <EstimateSheet
           trainingRun={trainingRun}
-          onFinish={commands.stopRecording}
+          onFinish={commands.stopTrainingRun}
           onClose={closeSheet}
         />
       )}

@@ -1,9 +1,10 @@
+import { useHasViewTabs } from '../../components/map/MapViewTabs';
 import { BREAKPOINTS } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 
-const MIN_HEIGHT_FOR_TABS = 700;
 const MAX_PANE_WIDTH = 404;
 const MAX_LOW_PANE_WIDTH = 344;
+const MIN_WIDTH_FOR_FULL_TEXT = 340;
 const HORIZONTAL_MARGINS = 24;
 
 interface LiveLayout {
@@ -13,10 +14,12 @@ interface LiveLayout {
   controlsWidth: number;
   hasViewTabs: boolean;
   hasLargeMap: boolean;
+  /** True when the map column has no room for secondary words and icons at the font scale. */
+  isNarrow: boolean;
 }
 
 export function useLiveLayout(): LiveLayout {
-  const { width, height, isLandscape } = useLayout();
+  const { width, height, fontScale, isLandscape } = useLayout();
   const hasLargeMap = Math.min(width, height) >= BREAKPOINTS.twoColumns;
   const isPaneTall = isLandscape && hasLargeMap;
   const maxPaneWidth = isPaneTall ? MAX_PANE_WIDTH : MAX_LOW_PANE_WIDTH;
@@ -25,7 +28,8 @@ export function useLiveLayout(): LiveLayout {
     paneWidth,
     isPaneTall,
     controlsWidth: paneWidth ?? width - HORIZONTAL_MARGINS,
-    hasViewTabs: height >= MIN_HEIGHT_FOR_TABS,
+    hasViewTabs: useHasViewTabs(),
     hasLargeMap,
+    isNarrow: (width - (paneWidth ?? 0)) / fontScale < MIN_WIDTH_FOR_FULL_TEXT,
   };
 }

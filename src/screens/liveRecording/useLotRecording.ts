@@ -11,6 +11,11 @@ export function useLotRecording(lotId: string): ActiveRecording | null {
   return useRecorderState(({ recording }) => (recording?.lotId === lotId ? recording : null));
 }
 
+export function useOtherActiveLotId(lotId: string): string | null {
+  const activeLotId = useRecorderState(state => state.recording?.lotId ?? null);
+  return activeLotId === lotId ? null : activeLotId;
+}
+
 /** Before the start, the recorder can still hold a lane of a lot with more lanes. */
 export function useLaneIndex(lot: Lot): number {
   return useRecorderState(state => Math.min(state.laneIndex, (lot.laneCount ?? 1) - 1));

@@ -8,10 +8,12 @@ import type { RouteProps } from '../../routes/types';
 
 interface RecordingCommands {
   openConnection(): void;
+  switchLot(otherLotId: string): void;
   startRecording(): Promise<void>;
   startTrainingRun(): Promise<void>;
   resumeRecording(): Promise<void>;
   stopRecording(): Promise<void>;
+  stopTrainingRun(): Promise<void>;
 }
 
 /** Runs the commands of the recorder, and shows a failure or the screen that resolves it. */
@@ -52,12 +54,22 @@ export function useRecordingCommands(lotId: string): RecordingCommands {
     }
   }
 
+  function openResult(): void {
+    navigation.popTo('LotResult', { lotId });
+  }
+
+  function openComparison(): void {
+    openResult();
+    navigation.navigate('Training', { lotId });
+  }
+
   return {
     openConnection,
+    switchLot: otherLotId => navigation.setParams({ lotId: otherLotId }),
     startRecording: () => runCommand(recorder.startRecording(lotId)),
     startTrainingRun: () => runCommand(recorder.startRecording(lotId), createTrainingRun),
     resumeRecording: () => runCommand(recorder.resumeRecording()),
-    stopRecording: () =>
-      runCommand(recorder.stopRecording(), () => navigation.popTo('LotResult', { lotId })),
+    stopRecording: () => runCommand(recorder.stopRecording(), openResult),
+    stopTrainingRun: () => runCommand(recorder.stopRecording(), openComparison),
   };
 }

@@ -37,7 +37,7 @@ export function CabBanner({
 }: CabBannerProps): ReactElement {
   const { tw } = useTheme();
   const { device } = useAppServices();
-  const { hasLargeMap } = useLiveLayout();
+  const { hasLargeMap, isNarrow } = useLiveLayout();
   const { backgroundColor, color } = SEVERITY_COLORS[severity];
 
   const alertDriver = useEffectEvent(() => {
@@ -57,7 +57,7 @@ export function CabBanner({
         { backgroundColor },
       ]}>
       <View accessible role="alert" style={tw`shrink grow flex-row items-center gap-2.5`}>
-        {icon && <Icon name={icon} size={20} color={color} />}
+        {icon && !isNarrow && <Icon name={icon} size={20} color={color} />}
         <View style={tw`shrink`}>
           <AppText variant={hasLargeMap ? 'heading' : 'strong'} color={color}>
             {title}

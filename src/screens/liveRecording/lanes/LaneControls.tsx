@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import type { Lot } from '../../../domain/records';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useLiveState, useRecorder } from '../../../hooks/useRecorder';
@@ -29,7 +28,7 @@ function DistanceButton({ onPress }: { onPress: () => void }): ReactElement {
       style={{ width: DISTANCE_BUTTON_WIDTH }}
       onPress={onPress}>
       <AppText variant="fieldLabel" color="muted" numberOfLines={1}>
-        {t('live.lanes.distance')} <Icon name="pen" size={9} color="muted" />
+        {t('live.lanes.distance')}
       </AppText>
       <AppText variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
         {distance}

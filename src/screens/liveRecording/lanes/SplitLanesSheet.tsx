@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/overlay/Sheet';
 import { NUMBER_LIMITS } from '../../../domain/recordLimits';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRepository } from '../../../hooks/useRecords';
+import { CabSheet } from '../CabSheet';
 import type { LaneSplit } from './laneSplit';
 
 interface SplitLanesSheetProps {
@@ -33,7 +33,7 @@ export function SplitLanesSheet({
   }
 
   return (
-    <Sheet title={t('live.lanes.split.title')} onClose={onClose}>
+    <CabSheet title={t('live.lanes.split.title')} onClose={onClose}>
       <AppText color="muted">
         {t('live.lanes.split.message', {
           drumWidth: formatter.formatSetting(drumWidthM, 'width'),
@@ -64,6 +64,6 @@ export function SplitLanesSheet({
         label={t('live.lanes.split.keep')}
         onPress={onKeep}
       />
-    </Sheet>
+    </CabSheet>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button, IconButton } from '../../../components/Button';
-import { Sheet } from '../../../components/overlay/Sheet';
 import { NUMBER_LIMITS } from '../../../domain/recordLimits';
 import type { RecordFields, TrainingRun } from '../../../domain/records';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRepository } from '../../../hooks/useRecords';
 import { useTheme } from '../../../theme/themes';
+import { CabSheet } from '../CabSheet';
 
 const STEP_BUTTON_PROPS = { size: 64, variant: 'secondary' } as const;
 
@@ -22,7 +22,7 @@ export function EstimateSheet({
   onFinish,
   onClose,
 }: EstimateSheetProps): ReactElement {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const { tw } = useTheme();
   const repository = useRepository();
   const { estimatedPassCount, isEstimatedReady } = trainingRun;
@@ -33,7 +33,7 @@ export function EstimateSheet({
   }
 
   return (
-    <Sheet title={t('live.training.estimateTitle')} onClose={onClose}>
+    <CabSheet title={t('live.training.estimateTitle')} onClose={onClose}>
       <AppText>{t('live.training.passQuestion')}</AppText>
       <View style={tw`flex-row items-center justify-center`}>
         <IconButton
@@ -44,7 +44,7 @@ export function EstimateSheet({
           onPress={() => saveEstimate({ estimatedPassCount: passCount - 1 })}
         />
         <AppText variant="display" aria-live="polite" style={tw`w-28 text-center`}>
-          {formatter.formatNumber(estimatedPassCount)}
+          {estimatedPassCount ?? '?'}
         </AppText>
         <IconButton
           {...STEP_BUTTON_PROPS}
@@ -75,6 +75,6 @@ export function EstimateSheet({
         label={t('live.training.finish')}
         onPress={onFinish}
       />
-    </Sheet>
+    </CabSheet>
   );
 }

@@ -8,6 +8,7 @@ import { useLocalization } from '../../../hooks/useLocalization';
 import { useLiveState, useRecorder } from '../../../hooks/useRecorder';
 import { useRepository } from '../../../hooks/useRecords';
 import { useTheme } from '../../../theme/themes';
+import { useLiveLayout } from '../useLiveLayout';
 import { useRollerLocator } from '../useLotRecording';
 
 interface SoftSpotControlsProps {
@@ -18,6 +19,7 @@ interface SoftSpotControlsProps {
 export function SoftSpotControls({ lot, trainingRun }: SoftSpotControlsProps): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
+  const { paneWidth } = useLiveLayout();
   const repository = useRepository();
   const { liveStore } = useRecorder();
   const { geometry, locateRoller } = useRollerLocator(lot);
@@ -57,7 +59,10 @@ export function SoftSpotControls({ lot, trainingRun }: SoftSpotControlsProps): R
         label={t('live.training.markSoftSpot')}
         isDebounced
         isDisabled={!hasPosition || locations.length >= MAX_SOFT_SPOT_COUNT}
-        style={tw`min-h-24 grow rounded-hero border-2 border-info bg-infoTint`}
+        style={tw.style(
+          'grow rounded-hero border-2 border-info bg-infoTint',
+          paneWidth === null && 'h-36',
+        )}
         onPress={markSoftSpot}
       />
     </View>

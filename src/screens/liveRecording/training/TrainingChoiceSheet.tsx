@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/overlay/Sheet';
 import { useLocalization } from '../../../hooks/useLocalization';
+import { CabSheet } from '../CabSheet';
 
 interface TrainingChoiceSheetProps {
   onStartHidden: () => Promise<void>;
@@ -17,7 +17,7 @@ export function TrainingChoiceSheet({
 }: TrainingChoiceSheetProps): ReactElement {
   const { t } = useLocalization();
   return (
-    <Sheet title={t('live.training.choiceTitle')} onClose={onClose}>
+    <CabSheet title={t('live.training.choiceTitle')} onClose={onClose}>
       <AppText color="muted">{t('live.training.choiceMessage')}</AppText>
       <Button
         size="large"
@@ -31,6 +31,6 @@ export function TrainingChoiceSheet({
         label={t('live.training.startVisible')}
         onPress={() => onStartVisible().finally(onClose)}
       />
-    </Sheet>
+    </CabSheet>
   );
 }
