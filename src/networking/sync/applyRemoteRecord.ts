@@ -2,9 +2,10 @@ import type { RemoteRecord } from '../../domain/api/syncRequests';
 import { listChildCollections } from '../../domain/collections';
 import { getParentKey } from '../../domain/recordKey';
 import type { AnyRecord, Session } from '../../domain/records';
+import type { RecordReplica } from '../../storage/records/recordReplica';
 import type { QueuedChange } from '../../storage/records/syncJournal';
 import { applyTombstone } from './applyTombstone';
-import { hasEqualFields, mergeRecords } from './mergeRecords';
+import { hasEqualFields, mergeRecords, mergeSessions } from './mergeRecords';
 import { getRebaseOverrides, isChangeApplied, isSupersededVersion } from './queuedChanges';
 import { isOnServer, saveServerState } from './serverState';
 import type { SyncContext } from './types';
@@ -24,24 +25,29 @@ function storeVersion({ replica }: SyncContext, remote: LiveRemoteRecord, record
 /** Only the recording device knows whether it still appends to a session. */
 function correctOwnSession({ replica }: SyncContext, remote: Session): Session {
   const local = replica.tree.tables.sessions.getRecord(remote.id);
-  if (local?.state === 'recording' && remote.state === 'completed') {
-    return local;
+  const isCompleted = remote.state === 'completed';
+  if (local === undefined) {
+    // Only a completed session can have been removed from this device.
+    return isCompleted ? remote : { ...remote, state: 'completed', endedAt: remote.updatedAt };
   }
-  return local === undefined && remote.state !== 'completed'
-    ? { ...remote, state: 'completed', endedAt: remote.updatedAt }
-    : remote;
+  return isCompleted === (local.state === 'completed') ? remote : mergeSessions(local, remote);
+}
+
+/** Prepares the return of a record that this device removed but the server still has. */
+function resetRemovedRecord({ journal }: RecordReplica, remote: RemoteRecord): void {
+  const isChanged = journal.serverStates.getValue(remote)?.revision !== remote.revision;
+  if (isChanged && listChildCollections(remote.collection).length > 0) {
+    // Its unchanged descendants were removed with it, and they precede the cursor.
+    journal.resetCursor();
+  }
+  journal.serverStates.removeValue(remote);
 }
 
 function adoptRemoteVersion(context: SyncContext, remote: LiveRemoteRecord): void {
   const { replica, storage } = context;
   const { record } = remote;
-  const hasSurvivedLocalRemoval =
-    replica.tree.getRecord(remote) === undefined &&
-    isOnServer(replica, remote) &&
-    replica.journal.serverStates.getValue(remote)?.revision !== remote.revision;
-  if (hasSurvivedLocalRemoval && listChildCollections(remote.collection).length > 0) {
-    // Its unchanged descendants were removed with it, and they precede the cursor.
-    replica.journal.resetCursor();
+  if (replica.tree.getRecord(remote) === undefined && isOnServer(replica, remote)) {
+    resetRemovedRecord(replica, remote);
   }
   const isOwnSession =
     'installationId' in record && record.installationId === storage.installationId;

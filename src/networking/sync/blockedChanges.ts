@@ -30,13 +30,21 @@ function acceptRemoteDeletion(context: SyncContext, change: QueuedChange): void 
   context.replica.deleteLocalSubtree(change);
 }
 
-function keepRemoteVersion(
-  context: SyncContext,
-  change: QueuedChange,
-  conflict: RemoteRecord,
-): void {
-  const { journal } = context.replica;
-  const remote = journal.deferredRecords.getValue(change) ?? conflict;
+function keepRemoteVersion(context: SyncContext, change: QueuedChange, remote: RemoteRecord): void {
+  const { replica } = context;
+  const { journal, tree } = replica;
+  const localLot = tree.tables.lots.getRecord(change.id);
+  if (
+    localLot &&
+    remote.record &&
+    'layerId' in remote.record &&
+    !tree.tables.layers.getRecord(remote.record.layerId)
+  ) {
+    // The layer of the remote version is not on this device, so the lot stays in its own.
+    const record = { ...remote.record, layerId: localLot.layerId };
+    replica.putLocalRecord({ ...change, record }, getRebaseOverrides(remote));
+    return;
+  }
   if (change.kind === 'deletion') {
     // The descendants were removed from this device, and they precede the cursor.
     journal.resetCursor();

@@ -25,7 +25,7 @@ function mergeMachines(local: Machine, remote: Machine, base: Machine | null): M
 }
 
 /** The recording device is authoritative, except that another one can end a paused session. */
-function mergeSessions(ownerVersion: Session, otherVersion: Session): Session {
+export function mergeSessions(ownerVersion: Session, otherVersion: Session): Session {
   return ownerVersion.state === 'paused' && otherVersion.state === 'completed'
     ? { ...ownerVersion, state: 'completed', endedAt: otherVersion.endedAt }
     : ownerVersion;

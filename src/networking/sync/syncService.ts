@@ -43,7 +43,7 @@ export function createSyncService({
     replica,
     api,
     throwIfStopped,
-    onProgress: updateStatus,
+    onProgress: scheduleStatusUpdate,
   };
   const scheduler = createSyncScheduler(context, device, backend.authClient);
   const statusStore = createStore(() => calculateSyncStatus(replica, scheduler));

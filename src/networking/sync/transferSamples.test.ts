@@ -95,3 +95,18 @@ test('merges the sessions of two rollers in time order', async () => {
   expect((await office.loadSummary(lot)).stiffnessChangePct.mean).toBeCloseTo(25);
   expect(await cab.loadSummary(lot)).toEqual(await office.loadSummary(lot));
 });
+
+test('leaves no part on the server when a deletion overlaps its upload', async () => {
+  const { fileStore } = cab.backend.server.getUserData(cab.userId);
+  jest.spyOn(fileStore, 'putPart').mockImplementationOnce(async (fileId, part) => {
+    office.repository.updateRecord('sessions', session.id, { state: 'completed' });
+    office.repository.deleteRecord('lots', lot.id);
+    await office.syncOnce();
+    await fileStore.putPart(fileId, part);
+  });
+
+  await cab.syncOnce();
+
+  expect(fileStore.putPart).toHaveBeenCalled();
+  expect(fileStore.listFileIds()).toEqual([]);
+});
