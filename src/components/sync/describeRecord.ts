@@ -9,7 +9,7 @@ export type ConflictKind = 'bothEdited' | 'deletedRemotely' | 'deletedLocally';
 const ICONS: Record<CollectionName, IconName> = {
   projects: 'road',
   layers: 'layer-group',
-  lots: 'draw-polygon',
+  lots: 'map-location-dot',
   machines: 'compactor',
   sessions: 'route',
   sessionExclusions: 'ban',

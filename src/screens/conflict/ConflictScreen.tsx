@@ -1,68 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card, CardHeading } from '../../components/Card';
 import { Screen, ScrollContent } from '../../components/layout/Screen';
 import { StateCard } from '../../components/StateCard';
 import { describeRecord, getConflictKind } from '../../components/sync/describeRecord';
 import { useDescriptionContext } from '../../components/sync/useDescriptionContext';
-import { useAccountServices } from '../../hooks/useAccountServices';
-import { showToast } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useRepositoryValue } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ConflictSide } from '../../networking/sync/types';
 import type { RouteProps } from '../../routes/types';
 import type { QueuedChange } from '../../storage/records/syncJournal';
-import { getVersions } from './conflictModel';
+import { ResolveButton } from './ResolveButton';
 import { VersionComparison } from './VersionComparison';
 
-interface ConflictProps {
+interface OpenConflictProps {
   change: QueuedChange;
   onResolved: () => void;
 }
 
-function ResolveButton({
-  change,
-  keptSide,
-  onResolved,
-}: ConflictProps & { keptSide: ConflictSide | null }): ReactElement {
-  const { t } = useLocalization();
-  const { syncService } = useAccountServices();
-  const isRecording = useRepositoryValue(() => syncService.hasOwnActiveSession(change));
-
-  function resolveConflict(): void {
-    if (keptSide !== null) {
-      syncService.resolveConflict(change, keptSide);
-      showToast('success', t('sync.conflict.resolved'));
-      onResolved();
-    }
-  }
-
-  if (keptSide === null) {
-    return <Button isDisabled label={t('sync.conflict.chooseVersion')} onPress={resolveConflict} />;
-  }
-  if (getVersions(change)[keptSide] !== null) {
-    return <Button icon="check" label={t('sync.conflict.keepVersion')} onPress={resolveConflict} />;
-  }
-  return (
-    <>
-      <Banner
-        tone="error"
-        message={t(isRecording ? 'projects.stopRecordingFirst' : 'sync.conflict.deletionWarning')}
-      />
-      <Button
-        variant="danger"
-        icon="trash-can"
-        isDisabled={isRecording}
-        label={t('sync.conflict.confirmDeletion')}
-        onPress={resolveConflict}
-      />
-    </>
-  );
-}
-
-function OpenConflict({ change, onResolved }: ConflictProps): ReactElement {
+function OpenConflict({ change, onResolved }: OpenConflictProps): ReactElement {
   const context = useDescriptionContext();
   const { t } = context;
   const [keptSide, setKeptSide] = useState<ConflictSide | null>(null);

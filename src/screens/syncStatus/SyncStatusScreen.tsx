@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/layout/Columns';
 import { Screen, ScrollContent } from '../../components/layout/Screen';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { useAccountServices } from '../../hooks/useAccountServices';
@@ -17,11 +18,17 @@ export function SyncStatusScreen(): ReactElement {
     <Screen
       title={t('settings.sync')}
       footer={<Button icon="rotate" label={t('sync.syncNow')} onPress={syncService.syncNow} />}>
-      <ScrollContent isNarrow refreshControl={refreshControl}>
-        <SyncSummary />
-        <ConflictList />
-        <RefusalList />
-        <PendingWorkCard />
+      <ScrollContent refreshControl={refreshControl}>
+        <Columns
+          left={<SyncSummary />}
+          right={
+            <>
+              <ConflictList />
+              <RefusalList />
+              <PendingWorkCard />
+            </>
+          }
+        />
       </ScrollContent>
     </Screen>
   );
