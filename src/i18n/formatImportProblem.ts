@@ -16,6 +16,7 @@ export function formatImportProblem(problem: ImportProblem, localization: Locali
     case 'tooManyPolygons':
       return t('boundary.problem.tooManyPolygons', { max: MAX_IMPORT_POLYGON_COUNT });
     case 'invalidRow':
+    case 'distantRow':
     case 'surplusColumns':
       return t(`boundary.problem.${problem.code}`, {
         number: problem.lineNumber,

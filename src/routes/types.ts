@@ -9,7 +9,7 @@ export type RouteParameters = {
   LayerForm: { projectId: string; layerId?: string };
   LotForm: { layerId: string; lotId?: string };
   MachineConnection: { lotId: string };
-  MachineSettings: undefined;
+  MachineSettings: { lotId: string };
   LiveRecording: { lotId: string };
   LotResult: { lotId: string };
   Verification: { lotId: string };

@@ -1,7 +1,12 @@
-import { MAX_BOUNDARY_POINT_COUNT, MIN_BOUNDARY_POINT_COUNT } from '../geometry/validateBoundary';
+import type { LatLng } from '../geometry/types';
+import {
+  isValidPosition,
+  MAX_BOUNDARY_POINT_COUNT,
+  MIN_BOUNDARY_POINT_COUNT,
+} from '../geometry/validateBoundary';
 import { findCsvColumns, type CsvColumns } from './csvColumns';
 import { parseCsvRows, type CsvRow } from './csvRows';
-import { isSamePosition } from './isSamePosition';
+import { isOnSameSite, isSamePosition } from './comparePositions';
 import type { ImportedRing, ImportProblem } from './types';
 
 const MAX_ROW_COUNT = 2 * MAX_BOUNDARY_POINT_COUNT;
@@ -11,12 +16,13 @@ function countCoordinates(row: CsvRow, columns: CsvColumns): number {
   return columns.coordinateIndices.filter(index => Number.isFinite(row.values[index])).length;
 }
 
-/** Omits comments, repeated headers and the notes below the last coordinate. */
+/** Omits a row of units, comments, repeated headers and the notes below the last coordinate. */
 function listDataRows(rows: CsvRow[], columns: CsvColumns): CsvRow[] {
   const headerText = rows[columns.firstDataRowIndex - 1]?.cells.join();
   const endIndex = rows.map(row => countCoordinates(row, columns) > 0).lastIndexOf(true) + 1;
   return rows
     .slice(columns.firstDataRowIndex, endIndex)
+    .filter((row, index) => index > 0 || /\d/.test(row.cells.join()))
     .filter(
       row =>
         countCoordinates(row, columns) > 0 ||
@@ -24,13 +30,36 @@ function listDataRows(rows: CsvRow[], columns: CsvColumns): CsvRow[] {
     );
 }
 
+function locateRow(row: CsvRow): { lineNumber: number; text: string } {
+  return { lineNumber: row.lineNumber, text: row.cells.join(' ').slice(0, 60).trim() };
+}
+
+function readPosition({ values }: CsvRow, [latIndex, lngIndex]: number[]): LatLng {
+  return { lat: values[latIndex], lng: values[lngIndex] };
+}
+
+/** A single row far from all others is a typing error or a row of totals. */
+function findOutlierProblem(dataRows: CsvRow[], coordinateIndices: number[]): ImportProblem | null {
+  const positions = dataRows.map(row => readPosition(row, coordinateIndices));
+  const medianPosition = [...positions].sort((first, second) => first.lat - second.lat)[
+    positions.length >> 1
+  ];
+  const outliers = dataRows.filter(
+    (_row, index) => !isOnSameSite(positions[index], medianPosition),
+  );
+  return outliers.length === 1 &&
+    dataRows.length > MIN_BOUNDARY_POINT_COUNT &&
+    isValidPosition(medianPosition)
+    ? { code: 'distantRow', ...locateRow(outliers[0]) }
+    : null;
+}
+
 function findRowProblem(row: CsvRow, columns: CsvColumns): ImportProblem | null {
-  const location = { lineNumber: row.lineNumber, text: row.cells.join(' ').slice(0, 60).trim() };
   const columnCount = columns.headerCells.length;
   if (columnCount > 0 && row.cells.slice(columnCount).some(cell => cell !== '')) {
-    return { code: 'surplusColumns', ...location };
+    return { code: 'surplusColumns', ...locateRow(row) };
   }
-  return countCoordinates(row, columns) < 2 ? { code: 'invalidRow', ...location } : null;
+  return countCoordinates(row, columns) < 2 ? { code: 'invalidRow', ...locateRow(row) } : null;
 }
 
 /** A column names polygons, not corners, when each of its values has enough rows for one. */
@@ -46,19 +75,19 @@ function findPolygonNameIndex(dataRows: CsvRow[], headerCells: string[]): number
 /** A ring ends where the polygon name changes or its first point repeats. */
 function splitRings(
   dataRows: CsvRow[],
-  [latIndex, lngIndex]: number[],
+  coordinateIndices: number[],
   nameIndex: number,
 ): ImportedRing[] {
   const rings: ImportedRing[] = [];
   let isRingOpen = false;
-  for (const { cells, values } of dataRows) {
+  for (const row of dataRows) {
     const previousName = rings.at(-1)?.name ?? '';
-    const name = cells[nameIndex] || previousName;
+    const name = row.cells[nameIndex] || previousName;
     if (!isRingOpen || name !== previousName) {
       rings.push({ name, points: [] });
     }
     const { points } = rings[rings.length - 1];
-    const point = { lat: values[latIndex], lng: values[lngIndex] };
+    const point = readPosition(row, coordinateIndices);
     isRingOpen = points.length < MIN_BOUNDARY_POINT_COUNT || !isSamePosition(points[0], point);
     points.push(point);
   }
@@ -75,7 +104,9 @@ export function listCsvRings(text: string): ImportedRing[] | ImportProblem {
     return { code: 'invalidBoundary', boundaryProblem: 'tooManyPoints' };
   }
   const dataRows = listDataRows(rows, columns);
-  const rowProblem = dataRows.map(row => findRowProblem(row, columns)).find(Boolean);
+  const rowProblem =
+    dataRows.map(row => findRowProblem(row, columns)).find(Boolean) ??
+    findOutlierProblem(dataRows, columns.coordinateIndices);
   if (rowProblem) {
     return rowProblem;
   }

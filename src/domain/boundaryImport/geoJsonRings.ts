@@ -1,6 +1,6 @@
 import type { Feature, GeoJSON, Geometry, Position } from 'geojson';
 import type { LatLng } from '../geometry/types';
-import { isSamePosition } from './isSamePosition';
+import { isSamePosition } from './comparePositions';
 import type { ImportedRing } from './types';
 
 interface NamedGeometry {

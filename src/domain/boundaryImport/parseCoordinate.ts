@@ -2,12 +2,18 @@ import { parseDecimal } from '../parseDecimal';
 
 const MAX_TEXT_LENGTH = 40;
 
+/** With fewer decimals, a spreadsheet has rounded the position by more than a centimetre. */
+const SCIENTIFIC_NOTATION = /^-?\d[.,]\d{8,}e[+-]?\d+$/i;
+
 // U+FFFD is a degree sign in a file that is not UTF-8. O is the German abbreviation of east.
 const DEGREES_MINUTES_SECONDS =
   /^(-?)(\d+)\s*[°º\uFFFD]\s*([\d.,]+)\s*['′’]?\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?$/;
 const HEMISPHERE = /^[NSEWO]\s*(?=\d+[.,°º\uFFFD])|\s*[NSEWO]$/;
 
 function parseNumber(text: string): number {
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
   // Coordinates have no thousands separator, so a single separator is the decimal separator.
   const value = parseDecimal(text, text.includes(',') ? ',' : '.');
   return typeof value === 'number' ? value : NaN;

@@ -48,6 +48,11 @@ describe('CSV', () => {
       'a title, empty rows and a footer',
       `Survey, lot 4\n\nlat,lng\n,\n${PLAIN_ROWS}\n\nExported 2027`,
     ],
+    ['a row of units', `lat,lng\ndeg,deg\n${PLAIN_ROWS}`],
+    [
+      'scientific notation',
+      `lat,lng\n${formatRows((lat, lng) => `${lat.toExponential(10)},${lng}`)}`,
+    ],
     ['a closing point', `lat,lng\n${PLAIN_ROWS}\n48.2,11.4`],
     ['hemisphere letters', `lat,lng\n${formatRows((lat, lng) => `${lat}° N,E${lng}`)}`],
   ])('reads a file with %s', (_description, text) => {
@@ -95,6 +100,13 @@ describe('CSV', () => {
       code: 'invalidRow',
       lineNumber: 3,
       text: '48.2o 11.4',
+    });
+  });
+
+  test('names the line of a row of totals', () => {
+    expect(readText(`lat,lng\n${PLAIN_ROWS}\n192.801,45.601`).problem).toMatchObject({
+      code: 'distantRow',
+      lineNumber: 6,
     });
   });
 

@@ -5,15 +5,12 @@ import type { LatLng } from '../geometry/types';
 import { isValidPosition, validateBoundary } from '../geometry/validateBoundary';
 import { listCsvRings } from './csvRings';
 import { listGeoJsonRings } from './geoJsonRings';
-import { isSamePosition } from './isSamePosition';
+import { isOnSameSite, isSamePosition } from './comparePositions';
 import type { BoundaryCandidate, ImportedRing, ImportProblem, ImportResult } from './types';
 
 export const MAX_IMPORT_SIZE_MB = 5;
 export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_SIZE_MB * 1024 * 1024;
 export const MAX_IMPORT_POLYGON_COUNT = 100;
-
-/** Values that fit the range of degrees but span more than this are metres on a site grid. */
-const MAX_LATITUDE_SPAN_DEG = 2;
 
 function parseKml(text: string): ImportedRing[] {
   const parser = new DOMParser({ onError: onErrorStopParsing });
@@ -44,12 +41,7 @@ function removeRepeatedPoints(points: LatLng[]): LatLng[] {
 }
 
 function findRingProblem({ points, hasHoles }: ImportedRing): ImportProblem | null {
-  if (
-    points.some(
-      point =>
-        !isValidPosition(point) || Math.abs(point.lat - points[0].lat) > MAX_LATITUDE_SPAN_DEG,
-    )
-  ) {
+  if (points.some(point => !isValidPosition(point) || !isOnSameSite(point, points[0]))) {
     return { code: 'projectedCoordinates' };
   }
   if (hasHoles) {

@@ -12,7 +12,7 @@ export type ImportProblem =
         | 'projectedCoordinates'
         | 'polygonWithHoles';
     }
-  | { code: 'invalidRow' | 'surplusColumns'; lineNumber: number; text: string }
+  | { code: 'invalidRow' | 'distantRow' | 'surplusColumns'; lineNumber: number; text: string }
   | { code: 'invalidBoundary'; boundaryProblem: BoundaryProblem };
 
 export interface ImportedRing {

@@ -48,6 +48,8 @@ export const boundary: typeof english = {
     polygonWithHoles:
       'Der Umriss hat eine Aussparung, die ein Los nicht haben kann. Teilen Sie die Fläche in Umrisse ohne Aussparung.',
     invalidRow: 'Zeile {{number}} enthält keine lesbare Breite und Länge: „{{text}}“.',
+    distantRow:
+      'Zeile {{number}} liegt weit entfernt von allen anderen Ecken: „{{text}}“. Korrigieren oder entfernen Sie sie.',
     surplusColumns:
       'Zeile {{number}} hat mehr Werte als die Kopfzeile: „{{text}}“. Trennen Sie die Spalten bei Dezimalkommas mit Semikolons.',
   },

@@ -43,6 +43,8 @@ export const boundary = {
     polygonWithHoles:
       'The outline has a hole, and a lot cannot have one. Split the area into outlines without holes.',
     invalidRow: 'Line {{number}} has no readable latitude and longitude: “{{text}}”.',
+    distantRow:
+      'Line {{number}} lies far from all other corners: “{{text}}”. Correct or remove it.',
     surplusColumns:
       'Line {{number}} has more values than the header: “{{text}}”. With decimal commas, separate the columns with semicolons.',
   },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isSamePosition } from '../../../domain/boundaryImport/isSamePosition';
+import { isSamePosition } from '../../../domain/boundaryImport/comparePositions';
 import type { LatLng } from '../../../domain/geometry/types';
 
 export interface BoundaryEditing {
