@@ -10,7 +10,8 @@ export function BrowserHtmlView({ html, accessibilityLabel }: HtmlViewProps): Re
   const viewportWidth = Number(
     /name="viewport" content="width=(\d+)/.exec(html)?.[1] ?? size.width,
   );
-  const scale = size.width / viewportWidth;
+  // A hidden view has a width of 0.
+  const scale = size.width / viewportWidth || 1;
   const frameStyle = {
     position: 'absolute',
     border: 0,

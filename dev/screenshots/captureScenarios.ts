@@ -21,6 +21,7 @@ async function captureScenario(
       variant,
     );
     problems.push(...overflowingTexts.map(text => `${fileName}: horizontal overflow of "${text}"`));
+    await Promise.all(page.frames().map(frame => frame.waitForLoadState()));
     await page.screenshot({ path: path.join(outputDirectory, fileName) });
   }
 }
