@@ -1,9 +1,8 @@
 import { Deflate, Inflate } from 'fflate';
 import type { Clock } from '../../platform/clock';
-import { createTimeSlicer } from '../../platform/timeSlicer';
 import { concatBytes } from '../../storage/blocks/concatBytes';
 
-/** `Deflate` buffers smaller inputs, so a smaller slice would not shorten a block. */
+/** About 10 ms of work without a JIT. */
 const SLICE_BYTE_COUNT = 8192;
 
 async function transformInSlices(
@@ -11,13 +10,18 @@ async function transformInSlices(
   input: Uint8Array,
   clock: Clock,
 ): Promise<Uint8Array> {
-  const yieldWhenDue = createTimeSlicer(clock);
   const chunks: Uint8Array[] = [];
   stream.ondata = chunk => chunks.push(chunk);
   for (let startIndex = 0; startIndex < input.length; startIndex += SLICE_BYTE_COUNT) {
+    // One slice per turn, because the merge of downloaded samples uses the same turns.
+    await clock.yieldThread();
     const endIndex = startIndex + SLICE_BYTE_COUNT;
-    stream.push(input.subarray(startIndex, endIndex), endIndex >= input.length);
-    await yieldWhenDue();
+    const isLastSlice = endIndex >= input.length;
+    stream.push(input.subarray(startIndex, endIndex), isLastSlice);
+    if (stream instanceof Deflate && !isLastSlice) {
+      // Otherwise `Deflate` buffers 96 KiB and compresses them in one call.
+      stream.flush();
+    }
   }
   return concatBytes(chunks);
 }
