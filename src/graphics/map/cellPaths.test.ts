@@ -110,6 +110,26 @@ test.each([0.01, 0.3, 2])('keeps a single failing cell visible at %d dp per metr
   expect(findCellColor(rectangles, 38, 2)).toBe(MAP_COLORS.farBelow);
 });
 
+test('the targets view keeps an unrolled gap blank and the edge of the lot green', async () => {
+  // The lot has 12 columns, of which column 2 is unrolled. A drawn cell merges 8 columns.
+  const tile = createTile(0, 0, index =>
+    index % TILE_SIZE < 12 && index % TILE_SIZE !== 2 ? 3 : 0,
+  );
+  const compaction = createCompaction([tile], { ...EARTHWORK_LOT_FIELDS, targetStiffness: null });
+
+  const paths = await buildCellPaths(
+    { ...STYLE, view: 'targets', compaction },
+    createRegion(1.3),
+    async () => {},
+  );
+
+  const rectangles = parseRectangles(paths);
+  expect([2, 11].map(column => findCellColor(rectangles, column, 0))).toEqual([
+    undefined,
+    MAP_COLORS.onTarget,
+  ]);
+});
+
 test('merges only along the lanes on a lane map', async () => {
   const lot = { ...EARTHWORK_LOT_FIELDS, ...LANE_LOT_OVERRIDES };
   const tile = createTile(0, 0, index => (index % TILE_SIZE === 1 ? 3 : 0));

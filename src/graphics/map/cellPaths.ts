@@ -1,10 +1,9 @@
-import type { ClassificationOptions } from '../../domain/grid/classifyTile';
 import { TILE_SIZE } from '../../domain/grid/Tile';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { CHUNK_SIZE, listVisibleChunks, type Chunk, type MapRegion } from './chunkLayout';
 import { createRaster, listRectangles, mergeRaster, type Raster } from './raster';
-import { createTileRasterizer } from './tileRasterizer';
+import { createTileRasterizer, type MapStyle } from './tileRasterizer';
 
 export interface CellPath {
   color: string;
@@ -34,24 +33,23 @@ function formatSideLengths(level: number, overlap: number): string[] {
   );
 }
 
-function tracePaths(chunk: Chunk, raster: Raster, colors: string[]): CellPath[] {
+function tracePaths(chunk: Chunk, raster: Raster, colors: (string | null)[]): CellPath[] {
   const { columnLevel, rowLevel } = chunk.level;
   const widths = formatSideLengths(columnLevel, chunk.overlap.width);
   const heights = formatSideLengths(rowLevel, chunk.overlap.height);
-  const commandsByColor = colors.map((): string[] => []);
+  const commandsByValue = colors.map((): string[] => []);
   for (const { x, y, width, height, value } of listRectangles(raster)) {
     const column = chunk.firstColumn + (x << columnLevel);
     const row = chunk.firstRow + (y << rowLevel);
-    commandsByColor[value - 1].push(
-      `M${column} ${row}h${widths[width]}v${heights[height]}H${column}z`,
-    );
+    commandsByValue[value].push(`M${column} ${row}h${widths[width]}v${heights[height]}H${column}z`);
   }
-  return colors
-    .map((color, index) => ({ color, pathData: commandsByColor[index].join('') }))
-    .filter(path => path.pathData !== '');
+  return colors.flatMap((color, value) => {
+    const pathData = commandsByValue[value].join('');
+    return color === null || pathData === '' ? [] : { color, pathData };
+  });
 }
 
-export function createCellPathBuilder(options: ClassificationOptions): CellPathBuilder {
+export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
   const { colors, rasterizeTile } = createTileRasterizer(options);
   let cache = new Map<string, ChunkPaths>();
 
@@ -88,11 +86,7 @@ export function createCellPathBuilder(options: ClassificationOptions): CellPathB
 
 /** Builds the paths of a static map. They can extend past `region.bounds`. */
 export async function buildCellPaths(
-  {
-    compaction,
-    view,
-    thresholds,
-  }: Omit<ClassificationOptions, 'lot'> & { compaction: LotCompaction },
+  { compaction, view, thresholds }: Omit<MapStyle, 'lot'> & { compaction: LotCompaction },
   region: MapRegion,
   yieldWhenDue: YieldWhenDue,
 ): Promise<CellPath[]> {
