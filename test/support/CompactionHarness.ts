@@ -11,6 +11,10 @@ export function waitUntilIdle() {
   return new Promise(resolve => setImmediate(resolve));
 }
 
+export function getSummary(handle) {
+  return handle.store.getState().compaction.summary;
+}
+
 /** The comparable content of a compaction. */
 export function extractResult({ grid, summary }) {
   return {

@@ -3,8 +3,8 @@
 /** The code of a stiffness or temperature that was not measured. */
 export const NOT_MEASURED = 0;
 
-export const STIFFNESS_SCALE = 100;
-export const TEMPERATURE_SCALE = 10;
+const STIFFNESS_SCALE = 100;
+const TEMPERATURE_SCALE = 10;
 export const SPEED_SCALE = 100;
 
 const ZERO_CELSIUS_CODE = 2732;

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { LotSummary } from '../../domain/summary/types';
 import type { Clock } from '../../platform/clock';
 import { createTimeSlicer, type YieldWhenDue } from '../../platform/timeSlicer';
 import type { RecordRepository } from '../records/recordRepository';
@@ -18,8 +19,8 @@ export interface LotModelOptions {
   repository: RecordRepository;
   sampleStore: SampleStore;
   gridCache: GridCache;
-  /** Called whenever `compaction` includes every known change. */
-  onUpToDate(inputs: LotInputs, compaction: LotCompaction): void;
+  /** Called whenever `summary` includes every known change. */
+  onUpToDate(inputs: LotInputs, summary: LotSummary): void;
 }
 
 /** Keeps the compaction of one open lot up to date, with at most one update running. */
@@ -179,7 +180,7 @@ export class LotModel {
     if (this.hasPendingChange || this.rollback !== null || this.isStopped) {
       return;
     }
-    onUpToDate(inputs, compaction);
+    onUpToDate(inputs, compaction.summary);
     const isComplete = inputs.sessions.every(session => merge.isSessionComplete(session.id));
     if (isComplete || clock.getMonotonicMs() - this.saveTimeMs >= CACHE_INTERVAL_MS) {
       this.saveCache();

@@ -1,3 +1,4 @@
+import type { LotSummary } from '../../domain/summary/types';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/keyValueStore';
 import type { RecordChange } from '../records/recordReplica';
@@ -10,11 +11,9 @@ import { createLotRegistry } from './lotRegistry';
 import { openLotReplay } from './lotReplay';
 import { createProgressRefresher } from './progressRefresher';
 import { loadProgressTable } from './progressTable';
-import type { CompactionService, LotCompaction } from './types';
+import { createProgressUpdater } from './progressUpdater';
+import type { CompactionService } from './types';
 import { watchLotRecords } from './watchLotRecords';
-
-/** Each progress update renders the lists that are mounted behind the live screen. */
-const LIVE_PROGRESS_INTERVAL_MS = 2000;
 
 interface CompactionServiceOptions {
   clock: Clock;
@@ -28,37 +27,20 @@ interface CompactionServiceOptions {
 export function createCompactionService(
   options: CompactionServiceOptions,
 ): CompactionService & { stopService(): void } {
-  const { clock, repository, sampleStore, isLocalSession } = options;
+  const { clock, repository, sampleStore } = options;
   const progressTable = loadProgressTable(options.keyValueStore);
-  const registry = createLotRegistry({ ...options, onUpToDate: updateProgress });
+  const updateProgress = createProgressUpdater({ ...options, progressTable });
+  const registry = createLotRegistry({ ...options, onUpToDate: handleUpToDate });
   const refresher = createProgressRefresher(registry, clock);
   const liveSessions = createLiveSessions(registry, sampleStore, clock);
-  let progressTimeMs = -Infinity;
 
   function hasSessions(lotId: string): boolean {
     return repository.listChildRecords('sessions', lotId).length > 0;
   }
 
-  function updateProgress(inputs: LotInputs, { lot, summary }: LotCompaction): void {
-    const localStates = inputs.sessions
-      .filter(({ id }) => isLocalSession(id))
-      .map(({ state }) => state);
-    const isThrottled =
-      localStates.includes('recording') &&
-      progressTable.getInputDigest(lot.id) !== undefined &&
-      clock.getMonotonicMs() - progressTimeMs < LIVE_PROGRESS_INTERVAL_MS;
-    if (hasSessions(lot.id) && !isThrottled) {
-      progressTimeMs = clock.getMonotonicMs();
-      const { coveredAreaM2, lotCompliancePct } = summary;
-      const entry = {
-        inputDigest: calculateInputDigest(inputs),
-        progress: { coveredAreaM2, lotCompliancePct },
-      };
-      progressTable.setEntry(
-        lot.id,
-        entry,
-        localStates.every(state => state === 'completed'),
-      );
+  function handleUpToDate(inputs: LotInputs, summary: LotSummary): void {
+    if (hasSessions(inputs.lot.id)) {
+      updateProgress(inputs, summary);
     }
   }
 

@@ -15,7 +15,7 @@ import {
 } from './snapshotCodec';
 
 const CHUNK_BYTE_COUNT = 128 * 1024;
-const APPEND_TILE_COUNT = 6;
+const APPEND_TILE_COUNT = 4;
 
 type ProgressListener = (progressRatio: number) => void;
 

@@ -1,4 +1,8 @@
-import { generatePasses, seedSession } from '../../../dev/fixtures/sessionFixtures';
+import {
+  generatePasses,
+  seedSession,
+  seedSessionRecord,
+} from '../../../dev/fixtures/sessionFixtures';
 import { CompactionHarness, waitUntilIdle } from '../../../test/support/CompactionHarness';
 
 const STRIP_PROGRESS = { coveredAreaM2: 30, lotCompliancePct: 25 };
@@ -59,6 +63,13 @@ describe('the progress of a lot', () => {
     expect(harness.getProgress()).toBeUndefined();
     await waitUntilIdle();
     expect(harness.getProgress().coveredAreaM2).toBe(60);
+  });
+
+  it('is missing while a session of another device has no downloaded sample', async () => {
+    const { harness } = await restartWithRolledLot();
+    seedSessionRecord(harness.storage, harness.lot, { installationId: 'other', sampleCount: 100 });
+    await waitUntilIdle();
+    expect(harness.getProgress()).toBeUndefined();
   });
 
   it('follows a recording', async () => {

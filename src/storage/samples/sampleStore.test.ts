@@ -1,6 +1,10 @@
 import fc from 'fast-check';
+import { deflateSync } from 'fflate';
 import { FakeFileSystem } from '../../../dev/fakes/FakeFileSystem';
+import { ASPHALT_LOT_OVERRIDES, seedLot } from '../../../dev/fixtures/recordFixtures';
 import { BASE_SAMPLE } from '../../../dev/fixtures/sessionFixtures';
+import { openTestStorage } from '../../../dev/fixtures/storageFixtures';
+import { generateSimulatedSamples } from '../../../dev/simulator/seedSimulatedSession';
 import { BLOCK_MARKER, encodeBlock } from '../blocks/blockFormat';
 import { concatBytes } from '../blocks/concatBytes';
 import { encodeSamples } from './sampleCodec';
@@ -63,6 +67,30 @@ it('writes each sample once when flushes overlap', async () => {
   const { store } = await openStore();
   await Promise.all([FIRST, SECOND, THIRD].map(samples => writeSamples(store, samples)));
   expect((await readSession(store)).samples).toEqual([...FIRST, ...SECOND, ...THIRD]);
+});
+
+describe('a simulated tandem roller with one block per second', () => {
+  async function recordFile(samplesPerSecond) {
+    const lot = seedLot(openTestStorage(), ASPHALT_LOT_OVERRIDES);
+    const samples = generateSimulatedSamples(lot).filter(
+      (_, index) => index % (10 / samplesPerSecond) === 0,
+    );
+    const { store, fileSystem } = await openStore();
+    for (let index = 0; index < samples.length; index += samplesPerSecond) {
+      await writeSamples(store, samples.slice(index, index + samplesPerSecond));
+    }
+    return { bytes: fileSystem.getContent(PATH), sampleCount: samples.length };
+  }
+
+  it.each([1, 10])('stores at most 40 bytes a sample at %d Hz', async samplesPerSecond => {
+    const { bytes, sampleCount } = await recordFile(samplesPerSecond);
+    expect(bytes.length / sampleCount).toBeLessThanOrEqual(40);
+  });
+
+  it.each([5, 10])('deflates to at most 20 bytes a sample at %d Hz', async samplesPerSecond => {
+    const { bytes, sampleCount } = await recordFile(samplesPerSecond);
+    expect(deflateSync(bytes).length / sampleCount).toBeLessThanOrEqual(20);
+  });
 });
 
 describe('damaged track files', () => {
