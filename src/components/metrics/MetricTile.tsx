@@ -10,8 +10,6 @@ import { MetricValue } from './MetricValue';
 
 const MIN_LABEL_SIZE = 11;
 const LABEL_LINE_HEIGHT_EM = 1.35;
-const VERTICAL_PADDING_EM = 0.4;
-const HORIZONTAL_PADDING_EM = 0.5;
 
 /** The longest unabbreviated label with its state icon. */
 const FULL_LABEL_WIDTH_EM = 8;
@@ -28,8 +26,8 @@ const LABEL_WIDTHS_EM: Record<MetricName, number> = {
 };
 
 /** The height of a tile without its value. */
-export function getTileBaseHeight(maxLabelSize: number): number {
-  return 2 * (LABEL_LINE_HEIGHT_EM + VERTICAL_PADDING_EM) * maxLabelSize;
+export function getTileBaseHeight(maxLabelSize: number, padding: number): number {
+  return 2 * (LABEL_LINE_HEIGHT_EM * maxLabelSize + padding);
 }
 
 interface MetricTileProps extends Metric {
@@ -37,11 +35,13 @@ interface MetricTileProps extends Metric {
   /** Share of the width of the row. */
   flex: number;
   maxLabelSize: number;
+  padding: number;
 }
 
 /** Fills the height of its row, and shows the value as large as the remaining space allows. */
 export const MetricTile = memo((props: MetricTileProps): ReactElement => {
-  const { name, flex, maxLabelSize, value, caption, stateColor, stateIcon, stateLabel } = props;
+  const { name, flex, maxLabelSize, padding, value, caption, stateColor, stateIcon, stateLabel } =
+    props;
   const { t } = useLocalization();
   const { tw, colors } = useTheme();
   const [valueArea, setValueArea] = useState<Size>({ width: 0, height: 0 });
@@ -64,12 +64,8 @@ export const MetricTile = memo((props: MetricTileProps): ReactElement => {
       aria-valuetext={[value, caption, stateLabel].filter(Boolean).join(' ')}
       testID={`${name}Tile`}
       style={[
-        tw`min-w-0 flex-row gap-1.5 rounded-block border border-outline bg-card`,
-        {
-          flex,
-          paddingVertical: VERTICAL_PADDING_EM * maxLabelSize,
-          paddingHorizontal: HORIZONTAL_PADDING_EM * maxLabelSize,
-        },
+        tw`min-w-0 flex-row rounded-block border border-outline bg-card`,
+        { flex, padding, gap: padding },
       ]}>
       <View
         style={[tw`my-1.5 w-1 rounded-full`, { backgroundColor: stateColor ?? colors.outline }]}

@@ -8,8 +8,8 @@ import { useLayout } from '../../theme/useLayout';
 import { createMetrics, type MetricName, type MetricSource } from './metricModel';
 import { getTileBaseHeight, MetricTile } from './MetricTile';
 
-const PHONE_LABEL_SIZE = 12;
-const TABLET_LABEL_SIZE = 16;
+const PHONE_TILE = { labelSize: 12, padding: 5.5 };
+const TABLET_TILE = { labelSize: 15, padding: 11 };
 const MODE_TILE_FLEX = 1.55;
 
 /** Height of all values of the `rows` layout, as a share of the window height. */
@@ -53,8 +53,9 @@ export function MetricTiles({
   const thresholds = useSetting('colorThresholds');
   const metrics = createMetrics({ ...source, ...localization, thresholds });
   const isTablet = Math.min(width, height) >= BREAKPOINTS.twoColumns;
-  const maxLabelSize = (isTablet ? TABLET_LABEL_SIZE : PHONE_LABEL_SIZE) * fontScale;
-  const flexBasis = getTileBaseHeight(maxLabelSize);
+  const { labelSize, padding } = isTablet ? TABLET_TILE : PHONE_TILE;
+  const maxLabelSize = labelSize * fontScale;
+  const flexBasis = getTileBaseHeight(maxLabelSize, padding);
   const naturalHeight = 2 * flexBasis + Math.max(height * VALUE_HEIGHT_RATIO, MIN_VALUE_HEIGHT);
   return (
     <View style={[tw`gap-2`, isFilling ? tw`flex-1` : { height: naturalHeight }]}>
@@ -66,6 +67,7 @@ export function MetricTiles({
               name={name}
               flex={layout === 'rows' && name === 'mode' ? MODE_TILE_FLEX : 1}
               maxLabelSize={maxLabelSize}
+              padding={padding}
               {...metrics[name]}
             />
           ))}

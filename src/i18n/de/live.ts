@@ -19,7 +19,6 @@ export const live: typeof english = {
   openConnection: 'Verbindung zur Walze',
   openResult: 'Zwischenergebnis zeigen',
   openOtherLot: 'Los öffnen',
-  roller: 'Walze',
   noRoller: 'Getrennt',
   noGps: 'Kein GPS',
   gps: 'GPS',

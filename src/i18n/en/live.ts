@@ -17,7 +17,6 @@ export const live = {
   openConnection: 'Roller connection',
   openResult: 'Show the result so far',
   openOtherLot: 'Open that lot',
-  roller: 'Roller',
   noRoller: 'No roller',
   noGps: 'No GPS',
   gps: 'GPS',

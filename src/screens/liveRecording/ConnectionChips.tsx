@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
+import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import type { Lot } from '../../domain/records';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -35,30 +37,27 @@ export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
   }
 
   const positionLabel = useLiveState(formatPosition);
-  const machineLabel = isConnected
-    ? (hasLargeMap && machineName) || t('live.roller')
-    : t('live.noRoller');
+  const machineLabel = (isConnected && machineName) || t('live.noRoller');
   return (
     <AppPressable
       aria-label={t('live.openConnection')}
       accessibilityHint={`${machineLabel}, ${positionLabel}`}
       onPress={openConnection}
-      style={tw.style(
-        'min-h-14 gap-1',
-        hasLargeMap ? 'mr-1 shrink flex-row items-center' : 'items-end justify-center',
-      )}>
-      {positionStatus !== null && (
+      style={tw`min-h-14 min-w-14 shrink flex-row items-center justify-end gap-1`}>
+      {isConnected && positionStatus !== null && (
+        <StatusChip icon="satellite" tone={POSITION_TONES[positionStatus]} label={positionLabel} />
+      )}
+      {isConnected && !hasLargeMap ? (
+        <View style={tw`h-6 w-6 items-center justify-center rounded-full bg-successTint`}>
+          <Icon name="signal" size={10} color="success" />
+        </View>
+      ) : (
         <StatusChip
-          icon="satellite"
-          tone={isConnected ? POSITION_TONES[positionStatus] : 'neutral'}
-          label={positionLabel}
+          icon={isConnected ? 'signal' : 'link-slash'}
+          tone={isConnected ? 'success' : 'error'}
+          label={machineLabel}
         />
       )}
-      <StatusChip
-        icon={isConnected ? 'signal' : 'link-slash'}
-        tone={isConnected ? 'success' : 'error'}
-        label={machineLabel}
-      />
     </AppPressable>
   );
 }

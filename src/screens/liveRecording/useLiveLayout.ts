@@ -4,7 +4,7 @@ import { useLayout } from '../../theme/useLayout';
 
 const MAX_PANE_WIDTH = 404;
 const MAX_LOW_PANE_WIDTH = 344;
-const MIN_WIDTH_FOR_FULL_TEXT = 340;
+const MIN_WIDTH_FOR_FULL_TEXT = 380;
 const HORIZONTAL_MARGINS = 24;
 
 interface LiveLayout {
