@@ -3,10 +3,9 @@ import type { ApiClient, ApiRequest } from '../../src/networking/apiClient';
 import { ApiError } from '../../src/networking/ApiError';
 
 /** A `delayedRequest` fails for its sender, and reaches the server in `deliverDelayedRequests`. */
-export type NetworkFault =
-  'lostRequest' | 'lostReply' | 'duplicate' | 'delayedRequest' | 'serverError';
+type NetworkFault = 'lostRequest' | 'lostReply' | 'duplicate' | 'delayedRequest' | 'serverError';
 
-export interface LoggedRequest extends ApiRequest {
+interface LoggedRequest extends ApiRequest {
   /** Length of the binary request body; 0 for other requests. */
   byteCount: number;
 }

@@ -20,7 +20,7 @@ import { validateBoundary } from './geometry/validateBoundary';
 import { NUMBER_LIMITS, TEXT_LIMITS } from './recordLimits';
 import type { RecordFields, RecordingMode, VerificationRules } from './records';
 
-export const verificationRulesSchema: ObjectSchema<VerificationRules> = closedObjectSchema.shape({
+const verificationRulesSchema: ObjectSchema<VerificationRules> = closedObjectSchema.shape({
   gainLimitPct: createNumberSchema(NUMBER_LIMITS.changeLimitPct),
   looseningLimitPct: createNumberSchema(NUMBER_LIMITS.changeLimitPct),
   minWeakAreaM2: createNumberSchema(NUMBER_LIMITS.minWeakAreaM2),

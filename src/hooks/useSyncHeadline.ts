@@ -4,7 +4,7 @@ import { useSyncStatus } from './useSyncStatus';
 
 export type SyncHeadline = Exclude<SyncPhase, 'idle'> | 'synced' | 'waiting' | 'attention';
 
-function selectHeadline({ phase, conflicts, refusals, pendingCount }: SyncStatus): Headline {
+function selectHeadline({ phase, conflicts, refusals, pendingCount }: SyncStatus): SyncHeadline {
   if (phase !== 'idle' && phase !== 'syncing') {
     return phase;
   }

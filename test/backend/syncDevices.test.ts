@@ -30,10 +30,9 @@ test('20 devices of one account sync at once without an error or a loss', async 
   const devices = await createEmulatorDevices(20);
   const lot = seedLot(devices[0].storage);
   await devices[0].syncOnce();
-  // These pulls can time out while the emulator starts its processes.
-  do {
-    await syncConcurrently(devices);
-  } while (devices.some(({ status }) => status.phase !== 'idle'));
+  // The first pulls can time out while the emulator starts its processes.
+  await syncConcurrently(devices);
+  await syncConcurrently(devices);
   for (const [index, { storage }] of devices.entries()) {
     const startMs = BASE_SAMPLE.timestampMs + index * MINUTE_MS;
     await seedSession(storage, lot, generatePasses(lot, [{ stiffness: 30 + index }], { startMs }));
@@ -46,4 +45,16 @@ test('20 devices of one account sync at once without an error or a loss', async 
   const summaries = await Promise.all(devices.map(device => device.loadSummary(lot)));
   expect(summaries[0].passCount.max).toBe(20);
   expect(summaries).toEqual(Array(20).fill(summaries[0]));
+});
+
+test('an idle sync of an account of several pages is one request without records', async () => {
+  const [device] = await createEmulatorDevices(1);
+  Array.from({ length: 100 }, () => seedLot(device.storage));
+  await device.syncOnce();
+  const postJson = jest.spyOn(device.backend.network, 'postJson');
+
+  await device.syncOnce();
+
+  const responses = await Promise.all(postJson.mock.results.map(({ value }) => value));
+  expect(responses).toEqual([{ remoteRecords: [], cursor: 300, hasMore: false }]);
 });

@@ -120,11 +120,15 @@ describe('the ID token', () => {
     expect(body.results).toMatchObject([{ status: 'refused', refusal: { fieldPath: 'ownerId' } }]);
   });
 
-  it('of another user cannot delete a project of the owner', () =>
-    callWithoutEffect('pushRecords', {
+  it('of another user cannot delete a project of the owner', async () => {
+    await callRoute('pushRecords', {
       idToken: otherToken,
       ...createPushRequest({ record: null }),
-    }));
+    });
+
+    const { body } = await callRoute('pullRecords');
+    expect(body.remoteRecords[0].record).toEqual(project);
+  });
 });
 
 describe('a malformed request', () => {

@@ -18,7 +18,7 @@ export interface DescriptionContext extends Localization {
   repository: RecordRepository;
 }
 
-export interface FieldDescription {
+interface FieldDescription {
   fieldName: string;
   label: string;
   /** Two values can differ although their rounded texts are equal. */

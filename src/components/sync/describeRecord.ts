@@ -4,7 +4,7 @@ import type { QueuedChange } from '../../storage/records/syncJournal';
 import type { IconName } from '../Icon';
 import type { DescriptionContext } from './describeFields';
 
-export type ConflictKind = 'bothEdited' | 'deletedRemotely' | 'deletedLocally';
+type ConflictKind = 'bothEdited' | 'deletedRemotely' | 'deletedLocally';
 
 const ICONS: Record<CollectionName, IconName> = {
   projects: 'road',

@@ -12,7 +12,7 @@ export const sync: typeof english = {
     attention: 'Entscheidung nötig',
     syncing: 'Wird synchronisiert …',
     offline: 'Keine Verbindung',
-    signInRequired: 'Angehalten',
+    signInRequired: 'Anmeldung nötig',
     error: 'Nicht abgeschlossen',
   },
   offline: 'Ihre Arbeit ist auf diesem Gerät gespeichert',
@@ -72,9 +72,9 @@ export const sync: typeof english = {
     explanation: {
       bothEdited: 'Wählen Sie die Version, die bleibt. Sie ersetzt die andere auf allen Geräten.',
       deletedRemotely:
-        'Dieses Gerät hat darin Arbeit, die noch nicht hochgeladen wurde. Behalten Sie sie, um den ganzen Inhalt wiederherzustellen.',
+        'Dieses Gerät hat darin Arbeit, die noch nicht hochgeladen wurde. Wählen Sie dieses Gerät, um alles wiederherzustellen.',
       deletedLocally:
-        'Es gibt darin Änderungen oder Aufzeichnungen, die Sie noch nicht gesehen hatten. Behalten Sie sie, um alles zurückzuholen.',
+        'Es gibt darin Änderungen oder Aufzeichnungen, die Sie noch nicht gesehen hatten. Wählen Sie das andere Gerät, um alles zurückzuholen.',
     },
     changed: 'Geändert',
     deleted: 'Gelöscht',

@@ -10,7 +10,7 @@ export const sync = {
     attention: 'Your decision is needed',
     syncing: 'Syncing…',
     offline: 'No connection',
-    signInRequired: 'Sync is paused',
+    signInRequired: 'Sign-in needed',
     error: 'Sync did not finish',
   },
   offline: 'Your work is saved on this device',
@@ -70,9 +70,9 @@ export const sync = {
     explanation: {
       bothEdited: 'Choose the version to keep. It replaces the other on all devices.',
       deletedRemotely:
-        'This device has work in it that was not uploaded. Keep it to restore everything that it contains.',
+        'This device has work in it that was not uploaded. Choose this device to restore everything.',
       deletedLocally:
-        'It has changes or recordings that you had not seen. Keep them to get it back on this device.',
+        'It has changes or recordings that you had not seen. Choose the other device to get everything back.',
     },
     changed: 'Changed',
     deleted: 'Deleted',

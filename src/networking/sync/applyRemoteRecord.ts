@@ -7,8 +7,10 @@ import type { QueuedChange } from '../../storage/records/syncJournal';
 import { applyTombstone } from './applyTombstone';
 import { hasEqualFields, mergeRecords, mergeSessions } from './mergeRecords';
 import { getRebaseOverrides, isChangeApplied, isSupersededVersion } from './queuedChanges';
-import { isOnServer, saveServerState } from './serverState';
+import { isNewRevision, isOnServer, saveServerState } from './serverState';
 import type { SyncContext } from './types';
+
+const LAYOUT_FIELD_NAMES = ['mode', 'laneCount', 'laneWidthM'] as const;
 
 type LiveRemoteRecord = RemoteRecord & { record: AnyRecord };
 
@@ -34,9 +36,9 @@ function correctOwnSession({ replica }: SyncContext, remote: Session): Session {
 }
 
 /** Prepares the return of a record that this device removed but the server still has. */
-function resetRemovedRecord({ journal }: RecordReplica, remote: RemoteRecord): void {
-  const isChanged = journal.serverStates.getValue(remote)?.revision !== remote.revision;
-  if (isChanged && listChildCollections(remote.collection).length > 0) {
+function resetRemovedRecord(replica: RecordReplica, remote: RemoteRecord): void {
+  const { journal } = replica;
+  if (isNewRevision(replica, remote) && listChildCollections(remote.collection).length > 0) {
     // Its unchanged descendants were removed with it, and they precede the cursor.
     journal.resetCursor();
   }
@@ -77,15 +79,38 @@ function reconcileVersions(
   }
 }
 
+/** Another device can change the layout of a lot before it learns of the first session. */
+function invalidatesOwnRecording(
+  { replica, storage }: SyncContext,
+  remote: LiveRemoteRecord,
+): boolean {
+  const localLot = replica.tree.tables.lots.getRecord(remote.id);
+  const { record } = remote;
+  return (
+    localLot !== undefined &&
+    'layerId' in record &&
+    isNewRevision(replica, remote) &&
+    LAYOUT_FIELD_NAMES.some(name => record[name] !== localLot[name]) &&
+    replica.tree
+      .listSessions(remote)
+      .some(({ installationId }) => installationId === storage.installationId)
+  );
+}
+
 function applyLiveRecord(context: SyncContext, remote: LiveRemoteRecord): void {
-  const change = context.replica.journal.queue.getValue(remote);
-  if (change === undefined || isChangeApplied(change, remote)) {
+  const { replica } = context;
+  const change = replica.journal.queue.getValue(remote);
+  const localRecord = replica.tree.getRecord(remote);
+  if (change !== undefined && !isChangeApplied(change, remote)) {
+    saveServerState(replica, remote);
+    if (remote.revision > change.baseRevision) {
+      reconcileVersions(context, remote, change);
+    }
+  } else if (localRecord && invalidatesOwnRecording(context, remote)) {
+    replica.queueChange({ ...remote, record: localRecord }, { conflict: remote });
+    saveServerState(replica, remote);
+  } else {
     adoptRemoteVersion(context, remote);
-    return;
-  }
-  saveServerState(context.replica, remote);
-  if (remote.revision > change.baseRevision) {
-    reconcileVersions(context, remote, change);
   }
 }
 

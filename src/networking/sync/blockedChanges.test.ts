@@ -1,4 +1,4 @@
-import { seedLot } from '../../../dev/fixtures/recordFixtures';
+import { LANE_LOT_OVERRIDES, seedLot } from '../../../dev/fixtures/recordFixtures';
 import {
   generatePasses,
   seedSession,
@@ -48,6 +48,19 @@ describe('concurrent edits', () => {
     await cab.restartProcess();
 
     expect(getProjectSyncState(cab.status, lot.projectId)).toBe('conflict');
+  });
+
+  it('stay a conflict when the user chooses against an outdated version', async () => {
+    await editOnBoth('Office', 'Cab');
+    const [shownChange] = cab.status.conflicts;
+    await editOnBoth('Office, corrected', 'Cab');
+
+    cab.syncService.resolveConflict(shownChange, 'local');
+    await cab.syncOnce();
+
+    expect(cab.status.conflicts).toMatchObject([
+      { conflict: { record: { name: 'Office, corrected' } } },
+    ]);
   });
 
   it('are no conflict when they are equal', async () => {
@@ -161,7 +174,9 @@ describe('a deletion on another device', () => {
     seedSessionRecord(cab.storage, lot);
     await deleteInOffice();
 
-    expect(() => cab.syncService.resolveConflict(projectKey, 'remote')).toThrow('not completed');
+    expect(() => cab.syncService.resolveConflict(cab.status.conflicts[0], 'remote')).toThrow(
+      'not completed',
+    );
   });
 });
 
@@ -187,5 +202,25 @@ describe('a deletion of a recording that this device has not seen', () => {
     await resolveAndSync(office, 'local');
 
     expect(cab.getRecordsById()).toEqual({});
+  });
+});
+
+describe('a change of the mode of a lot that another device has recorded', () => {
+  beforeEach(async () => {
+    lot = seedLot(office.storage);
+    await syncInOrder(office, cab);
+    await recordStrip(cab, 0);
+    office.repository.updateRecord('lots', lot.id, LANE_LOT_OVERRIDES);
+    await syncInOrder(office, cab);
+  });
+
+  it.each([
+    ['local', 'area'],
+    ['remote', 'lane'],
+  ])('is a conflict whose %s version ends with the mode %s', async (keptSide, expectedMode) => {
+    await resolveAndSync(cab, keptSide);
+
+    expect(cab.repository.getRecord('lots', lot.id).mode).toBe(expectedMode);
+    expect(office.getRecordsById()).toEqual(cab.getRecordsById());
   });
 });

@@ -55,15 +55,15 @@ function keepRemoteVersion(context: SyncContext, change: QueuedChange, remote: R
   applyRemoteRecord(context, remote);
 }
 
-/** Does nothing when a pull has already dissolved the conflict. */
+/** Returns false, without a change, when a pull has replaced the conflict that the user saw. */
 export function resolveConflict(
   context: SyncContext,
-  key: RecordKey,
+  shownChange: QueuedChange,
   keptSide: ConflictSide,
-): void {
-  const change = context.replica.journal.queue.getValue(key);
-  if (!change?.conflict) {
-    return;
+): boolean {
+  const change = context.replica.journal.queue.getValue(shownChange);
+  if (!change?.conflict || change.conflict.revision !== shownChange.conflict?.revision) {
+    return false;
   }
   if (keptSide === 'local') {
     keepLocalVersion(context, change, change.conflict);
@@ -72,6 +72,7 @@ export function resolveConflict(
   } else {
     keepRemoteVersion(context, change, change.conflict);
   }
+  return true;
 }
 
 export function retryRefusedChange({ replica }: SyncContext, key: RecordKey): void {

@@ -7,6 +7,10 @@ export function isOnServer({ journal }: RecordReplica, key: RecordKey): boolean 
   return journal.serverStates.getValue(key)?.isDeleted === false;
 }
 
+export function isNewRevision({ journal }: RecordReplica, remote: RemoteRecord): boolean {
+  return journal.serverStates.getValue(remote)?.revision !== remote.revision;
+}
+
 /** Whether this device created or restored the record, and therefore has to upload its files. */
 export function isLocalOrigin(replica: RecordReplica, key: RecordKey): boolean {
   const { queue, serverStates } = replica.journal;

@@ -83,9 +83,10 @@ export function createSyncService({
     syncNow: scheduler.syncNow,
     waitUntilIdle: scheduler.waitUntilIdle,
     hasOwnActiveSession: key => hasOwnActiveSession(context, key),
-    resolveConflict(key, keptSide) {
-      resolveConflict(context, key, keptSide);
+    resolveConflict(shownChange, keptSide) {
+      const isResolved = resolveConflict(context, shownChange, keptSide);
       scheduler.syncNow();
+      return isResolved;
     },
     retryRefusedChange(key) {
       retryRefusedChange(context, key);

@@ -41,7 +41,8 @@ export interface SyncService {
   waitUntilIdle(): Promise<void>;
   /** Whether this device has an unfinished recording in the subtree, which rules out its deletion. */
   hasOwnActiveSession(key: RecordKey): boolean;
-  resolveConflict(key: RecordKey, keptSide: ConflictSide): void;
+  /** Takes an entry of `conflicts`. Returns false when that entry is outdated. */
+  resolveConflict(shownChange: QueuedChange, keptSide: ConflictSide): boolean;
   retryRefusedChange(key: RecordKey): void;
   /** Reverts the record to `baseRecord`. */
   discardRefusedChange(key: RecordKey): void;

@@ -25,8 +25,7 @@ export function ResolveButton({ change, keptSide, onResolved }: ResolveButtonPro
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resolveConflict(): void {
-    if (keptSide !== null) {
-      syncService.resolveConflict(change, keptSide);
+    if (keptSide !== null && syncService.resolveConflict(change, keptSide)) {
       showToast('success', t('sync.conflict.resolved'));
       onResolved();
     }

@@ -13,7 +13,7 @@ const LAST_SYNCED_AT_KEY = `${KEY_PREFIX}lastSyncedAt`;
  * - `deletion`: also deletes the descendants, which have no queue entries of their own.
  * - `restoration`: uploads the record again after another device deleted its ancestor.
  */
-export type ChangeKind = 'edit' | 'deletion' | 'restoration';
+type ChangeKind = 'edit' | 'deletion' | 'restoration';
 
 /** The unconfirmed changes of one record. A deletion keeps the deleted version in `record`. */
 export interface QueuedChange extends KeyedRecord {
@@ -31,7 +31,7 @@ export interface QueuedChange extends KeyedRecord {
 }
 
 /** What the latest pull reported about a record. */
-export interface ServerState {
+interface ServerState {
   revision: number;
   isDeleted: boolean;
   parentId: string | null;
