@@ -45,7 +45,8 @@ Rollmap is running. Ctrl-C stops everything.
   Test logins      ${recorded.email} / ${recorded.password} (recorded lots)
                    ${empty.email} / ${empty.password} (no data)
 
-Sign-in codes for any address are printed here.
+Sign-in codes for any address are printed here. Server data is kept in ${DATA_DIRECTORY};
+after a restart, a device that was signed in asks you to sign in again.
 `);
 }
 
