@@ -1,3 +1,4 @@
+import { env } from 'node:process';
 import { createVerifiedUser } from '../../dev/backend/emulatorAdmin';
 import { launchBrowser } from '../../dev/browser/launchBrowser';
 import { collapseWhitespace, SPECIAL_CHARACTER_NAME } from '../support/reportContent';
@@ -59,7 +60,7 @@ test(
     page.setDefaultTimeout(STEP_TIMEOUT_MS);
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error));
-    await page.goto(process.env.PREVIEW_URL);
+    await page.goto(env.PREVIEW_URL);
 
     await signIn(page, await createVerifiedUser());
     await createProject(page, SPECIAL_CHARACTER_NAME);
