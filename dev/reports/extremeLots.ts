@@ -125,12 +125,19 @@ async function seedManyLaneLot(storage: AccountStorage): Promise<Lot> {
   return lot;
 }
 
+async function seedLongestRoadLot(storage: AccountStorage): Promise<Lot> {
+  const lot = seedLot(storage, { boundary: createRectangleBoundary(6, 19_000) });
+  const passes = [{ endM: 2000, stiffness: null }];
+  await seedSession(storage, lot, generateLotPasses(lot, passes, { intervalMs: 1000 }));
+  return lot;
+}
+
 /** Inputs at the limits of the page layout, by the file name of the report. */
 export const EXTREME_LOT_SEEDERS: Record<string, LotSeeder> = {
   'long-texts': seedLongTextLot,
   'many-sessions': seedManySessionLot,
   'curved-road': seedCurvedRoadLot,
   'many-lanes': seedManyLaneLot,
-  'unrolled-19-km': async storage =>
-    seedLot(storage, { ...ASPHALT_LOT_OVERRIDES, boundary: createRectangleBoundary(8, 19_000) }),
+  'longest-road': seedLongestRoadLot,
+  unrecorded: async storage => seedLot(storage, ASPHALT_LOT_OVERRIDES),
 };

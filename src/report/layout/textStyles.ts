@@ -1,7 +1,7 @@
 export type FontWeight = 'regular' | 'semiBold';
 
 /** In CSS pixels, as are all lengths in the report layout. */
-export interface PrintTextStyle {
+interface PrintTextStyle {
   fontWeight: FontWeight;
   fontSize: number;
   lineHeight: number;

@@ -7,8 +7,8 @@ import { layoutAreaPanels } from './areaPanels';
 import { sumPanelHeights, toPanelPoint } from './mapPanel';
 
 const OPTIONS = {
-  maxHeight: 750,
-  maxPanelHeight: 750,
+  maxHeight: 720,
+  maxPanelHeight: 720,
   formatter: createTestLocalization().formatter,
   yieldWhenDue: async () => {},
 };

@@ -5,8 +5,8 @@ import { layoutLanePanels } from './lanePanels';
 import { toPanelPoint } from './mapPanel';
 
 const OPTIONS = {
-  maxHeight: 750,
-  maxPanelHeight: 750,
+  maxHeight: 720,
+  maxPanelHeight: 720,
   formatter: createTestLocalization().formatter,
   yieldWhenDue: async () => {},
 };

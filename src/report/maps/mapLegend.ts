@@ -1,5 +1,6 @@
-import { CELL_CLASSES_BY_VIEW, type CellClass, type MapView } from '../../domain/grid/cellClasses';
+import { CELL_CLASSES_BY_VIEW, type MapView } from '../../domain/grid/cellClasses';
 import { classifyTile } from '../../domain/grid/classifyTile';
+import type { Lot } from '../../domain/records';
 import { buildLegend, type LegendEntry } from '../../graphics/map/legend';
 import type { Localization } from '../../i18n/localization';
 import type { LotCompaction } from '../../storage/compaction/types';
@@ -25,16 +26,21 @@ function calculateUnrolledAreaM2({ geometry, summary }: LotCompaction): number |
 }
 
 /** The screen's labels tell a driver what is left to roll. These state a result. */
-function getTargetClassLabel(cellClass: CellClass, { t }: Localization): string {
-  switch (cellClass) {
+function relabelTargetClass(entry: LegendEntry, lot: Lot, { t }: Localization): LegendEntry {
+  const parameterNames = [
+    lot.targetStiffness === null ? [] : t('common.parameter.stiffness'),
+    lot.targetTempMin === null ? [] : t('common.parameter.temperature'),
+  ].flat();
+  switch (entry.cellClass) {
+    case 'farBelow':
+    case 'below':
+      return { ...entry, label: t('report.map.tooFewPasses') };
     case 'onTarget':
-      return t('map.cellClass.onTarget');
+      return { ...entry, label: t('map.cellClass.onTarget'), range: '' };
     case 'targetMissed':
-      return t('report.map.targetMissed');
-    case 'notMeasured':
-      return t('common.notMeasured');
+      return { ...entry, label: t('report.map.targetMissed'), range: parameterNames.join(' / ') };
     default:
-      return t('report.map.tooFewPasses');
+      return entry;
   }
 }
 
@@ -51,10 +57,9 @@ async function calculateClassAreas(
     totalsM2 = totalsM2.map((totalM2, classIndex) => totalM2 + areasM2[classIndex]);
     await yieldWhenDue();
   }
-  const classAreas = buildLegend(style, localization).entries.map(({ cellClass, ...entry }) => ({
-    ...entry,
-    label: view === 'targets' ? getTargetClassLabel(cellClass, localization) : entry.label,
-    areaM2: totalsM2[cellClasses.indexOf(cellClass)],
+  const classAreas = buildLegend(style, localization).entries.map(entry => ({
+    ...(view === 'targets' ? relabelTargetClass(entry, lot, localization) : entry),
+    areaM2: totalsM2[cellClasses.indexOf(entry.cellClass)],
   }));
   const areaM2 = calculateUnrolledAreaM2(compaction);
   return [

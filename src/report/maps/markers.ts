@@ -24,7 +24,7 @@ const BADGE_OFFSETS = [1, 2, 3].flatMap(distance =>
   })),
 );
 
-export type MarkerKind = 'weakArea' | 'spotTest';
+type MarkerKind = 'weakArea' | 'spotTest';
 
 export interface ReportMarker {
   kind: MarkerKind;
@@ -62,7 +62,7 @@ export function renderBadge(kind: MarkerKind, center: Point, label: string): Mar
 }
 
 export function renderMarkers(panel: MapPanel, markers: readonly ReportMarker[]): Markup {
-  const { card, text } = LIGHT_COLORS;
+  const { text } = LIGHT_COLORS;
   const visibleMarkers = markers
     .map(marker => ({ ...marker, point: toPanelPoint(panel, marker.point) }))
     .filter(({ point }) => isInside(point, panel.viewport));
@@ -73,7 +73,7 @@ export function renderMarkers(panel: MapPanel, markers: readonly ReportMarker[])
     const center = findBadgeCenter(point, occupiedPoints, panel.viewport);
     occupiedPoints.push(center);
     leaders.push(markup`<path d="M${formatPoint(point)}L${formatPoint(center)}" stroke="${text}"/>
-      <circle transform="translate(${formatPoint(point)})" r="2" fill="${text}" stroke="${card}" stroke-width="0.7"/>`);
+      <circle transform="translate(${formatPoint(point)})" r="1.4" fill="${text}"/>`);
     badges.push(renderBadge(kind, center, String(number)));
   }
   return markup`${leaders}${badges}`;

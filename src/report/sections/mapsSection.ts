@@ -13,7 +13,7 @@ import type { ReportContext } from '../reportContext';
 
 // Panel heights at which a page holds two maps, or one map, with titles and legends.
 const HALF_PAGE_HEIGHT = 320;
-const FULL_PAGE_HEIGHT = 750;
+const FULL_PAGE_HEIGHT = 720;
 
 /** Pixels per metre. Below this scale a map gets a full page. */
 const MIN_HALF_PAGE_SCALE = 4;
