@@ -29,6 +29,12 @@ async function importText(text) {
   return app;
 }
 
+async function typeCorner(text) {
+  await pressControl('Type in');
+  await typeText('Latitude, longitude', text);
+  await pressControl('Set corner');
+}
+
 async function saveBoundary(app) {
   await pressControl('Done');
   return (await saveLot(app)).boundary;
@@ -118,6 +124,41 @@ describe('boundary', () => {
     }
 
     expect(await saveBoundary(app)).toEqual(RECTANGLE);
+  });
+
+  test('typed corners become the boundary without a fix', async () => {
+    const app = await openFilledLotForm();
+    await pressControl('Set boundary');
+
+    for (const { lat, lng } of RECTANGLE) {
+      await typeCorner(`${lat}, ${lng}`);
+    }
+
+    expect(await saveBoundary(app)).toEqual(RECTANGLE);
+  });
+
+  test('a typed corner moves the map from the position of the phone to the site', async () => {
+    const app = await openFilledLotForm();
+    await pressControl('Set boundary');
+    await emitPhoneFix(app, SITE_ORIGIN);
+
+    await typeCorner('53.55, 9.99');
+    await tapMap(TRIANGLE_TAPS[0]);
+    await tapMap(TRIANGLE_TAPS[1]);
+
+    expect((await saveBoundary(app))[2]).toEqual({
+      lat: expect.closeTo(53.55, 2),
+      lng: expect.closeTo(9.99, 2),
+    });
+  });
+
+  test('typed text that is no position is refused with an example', async () => {
+    await openFilledLotForm();
+    await pressControl('Set boundary');
+
+    await typeCorner('678100, 5341000');
+
+    expect(screen.getByText(/^Enter a latitude and a longitude/)).toBeOnTheScreen();
   });
 
   test('a fix worse than 5 m cannot become a corner', async () => {

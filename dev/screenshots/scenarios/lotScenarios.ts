@@ -90,6 +90,13 @@ export const lotScenarios: Scenario[] = [
     },
   },
   {
+    name: 'boundary-editor-coordinates',
+    async prepareState(context) {
+      await openEditor(context);
+      await context.pressControl('Type in');
+    },
+  },
+  {
     name: 'boundary-import-choice',
     prepareState: context =>
       importText(context, BOUNDARY.map(({ lat, lng }) => `${lat},${lng}`).join('\n')),

@@ -1,15 +1,14 @@
 import type { LatLng } from '../geometry/types';
-import {
-  isValidPosition,
-  MAX_BOUNDARY_POINT_COUNT,
-  MIN_BOUNDARY_POINT_COUNT,
-} from '../geometry/validateBoundary';
+import { isValidPosition, MIN_BOUNDARY_POINT_COUNT } from '../geometry/validateBoundary';
 import { findCsvColumns, type CsvColumns } from './csvColumns';
 import { parseCsvRows, type CsvRow } from './csvRows';
 import { isOnSameSite, isSamePosition } from './comparePositions';
 import type { ImportedRing, ImportProblem } from './types';
 
-const MAX_ROW_COUNT = 2 * MAX_BOUNDARY_POINT_COUNT;
+/** `Longitude (W)` heads western longitudes without a sign. */
+const NEGATIVE_HEMISPHERE_HEADER = /[([°]\s*(s|w|south|west)\s*([)\]]|$)/;
+/** In the format DD.MMSS, 48.3000 means 48° 30′. */
+const PACKED_ANGLE_HEADER = /mmss/;
 const POLYGON_NAME_HEADER = /\b(lot|los|polygon|shape|name|id)\b/;
 
 function countCoordinates(row: CsvRow, columns: CsvColumns): number {
@@ -34,15 +33,20 @@ function locateRow(row: CsvRow): { lineNumber: number; text: string } {
   return { lineNumber: row.lineNumber, text: row.cells.join(' ').slice(0, 60).trim() };
 }
 
-function readPosition({ values }: CsvRow, [latIndex, lngIndex]: number[]): LatLng {
-  return { lat: values[latIndex], lng: values[lngIndex] };
+function readPosition({ values }: CsvRow, { coordinateIndices, headerCells }: CsvColumns): LatLng {
+  const [lat, lng] = coordinateIndices.map(index =>
+    NEGATIVE_HEMISPHERE_HEADER.test(headerCells[index] ?? '')
+      ? -Math.abs(values[index])
+      : values[index],
+  );
+  return { lat, lng };
 }
 
 /** A single row far from all others is a typing error or a row of totals. */
-function findOutlierProblem(dataRows: CsvRow[], coordinateIndices: number[]): ImportProblem | null {
-  const positions = dataRows.map(row => readPosition(row, coordinateIndices));
+function findOutlierProblem(dataRows: CsvRow[], columns: CsvColumns): ImportProblem | null {
+  const positions = dataRows.map(row => readPosition(row, columns));
   const medianPosition = [...positions].sort((first, second) => first.lat - second.lat)[
-    positions.length >> 1
+    Math.floor(positions.length / 2)
   ];
   const outliers = dataRows.filter(
     (_row, index) => !isOnSameSite(positions[index], medianPosition),
@@ -73,11 +77,7 @@ function findPolygonNameIndex(dataRows: CsvRow[], headerCells: string[]): number
 }
 
 /** A ring ends where the polygon name changes or its first point repeats. */
-function splitRings(
-  dataRows: CsvRow[],
-  coordinateIndices: number[],
-  nameIndex: number,
-): ImportedRing[] {
+function splitRings(dataRows: CsvRow[], columns: CsvColumns, nameIndex: number): ImportedRing[] {
   const rings: ImportedRing[] = [];
   let isRingOpen = false;
   for (const row of dataRows) {
@@ -87,7 +87,7 @@ function splitRings(
       rings.push({ name, points: [] });
     }
     const { points } = rings[rings.length - 1];
-    const point = readPosition(row, coordinateIndices);
+    const point = readPosition(row, columns);
     isRingOpen = points.length < MIN_BOUNDARY_POINT_COUNT || !isSamePosition(points[0], point);
     points.push(point);
   }
@@ -95,23 +95,26 @@ function splitRings(
 }
 
 export function listCsvRings(text: string): ImportedRing[] | ImportProblem {
-  const rows = parseCsvRows(text, MAX_ROW_COUNT);
+  const rows = parseCsvRows(text);
+  if (rows === null) {
+    return { code: 'invalidBoundary', boundaryProblem: 'tooManyPoints' };
+  }
   const columns = findCsvColumns(rows);
   if (columns === null) {
     return [];
   }
-  if (rows.length === MAX_ROW_COUNT) {
-    return { code: 'invalidBoundary', boundaryProblem: 'tooManyPoints' };
+  if (PACKED_ANGLE_HEADER.test(columns.headerCells[columns.coordinateIndices[0]] ?? '')) {
+    return { code: 'packedAngles' };
   }
   const dataRows = listDataRows(rows, columns);
   const rowProblem =
     dataRows.map(row => findRowProblem(row, columns)).find(Boolean) ??
-    findOutlierProblem(dataRows, columns.coordinateIndices);
+    findOutlierProblem(dataRows, columns);
   if (rowProblem) {
     return rowProblem;
   }
   const nameIndex = findPolygonNameIndex(dataRows, columns.headerCells);
-  const rings = splitRings(dataRows, columns.coordinateIndices, nameIndex);
+  const rings = splitRings(dataRows, columns, nameIndex);
   if (columns.isOrderKnown) {
     return rings;
   }

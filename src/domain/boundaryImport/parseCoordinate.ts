@@ -1,4 +1,5 @@
 import { parseDecimal } from '../parseDecimal';
+import type { ColumnOrder } from './types';
 
 const MAX_TEXT_LENGTH = 40;
 
@@ -8,6 +9,7 @@ const SCIENTIFIC_NOTATION = /^-?\d[.,]\d{8,}e[+-]?\d+$/i;
 // U+FFFD is a degree sign in a file that is not UTF-8. O is the German abbreviation of east.
 const DEGREES_MINUTES_SECONDS =
   /^(-?)(\d+)\s*[°º\uFFFD]\s*([\d.,]+)\s*['′’]?\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?$/;
+const SPACED_DEGREES_MINUTES_SECONDS = /^(-?\d+) (\d\d?) (?=\d\d?\b)/;
 const HEMISPHERE = /^[NSEWO]\s*(?=\d+[.,°º\uFFFD])|\s*[NSEWO]$/;
 
 function parseNumber(text: string): number {
@@ -20,7 +22,9 @@ function parseNumber(text: string): number {
 }
 
 function parseDegrees(text: string): number {
-  const match = DEGREES_MINUTES_SECONDS.exec(text);
+  const match = DEGREES_MINUTES_SECONDS.exec(
+    text.replace(SPACED_DEGREES_MINUTES_SECONDS, "$1°$2'"),
+  );
   if (match === null) {
     return parseNumber(text.replace(/[°º\uFFFD]$/, ''));
   }
@@ -29,7 +33,7 @@ function parseDegrees(text: string): number {
   return match[1] === '-' ? -magnitude : magnitude;
 }
 
-/** Parses `48.2`, `48,2`, `11.4° W` or `48°12'00"N`. Returns NaN for any other text. */
+/** Parses `48.2`, `48,2`, `11.4° W`, `48 12 00 N` or `48°12'00"N`. Returns NaN for any other text. */
 export function parseCoordinate(text: string): number {
   if (text.length > MAX_TEXT_LENGTH) {
     return NaN;
@@ -37,4 +41,18 @@ export function parseCoordinate(text: string): number {
   const [hemisphere = ''] = HEMISPHERE.exec(text) ?? [];
   const degrees = parseDegrees(text.replace(HEMISPHERE, ''));
   return /[SW]/.test(hemisphere) ? -Math.abs(degrees) : degrees;
+}
+
+/** The order that the hemisphere letters of two coordinates state, or null without letters. */
+export function findColumnOrder(firstText: string, secondText: string): ColumnOrder | null {
+  const [first, second] = [firstText, secondText].map(text => HEMISPHERE.exec(text)?.[0] ?? '');
+  if (/[NS]/.test(first) || /[EWO]/.test(second)) {
+    return 'latitudeFirst';
+  }
+  return first || second ? 'longitudeFirst' : null;
+}
+
+/** Distinguishes a coordinate from a point number. */
+export function isFractionalCoordinate(text: string): boolean {
+  return /\d\D+\d/.test(text) && Number.isFinite(parseCoordinate(text));
 }

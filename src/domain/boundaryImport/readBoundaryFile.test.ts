@@ -55,8 +55,42 @@ describe('CSV', () => {
     ],
     ['a closing point', `lat,lng\n${PLAIN_ROWS}\n48.2,11.4`],
     ['hemisphere letters', `lat,lng\n${formatRows((lat, lng) => `${lat}° N,E${lng}`)}`],
+    ['hemisphere letters and no header', formatRows((lat, lng) => `${lng} E, ${lat} N`)],
+    [
+      'letters that contradict the header',
+      `lat,lng\n${formatRows((lat, lng) => `${lng}E,${lat}N`)}`,
+    ],
+    [
+      'a title that names the coordinates',
+      `Format: lat,long\nLon,Lat\n${formatRows((lat, lng) => `${lng},${lat}`)}`,
+    ],
+    [
+      'error columns before the coordinates',
+      `Lat RMS,Lon RMS,Lat,Lon\n${formatRows((lat, lng) => `0.011,0.012,${lat},${lng}`)}`,
+    ],
   ])('reads a file with %s', (_description, text) => {
     expect(listBoundaries(text)).toEqual([CORNERS]);
+  });
+
+  test.each([
+    ['columns of their own', `Lat,NS,Lon,EW\n${formatRows((lat, lng) => `${lat},S,${lng},W`)}`],
+    ['words after the values', formatRows((lat, lng, number) => `${number} ${lat} S ${lng} W 9.1`)],
+    ['words before the values', formatRows((lat, lng, number) => `${number} S ${lat} W ${lng}`)],
+    ['the header', `Latitude (S),Longitude (°W)\n${PLAIN_ROWS}`],
+  ])('reads the hemispheres from %s', (_description, text) => {
+    expect(listBoundaries(text)).toEqual([
+      CORNERS.map(({ lat, lng }) => ({ lat: -lat, lng: -lng })),
+    ]);
+  });
+
+  test('reads degrees, minutes and seconds that are separated by spaces', () => {
+    const text = 'lat,lng\n33 30 00 S,70 45 00 W\n33 30 00 S,70 45 02 W\n33 30 02 S,70 45 02 W';
+
+    expect(listBoundaries(text)[0][0]).toEqual({ lat: -33.5, lng: -70.75 });
+  });
+
+  test('names an unreadable first row of a file without a header', () => {
+    expect(readText(`48.2o,11.4\n${PLAIN_ROWS}`).problem).toMatchObject({ lineNumber: 1 });
   });
 
   test('reads a file that a spreadsheet saved as Windows-1252', () => {
@@ -72,6 +106,16 @@ describe('CSV', () => {
   test.each([
     ['no header', PLAIN_ROWS],
     ['an X and Y header', `X,Y\n${PLAIN_ROWS}`],
+    [
+      'point numbers and heights',
+      formatRows((lat, lng, number) => `${number}, ${lat}, ${lng}, 12.345`),
+    ],
+    ['long point numbers', formatRows((lat, lng, number) => `2027010800${number},${lat},${lng}`)],
+    [
+      'a dated title',
+      `Survey 08 01 2027\n${formatRows((lat, lng, number) => `${number} ${lat} ${lng}`)}`,
+    ],
+    ['a title with compass directions', `Lot 4 north side,East ramp\n${PLAIN_ROWS}`],
   ])('offers both column orders for %s', (_description, text) => {
     expect(listBoundaries(text).map(points => points[0])).toEqual([
       { lat: 48.2, lng: 11.4 },
@@ -118,7 +162,7 @@ describe('CSV', () => {
   });
 });
 
-describe('GeoJSON and KML', () => {
+describe('GeoJSON', () => {
   test.each([
     { type: 'Polygon', coordinates: [createRing()] },
     { type: 'LineString', coordinates: createRing() },
@@ -142,15 +186,6 @@ describe('GeoJSON and KML', () => {
 
     expect(listBoundaries(JSON.stringify(geoJson))).toEqual([CORNERS, OTHER_CORNERS]);
   });
-
-  test('reads a KML placemark with its name', () => {
-    const coordinates = createRing()
-      .map(position => `${position},0`)
-      .join('\n');
-    const text = `<?xml version="1.0"?><kml xmlns="http://www.opengis.net/kml/2.2"><Placemark><name>Lot 4</name><Polygon><outerBoundaryIs><LinearRing><coordinates>${coordinates}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`;
-
-    expect(readText(text).candidates).toMatchObject([{ name: 'Lot 4', points: CORNERS }]);
-  });
 });
 
 test.each([
@@ -165,6 +200,7 @@ test.each([
     JSON.stringify({ type: 'Polygon', coordinates: [createRing(), createRing()] }),
     'polygonWithHoles',
   ],
+  ['packed angles', `Lat (DD.MMSS),Lon (DD.MMSS)\n${PLAIN_ROWS}`, 'packedAngles'],
   ['truncated JSON', '{"type": "Polygon", "coord', 'malformedFile'],
   ['truncated KML', '<kml><Placemark><Polygon>', 'malformedFile'],
   ['a KMZ archive', 'PK\u0003\u0004', 'archive'],

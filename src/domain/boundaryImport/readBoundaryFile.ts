@@ -1,21 +1,15 @@
-import { kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { Buffer } from 'buffer';
 import type { LatLng } from '../geometry/types';
 import { isValidPosition, validateBoundary } from '../geometry/validateBoundary';
+import { isOnSameSite, isSamePosition } from './comparePositions';
 import { listCsvRings } from './csvRings';
 import { listGeoJsonRings } from './geoJsonRings';
-import { isOnSameSite, isSamePosition } from './comparePositions';
+import { listKmlRings } from './kmlRings';
 import type { BoundaryCandidate, ImportedRing, ImportProblem, ImportResult } from './types';
 
 export const MAX_IMPORT_SIZE_MB = 5;
 export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_SIZE_MB * 1024 * 1024;
 export const MAX_IMPORT_POLYGON_COUNT = 100;
-
-function parseKml(text: string): ImportedRing[] {
-  const parser = new DOMParser({ onError: onErrorStopParsing });
-  return listGeoJsonRings(kml(parser.parseFromString(text, 'text/xml')));
-}
 
 /** The content selects the format, because document providers do not keep file extensions. */
 function listRings(text: string): ImportedRing[] | ImportProblem {
@@ -27,7 +21,7 @@ function listRings(text: string): ImportedRing[] | ImportProblem {
     return listCsvRings(text);
   }
   try {
-    return content.startsWith('{') ? listGeoJsonRings(JSON.parse(content)) : parseKml(content);
+    return content.startsWith('{') ? listGeoJsonRings(JSON.parse(content)) : listKmlRings(content);
   } catch {
     return { code: 'malformedFile' };
   }

@@ -9,18 +9,22 @@ export type ImportProblem =
         | 'malformedFile'
         | 'noCoordinates'
         | 'tooManyPolygons'
+        | 'tooManyElements'
+        | 'packedAngles'
         | 'projectedCoordinates'
         | 'polygonWithHoles';
     }
   | { code: 'invalidRow' | 'distantRow' | 'surplusColumns'; lineNumber: number; text: string }
   | { code: 'invalidBoundary'; boundaryProblem: BoundaryProblem };
 
+export type ColumnOrder = 'latitudeFirst' | 'longitudeFirst';
+
 export interface ImportedRing {
   name: string;
   points: LatLng[];
   hasHoles?: boolean;
   /** Set when the file does not state the order; each possible order is then one ring. */
-  columnOrder?: 'latitudeFirst' | 'longitudeFirst';
+  columnOrder?: ColumnOrder;
 }
 
 export interface BoundaryCandidate extends ImportedRing {

@@ -17,13 +17,20 @@ export const boundary: typeof english = {
   copy: 'Kopieren',
   copyTitle: 'Grenze eines Loses übernehmen',
   addGpsCorner: 'GPS-Ecke setzen',
+  coordinates: {
+    action: 'Eingeben',
+    title: 'Ecke nach Koordinaten',
+    label: 'Breite, Länge',
+    hint: 'Aus dem Plan oder einer Karten-App, zum Beispiel 48.20015, 11.40032.',
+    invalid: 'Geben Sie Breite und Länge in Grad ein, zum Beispiel 48.20015, 11.40032.',
+    submit: 'Ecke setzen',
+  },
   waitingForGps: 'Warten auf GPS…',
-  poorAccuracy:
-    'Die GPS-Genauigkeit beträgt {{accuracy}}. Eine Ecke braucht {{limit}} oder besser.',
+  poorAccuracy: 'Die GPS-Genauigkeit beträgt {{accuracy}}. Nötig sind {{limit}} oder besser.',
   noOrigin: {
     title: 'Wo liegt das Los?',
     message:
-      'Die Karte beginnt an Ihrem Standort. Ohne Standort importieren Sie die GeoJSON-, KML- oder CSV-Datei der Vermessung.',
+      'Die Karte beginnt an Ihrem Standort. Im Büro geben Sie die Koordinaten einer Ecke ein oder importieren die Datei der Vermessung.',
   },
   allowLocation: 'Standort verwenden',
   turnOnLocation: 'Ortung einschalten',
@@ -43,6 +50,8 @@ export const boundary: typeof english = {
       'Kein Umriss gefunden. Verwenden Sie ein GeoJSON- oder KML-Polygon oder eine CSV-Datei in UTF-8 mit den Spalten Breite und Länge.',
     tooManyPolygons:
       'Die Datei hat mehr als {{max}} Umrisse. Exportieren Sie nur die dieses Projekts.',
+    tooManyElements: 'Die Datei hat zu viele Objekte. Exportieren Sie nur den Umriss des Loses.',
+    packedAngles: 'Die Koordinaten haben das Format GG.MMSS. Exportieren Sie sie in Dezimalgrad.',
     projectedCoordinates:
       'Die Koordinaten sind nicht Breite und Länge, sondern wohl projiziert (UTM oder Baustellennetz). Exportieren Sie sie in Grad (WGS 84).',
     polygonWithHoles:

@@ -15,12 +15,20 @@ export const boundary = {
   copy: 'Copy',
   copyTitle: 'Copy the boundary of a lot',
   addGpsCorner: 'Add GPS corner',
+  coordinates: {
+    action: 'Type in',
+    title: 'Corner by coordinates',
+    label: 'Latitude, longitude',
+    hint: 'From the plan or pasted from a map app, for example 48.20015, 11.40032.',
+    invalid: 'Enter a latitude and a longitude in degrees, for example 48.20015, 11.40032.',
+    submit: 'Set corner',
+  },
   waitingForGps: 'Waiting for GPS…',
-  poorAccuracy: 'GPS accuracy is {{accuracy}}. A corner needs {{limit}} or better.',
+  poorAccuracy: 'GPS accuracy is {{accuracy}}. It must be {{limit}} or better.',
   noOrigin: {
     title: 'Where is the lot?',
     message:
-      'The map starts at your position. Without one, import the surveyor’s GeoJSON, KML or CSV file.',
+      'The map starts at your position. Away from the site, type in the coordinates of a corner or import the surveyor’s file.',
   },
   allowLocation: 'Use my location',
   turnOnLocation: 'Turn on location',
@@ -38,6 +46,8 @@ export const boundary = {
     noCoordinates:
       'No outline was found. Use a GeoJSON or KML polygon, or a CSV in UTF-8 with latitude and longitude columns.',
     tooManyPolygons: 'The file has more than {{max}} outlines. Export only those of this project.',
+    tooManyElements: 'The file has too many objects. Export only the lot’s outline.',
+    packedAngles: 'The coordinates are in the format DD.MMSS. Export them in decimal degrees.',
     projectedCoordinates:
       'The coordinates are not latitude and longitude; they look projected (UTM or a site grid). Export them in WGS 84 degrees.',
     polygonWithHoles:

@@ -12,9 +12,11 @@ import { BoundaryChoiceSheet } from './BoundaryChoiceSheet';
 import { BoundaryHint } from './BoundaryHint';
 import { BoundaryMap } from './BoundaryMap';
 import { listOtherBoundaries } from './boundaryModel';
+import { CoordinatesButton } from './CoordinatesButton';
 import { ImportButton } from './ImportButton';
 import { ToolButton } from './ToolButton';
 import { useBoundaryEditing } from './useBoundaryEditing';
+import { useMapOrigin } from './useMapOrigin';
 
 export interface BoundaryEditorProps {
   projectId: string;
@@ -37,12 +39,7 @@ export function BoundaryEditor({
   const editing = useBoundaryEditing(points, onChange);
   const [otherBoundaries] = useState(() => listOtherBoundaries(repository, projectId, lotId));
   const [isCopying, setIsCopying] = useState(false);
-  // The map must stay mounted when the fix is lost again.
-  const [firstFix, setFirstFix] = useState<LatLng | null>(null);
-  if (firstFix === null && position.fix !== null) {
-    setFirstFix(position.fix);
-  }
-  const origin = points.at(0) ?? otherBoundaries.at(-1)?.points[0] ?? firstFix;
+  const origin = useMapOrigin(points.at(0), otherBoundaries.at(-1)?.points[0] ?? position.fix);
   const hasSideToolbar = isLandscape && !hasSidePane;
   const { selectedIndex } = editing;
 
@@ -50,7 +47,7 @@ export function BoundaryEditor({
     <View style={tw.style('flex-1 gap-2', hasSideToolbar && 'flex-row')}>
       {origin ? (
         <BoundaryMap
-          key={editing.replacementCount}
+          key={[editing.viewRevision, origin.lat, origin.lng].join()}
           origin={origin}
           points={points}
           editing={editing}
@@ -97,11 +94,18 @@ export function BoundaryEditor({
             onPress={() => setIsCopying(true)}
           />
         </View>
-        <PositionButton
-          label={t('boundary.addGpsCorner')}
-          position={position}
-          onSelect={editing.setCorner}
-        />
+        <View style={tw`flex-row items-end gap-2`}>
+          <CoordinatesButton
+            onSelect={corner => editing.setCorner(corner, { shouldFitView: true })}
+          />
+          <View style={tw`w-3/4`}>
+            <PositionButton
+              label={t('boundary.addGpsCorner')}
+              position={position}
+              onSelect={editing.setCorner}
+            />
+          </View>
+        </View>
       </View>
       {isCopying && (
         <BoundaryChoiceSheet

@@ -42,12 +42,18 @@ function describeCandidate(
 }
 
 function getCandidateTitle(
-  { name, columnOrder }: BoundaryCandidate,
+  candidates: BoundaryCandidate[],
   index: number,
   { t }: Localization,
 ): string {
-  const parts = [name, columnOrder && t(`boundary.columnOrder.${columnOrder}`)];
-  return parts.filter(Boolean).join(' · ') || t('boundary.polygon', { number: index + 1 });
+  const { name, columnOrder } = candidates[index];
+  if (name !== '' && candidates.filter(candidate => candidate.name === name).length === 1) {
+    return name;
+  }
+  const qualifier = columnOrder
+    ? t(`boundary.columnOrder.${columnOrder}`)
+    : t('boundary.polygon', { number: index + 1 });
+  return name === '' ? qualifier : `${name} · ${qualifier}`;
 }
 
 export function ImportButton({ onImport }: { onImport: (points: LatLng[]) => void }): ReactElement {
@@ -86,7 +92,7 @@ export function ImportButton({ onImport }: { onImport: (points: LatLng[]) => voi
             result.candidates[0].columnOrder ? 'boundary.chooseOrder' : 'boundary.choosePolygon',
           )}
           boundaries={result.candidates.map((candidate, index) => ({
-            title: getCandidateTitle(candidate, index, localization),
+            title: getCandidateTitle(result.candidates, index, localization),
             subtitle: describeCandidate(candidate, localization),
             points: candidate.points,
             isUnusable: candidate.problem !== null,

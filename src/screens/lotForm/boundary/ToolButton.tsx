@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -12,16 +13,24 @@ interface ToolButtonProps {
 }
 
 export function ToolButton({ label, icon, ...pressableProps }: ToolButtonProps): ReactElement {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   return (
     <AppPressable
       aria-label={label}
-      style={tw`min-h-15 min-w-18 flex-1 items-center justify-center gap-1 rounded-block border border-outline bg-card`}
+      style={tw`min-h-14 min-w-18 flex-1 items-center justify-center gap-1 rounded-block border border-outline bg-card`}
       {...pressableProps}>
-      <Icon name={icon} size={16} />
-      <AppText variant="fieldLabel" numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </AppText>
+      {isPending => (
+        <>
+          {isPending ? (
+            <ActivityIndicator aria-hidden color={colors.text} style={tw`h-4`} />
+          ) : (
+            <Icon name={icon} size={16} />
+          )}
+          <AppText variant="fieldLabel" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        </>
+      )}
     </AppPressable>
   );
 }

@@ -5,11 +5,11 @@ import type { LatLng } from '../../../domain/geometry/types';
 export interface BoundaryEditing {
   selectedIndex: number | null;
   canUndo: boolean;
-  /** Changes whenever the whole boundary is replaced, including by an undo. */
-  replacementCount: number;
+  /** Changes when the map has to fit its view to the corners again, including after an undo. */
+  viewRevision: number;
   selectCorner(index: number): void;
   /** Moves the selected corner, or appends a corner when none is selected. */
-  setCorner(position: LatLng): void;
+  setCorner(position: LatLng, options?: { shouldFitView: boolean }): void;
   removeSelectedCorner(): void;
   replaceBoundary(points: LatLng[]): void;
   undoChange(): void;
@@ -19,11 +19,11 @@ export function useBoundaryEditing(
   points: LatLng[],
   onChange: (points: LatLng[]) => void,
 ): BoundaryEditing {
-  const [history, setHistory] = useState<{ points: LatLng[]; isReplacement: boolean }[]>([]);
+  const [history, setHistory] = useState<{ points: LatLng[]; shouldFitView: boolean }[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
-  function applyChange(newPoints: LatLng[], isReplacement = false): void {
-    setHistory([...history, { points, isReplacement }]);
+  function applyChange(newPoints: LatLng[], shouldFitView = false): void {
+    setHistory([...history, { points, shouldFitView }]);
     setSelectedIndex(null);
     onChange(newPoints);
   }
@@ -31,13 +31,16 @@ export function useBoundaryEditing(
   return {
     selectedIndex,
     canUndo: history.length > 0,
-    replacementCount: history.filter(entry => entry.isReplacement).length,
+    viewRevision: history.filter(entry => entry.shouldFitView).length,
     selectCorner: setSelectedIndex,
-    setCorner(position) {
+    setCorner(position, options) {
       if (selectedIndex !== null) {
-        applyChange(points.map((point, index) => (index === selectedIndex ? position : point)));
+        applyChange(
+          points.map((point, index) => (index === selectedIndex ? position : point)),
+          options?.shouldFitView,
+        );
       } else if (!points.some(point => isSamePosition(point, position))) {
-        applyChange([...points, position]);
+        applyChange([...points, position], options?.shouldFitView);
       }
     },
     removeSelectedCorner: () =>
