@@ -20,7 +20,13 @@ const PROJECT = {
 const AREA_LOT = { ...EARTHWORK_LOT_FIELDS, projectId: 'project', layerId: 'layer' };
 const ASPHALT_LOT = { ...AREA_LOT, ...ASPHALT_LOT_OVERRIDES };
 const LANE_LOT = { ...AREA_LOT, ...LANE_LOT_OVERRIDES };
-const SPOT_TEST = { lotId: 'lot', location: SITE_ORIGIN, referenceValue: 80, rollerValue: 40 };
+const SPOT_TEST = {
+  lotId: 'lot',
+  location: SITE_ORIGIN,
+  referenceValue: 80,
+  rollerValue: 40,
+  sessionIds: [],
+};
 
 function validateFields(collection, fields) {
   return findViolations(RECORD_FIELD_SCHEMAS[collection], fields);

@@ -89,6 +89,7 @@ export const RECORD_FIELD_SCHEMAS: { [C in CollectionName]: ObjectSchema<RecordF
     location: lotLocationSchema,
     referenceValue: measuredValueSchema,
     rollerValue: measuredValueSchema,
+    sessionIds: array(idSchema).typeError(INVALID).required(REQUIRED),
   }),
   trainingRuns: closedObjectSchema.shape({
     lotId: idSchema,

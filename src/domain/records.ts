@@ -125,6 +125,8 @@ export interface SpotTest extends RecordMetadata {
   location: LotLocation;
   referenceValue: number;
   rollerValue: number;
+  /** The sessions whose samples were included when `rollerValue` was taken. */
+  sessionIds: string[];
 }
 
 /** The perception of a driver who recorded `sessionId` with the map and values hidden. */
