@@ -1,8 +1,10 @@
+import type { ThemePreference } from '../../src/domain/settings';
 import type { Device, HapticKind } from '../../src/platform/device';
 import { createEmitter, type Unsubscribe } from '../../src/platform/subscription';
 
 export class FakeDevice implements Device {
   localeTag = 'en-GB';
+  systemUiTheme: ThemePreference = 'system';
   isKeepAwakeEnabled = false;
   isOnline = true;
   readonly triggeredHaptics: HapticKind[] = [];
@@ -15,6 +17,10 @@ export class FakeDevice implements Device {
 
   triggerHaptic(kind: HapticKind): void {
     this.triggeredHaptics.push(kind);
+  }
+
+  setSystemUiTheme(preference: ThemePreference): void {
+    this.systemUiTheme = preference;
   }
 
   setKeepAwake(isEnabled: boolean): void {

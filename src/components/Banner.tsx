@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/themes';
 import type { Tone } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -20,30 +21,28 @@ interface BannerProps {
   detail?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
+  /** Whether screen readers speak `message`. By default they do unless `tone` is neutral or info. */
+  isAnnounced?: boolean;
 }
 
-/** Opaque. Screen readers announce `message` unless `tone` is `neutral` or `info`. */
+/** Opaque, so that it keeps its contrast as a toast. */
 export function Banner({
   tone,
   message,
   detail,
   icon = DEFAULT_ICONS[tone],
   action,
+  isAnnounced = tone !== 'neutral' && tone !== 'info',
 }: BannerProps): ReactElement {
   const { tw } = useTheme();
-  const isAnnounced = tone !== 'neutral' && tone !== 'info';
-
-  useEffect(() => {
-    if (isAnnounced) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isAnnounced, message]);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View style={tw`rounded-plate bg-card`}>
       <View
         style={tw`flex-row flex-wrap items-center justify-end gap-2 rounded-plate p-3 bg-${tone}Tint`}>
-        <View accessible style={tw`shrink grow basis-44 flex-row items-center gap-3`}>
+        {/* Yoga ignores the basis of a child that can both grow and shrink. */}
+        <View accessible style={tw`grow basis-44 flex-row items-center gap-3`}>
           <Icon name={icon} color={tone} />
           <View style={tw`flex-1`}>
             <AppText variant="label" color={tone}>

@@ -1,9 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces the action of Android's back button. The component that mounted last takes priority. */
+/** Handles Android's back button on the focused screen. The last mounted caller takes priority. */
 export function useBackButton(onPress: () => void): void {
+  const navigation = useNavigation();
   const handleBackPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) {
+      return false;
+    }
     onPress();
     return true;
   });

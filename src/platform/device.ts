@@ -1,11 +1,14 @@
+import type { ThemePreference } from '../domain/settings';
 import type { Unsubscribe } from './subscription';
 
-export type HapticKind = 'selection' | 'success' | 'warning';
+export type HapticKind = 'selection' | 'warning';
 
 export interface Device {
   /** BCP 47 tag of the system locale, such as `de-AT`. */
   getLocaleTag(): string;
   triggerHaptic(kind: HapticKind): void;
+  /** Applies to the navigation bar and the system dialogs of this app, and to `useColorScheme`. */
+  setSystemUiTheme(preference: ThemePreference): void;
   /** Not reference-counted: the live screen is the only caller. */
   setKeepAwake(isEnabled: boolean): void;
   /** Reports each transition between foreground and background. */

@@ -28,11 +28,16 @@ import type { RouteParameters } from './types';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // iOS 26 would otherwise treat a pan on a map or slider as the back gesture.
+  fullScreenGestureEnabled: false,
+};
+
 export function AccountNavigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      screenLayout={renderAccountScreenLayout}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderAccountScreenLayout}>
       <Stack.Screen name="ProjectList" component={ProjectListScreen} />
       <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
       <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

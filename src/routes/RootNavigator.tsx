@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { KeyboardFrame } from '../components/layout/KeyboardFrame';
 import { AccountServicesContext } from '../hooks/useAccountServices';
 import { useAppServices } from '../hooks/useAppServices';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -15,7 +16,7 @@ import type { RouteParameters } from './types';
 const Stack = createNativeStackNavigator<RouteParameters>();
 
 export function RootNavigator(): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { tw, colors, isDark } = useTheme();
   const accountServices = useStore(useAppServices().accountServicesStore);
   const navigationTheme = {
     ...DefaultTheme,
@@ -23,21 +24,23 @@ export function RootNavigator(): ReactElement {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer
-      key={accountServices?.storage.userId}
-      ref={navigationRef}
-      theme={navigationTheme}>
-      {accountServices ? (
-        <AccountServicesContext value={accountServices}>
-          <QueryClientProvider client={accountServices.queryClient}>
-            <AccountNavigator />
-          </QueryClientProvider>
-        </AccountServicesContext>
-      ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-        </Stack.Navigator>
-      )}
-    </NavigationContainer>
+    <KeyboardFrame scope="app" style={tw`flex-1 bg-background`}>
+      <NavigationContainer
+        key={accountServices?.storage.userId}
+        ref={navigationRef}
+        theme={navigationTheme}>
+        {accountServices ? (
+          <AccountServicesContext value={accountServices}>
+            <QueryClientProvider client={accountServices.queryClient}>
+              <AccountNavigator />
+            </QueryClientProvider>
+          </AccountServicesContext>
+        ) : (
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          </Stack.Navigator>
+        )}
+      </NavigationContainer>
+    </KeyboardFrame>
   );
 }

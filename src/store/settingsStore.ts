@@ -4,7 +4,7 @@ import type { PlatformServices } from '../platform/platformServices';
 
 const SETTINGS_KEY = 'settings/v1';
 
-function createDefaultSettings(localeTag: string): Settings {
+export function createDefaultSettings(localeTag: string): Settings {
   const subtags = localeTag.split('-');
   return {
     unitSystem: subtags.includes('US') ? 'us' : 'metric',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FakeApp } from '../../dev/fakes/FakeApp';
 import { startRecording } from '../support/liveActions';
 import {
   advanceTime,
@@ -7,6 +8,7 @@ import {
   openRoute,
   pressControl,
   renderApp,
+  restartApp,
 } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -43,6 +45,30 @@ test('a screen that crashes leads back to the previous screen', async () => {
   await pressControl('Back');
 
   expect(getRouteName()).toBe('ProjectList');
+});
+
+test('a storage failure at start-up is shown and can be retried', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = new FakeApp();
+  const openStoreSpy = jest.spyOn(app.services, 'openKeyValueStore').mockImplementation(storeId => {
+    throw new Error(`failed to open the store with storeId ${storeId}`);
+  });
+  await renderApp(app);
+  expect(screen.getByText('Rollmap could not be opened')).toBeOnTheScreen();
+
+  openStoreSpy.mockRestore();
+  await pressControl('Try again');
+
+  expect(getRouteName()).toBe('ProjectList');
+});
+
+test('the stored theme applies to the system UI after a restart', async () => {
+  const { settingsStore } = (await renderApp()).appServices;
+  await applyChange(() => settingsStore.setState({ themePreference: 'dark' }));
+
+  const app = await restartApp();
+
+  expect(app.services.device.systemUiTheme).toBe('dark');
 });
 
 test('a remount of the React tree neither stops nor duplicates the recording', async () => {

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { nativeDevice } from '../../src/platform/native/nativeDevice';
 
@@ -48,6 +48,17 @@ test.each([
   nativeDevice.setKeepAwake(isEnabled);
 
   expect(expectedFunction).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('passes the theme preference %s to the system as %s', (preference, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  nativeDevice.setSystemUiTheme(preference);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 test("triggers the system's warning haptic", () => {

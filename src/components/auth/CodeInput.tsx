@@ -27,14 +27,13 @@ function CodeCell({ symbol, isFocused }: RenderCellOptions): ReactElement {
 
 export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
   const { t } = useLocalization();
-  const { tw, isDark } = useTheme();
+  const { tw } = useTheme();
   return (
     <CodeField
       aria-label={t('account.code.label')}
       autoFocus
       cellCount={SIGN_IN_CODE_LENGTH}
       inputMode="numeric"
-      keyboardAppearance={isDark ? 'dark' : 'light'}
       // The default limit would truncate pasted text before its spaces are removed.
       maxLength={undefined}
       value={code}

@@ -1,20 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
 
 interface FieldFrameProps {
+  ref?: Ref<View>;
   label: string;
   hint?: string;
   error?: string;
   children: ReactNode;
 }
 
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({ ref, label, hint, error, children }: FieldFrameProps): ReactElement {
   const { tw } = useTheme();
   const note = error ?? hint;
   return (
-    <View style={tw`gap-1.5`}>
+    <View ref={ref} style={tw`gap-1.5`}>
       <AppText variant="fieldLabel" color="muted" style={tw`px-2`}>
         {label}
       </AppText>

@@ -1,9 +1,11 @@
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../theme/themes';
 import { FONT_FAMILIES, MAX_FONT_SCALE, type ColorName } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useFieldRef } from '../layout/FieldScrollView';
 import { FieldFrame } from './FieldFrame';
 import { useFocusOrder } from './focusOrder';
 
@@ -40,14 +42,16 @@ export function TextBox({
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
-  const { tw, colors, isDark } = useTheme();
+  const { t } = useLocalization();
+  const { tw, colors } = useTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldRef(isFocused);
   const { multiline = false, readOnly = false } = inputProps;
   const focusNextInput = useFocusOrder(inputRef, error !== undefined, readOnly);
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={fieldRef} label={label} hint={hint} error={error}>
       <View
         style={tw.style(
           `flex-row items-center gap-2 border pl-5 border-${getBorderColor(error !== undefined, isFocused)}`,
@@ -62,7 +66,8 @@ export function TextBox({
           accessibilityHint={error ?? unit}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          // The number pads of iOS have no return key.
+          inputAccessoryViewButtonLabel={t('common.continue')}
           disableFullscreenUI
           {...(multiline
             ? { textAlignVertical: 'top' }

@@ -1,8 +1,10 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/themes';
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 import { Header, type HeaderProps } from './Header';
+import { KeyboardFrame } from './KeyboardFrame';
 
 export const NARROW_CONTENT_WIDTH = 592;
 
@@ -14,10 +16,7 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={tw`flex-1 bg-background`}>
+    <KeyboardFrame scope="screen" style={tw`flex-1 bg-background`}>
       <View
         style={[
           tw`flex-1`,
@@ -25,7 +24,7 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
         ]}>
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 
@@ -52,7 +51,7 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
   );
 }
 
-interface ScrollContentProps extends ScrollViewProps {
+interface ScrollContentProps extends FieldScrollViewProps {
   /** Centres a single column on tablets. */
   isNarrow?: boolean;
 }
@@ -64,8 +63,7 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       contentContainerStyle={[
         tw`w-full gap-3 self-center px-4 pb-4 pt-1`,
         isNarrow && { maxWidth: NARROW_CONTENT_WIDTH },

@@ -1,7 +1,9 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
+  useContext,
   useEffect,
   useState,
   type ReactElement,
@@ -14,14 +16,28 @@ import { useTheme } from '../../theme/themes';
 
 const OverlayCountContext = createContext<((countChange: number) => void) | null>(null);
 
+/** The back gesture of iOS would remove the screen together with the input in its overlay. */
+function useBackGestureLock(isLocked: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (isLocked) {
+      navigation.setOptions({ gestureEnabled: false });
+      return () => navigation.setOptions({ gestureEnabled: true });
+    }
+  }, [isLocked, navigation]);
+}
+
 /** Renders the overlays of one screen above it and hides the screen from screen readers. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
+  const isNested = useContext(OverlayCountContext) !== null;
   const [overlayCount, setOverlayCount] = useState(0);
   const changeCount = useCallback(
     (countChange: number) => setOverlayCount(count => count + countChange),
     [],
   );
+  useBackGestureLock(overlayCount > 0 && !isNested);
+
   return (
     <OverlayCountContext value={changeCount}>
       <PortalProvider>

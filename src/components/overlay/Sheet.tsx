@@ -1,13 +1,16 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../theme/themes';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../Button';
+import { FieldScrollView } from '../layout/FieldScrollView';
+import { KeyboardFrame } from '../layout/KeyboardFrame';
 import { Overlay } from './Overlay';
 
 const SLIDE_DISTANCE = 48;
@@ -26,11 +29,12 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  useAnnouncement(title);
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardFrame
+      scope="screen"
       style={[
         tw.style('flex-1 items-center', hasTwoColumns ? 'justify-center' : 'justify-end'),
         { paddingTop: insets.top + 16 },
@@ -46,8 +50,9 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
         style={[
           tw.style(
             'w-full shrink bg-sheet',
-            hasTwoColumns ? 'mb-4 max-w-120 rounded-hero' : 'rounded-t-hero',
+            hasTwoColumns ? 'max-w-120 rounded-hero' : 'rounded-t-hero',
           ),
+          hasTwoColumns ? { marginBottom: insets.bottom + 16 } : { paddingBottom: insets.bottom },
           slideStyle,
         ]}>
         <View style={tw`flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3`}>
@@ -56,17 +61,11 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
           </AppText>
           <IconButton icon="xmark" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={tw`grow-0`}
-          contentContainerStyle={[
-            tw`gap-3 px-5`,
-            { paddingBottom: 20 + (hasTwoColumns ? 0 : insets.bottom) },
-          ]}>
+        <FieldScrollView style={tw`grow-0`} contentContainerStyle={tw`gap-3 px-5 pb-5`}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

@@ -50,6 +50,11 @@ export const common: typeof english = {
     title: 'Diese Ansicht lässt sich nicht anzeigen',
     message: 'Ihre Daten sind sicher, und eine laufende Aufzeichnung geht weiter.',
   },
+  appCrash: {
+    title: 'Rollmap konnte nicht geöffnet werden',
+    message:
+      'Prüfen Sie den freien Speicher des Geräts und versuchen Sie es erneut. Deinstallieren Sie die App nicht: Dabei geht verloren, was noch nicht synchronisiert ist.',
+  },
   missingRecord: {
     title: 'Dieser Eintrag existiert nicht mehr',
     message: 'Er wurde auf diesem oder einem anderen Gerät gelöscht.',

@@ -47,6 +47,11 @@ export const common = {
     title: 'This screen could not be shown',
     message: 'Your data is safe, and a running recording continues.',
   },
+  appCrash: {
+    title: 'Rollmap could not be opened',
+    message:
+      'Check that the device has free storage, then try again. Do not uninstall the app: that deletes work that has not been synced.',
+  },
   missingRecord: {
     title: 'This item no longer exists',
     message: 'It was deleted on this or another device.',

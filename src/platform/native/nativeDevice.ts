@@ -1,18 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { Device } from '../device';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
-  success: 'notificationSuccess',
   warning: 'notificationWarning',
 } as const;
 
 export const nativeDevice: Device = {
   getLocaleTag: () => new Intl.DateTimeFormat().resolvedOptions().locale,
   triggerHaptic: kind => trigger(HAPTIC_TYPES[kind]),
+  setSystemUiTheme: preference =>
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
   watchForeground(listener) {
     // iOS is `inactive` under a system prompt and between the other two states.
