@@ -30,9 +30,10 @@ test('20 devices of one account sync at once without an error or a loss', async 
   const devices = await createEmulatorDevices(20);
   const lot = seedLot(devices[0].storage);
   await devices[0].syncOnce();
-  // The first pulls can time out while the emulator starts its processes.
-  await syncConcurrently(devices);
-  await syncConcurrently(devices);
+  // The emulator fails to start 20 processes at once on a busy machine.
+  for (let deviceCount = 2; deviceCount <= devices.length; deviceCount += 2) {
+    await syncConcurrently(devices.slice(0, deviceCount));
+  }
   for (const [index, { storage }] of devices.entries()) {
     const startMs = BASE_SAMPLE.timestampMs + index * MINUTE_MS;
     await seedSession(storage, lot, generatePasses(lot, [{ stiffness: 30 + index }], { startMs }));

@@ -1,23 +1,22 @@
 import { createVerifiedUser } from '../../../dev/backend/emulatorAdmin';
-import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { createEmulatorBackend } from '../../../dev/backend/emulatorBackend';
+import { FakeDevice } from '../../../dev/fakes/FakeDevice';
 import { FakeNetwork } from '../../../dev/fakes/FakeNetwork';
+import { createFakeStoragePlatform } from '../../../dev/fixtures/storageFixtures';
 import { createFunctionsReportStore } from '../../../src/networking/reports/functionsReportStore';
 import { SyncDevice } from '../../support/SyncDevice';
-import { signInTestUser } from './testUsers';
 
-async function createEmulatorDevice(user) {
-  const { platform, backend } = await signInTestUser(user);
-  const network = new FakeNetwork(backend.apiClient);
+/** Its fake clock fires no poll, retry or timeout, so the load of the machine changes no result. */
+async function createEmulatorDevice({ id, email, password }) {
+  const platform = { ...createFakeStoragePlatform(), device: new FakeDevice() };
+  const { authClient, apiClient } = createEmulatorBackend({ platform });
+  await authClient.signIn({ email, password });
+  const network = new FakeNetwork(apiClient);
+  const reportStore = createFunctionsReportStore(network);
   return new SyncDevice({
-    // The fake clock never fires a poll or a retry, so a device syncs only when a test says so.
-    platform: { ...platform, clock: new FakeClock() },
-    backend: {
-      ...backend,
-      network,
-      apiClient: network,
-      reportStore: createFunctionsReportStore(network),
-    },
-    userId: user.id,
+    platform,
+    backend: { authClient, network, apiClient: network, reportStore },
+    userId: id,
   });
 }
 
