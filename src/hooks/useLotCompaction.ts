@@ -1,7 +1,8 @@
 import { useLayoutEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 import type { LotCompactionState, LotHandle } from '../storage/compaction/types';
 import { useAccountServices } from './useAccountServices';
+import { useForegroundStore } from './useForegroundStore';
 
 const UNOPENED_STORE = createStore<LotCompactionState>(() => ({
   status: 'loading',
@@ -24,5 +25,6 @@ export function useLotCompaction(lotId: string): LotCompactionResult {
     return () => openedHandle.closeLot();
   }, [compactionService, lotId]);
 
-  return { state: useStore(handle?.store ?? UNOPENED_STORE), retryLoad: () => handle?.retryLoad() };
+  const state = useForegroundStore(handle?.store ?? UNOPENED_STORE, lotState => lotState);
+  return { state, retryLoad: () => handle?.retryLoad() };
 }

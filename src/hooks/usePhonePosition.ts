@@ -20,6 +20,7 @@ export function usePhonePosition(): PhonePosition {
   const [permission, setPermission] = useState<PermissionState | null>(null);
   const [isServiceOff, setIsServiceOff] = useState(false);
   const [fix, setFix] = useState<PhoneFix | null>(null);
+  const [isForeground, setIsForeground] = useState(true);
   const accessState = isServiceOff ? 'servicesOff' : permission;
 
   useEffect(() => {
@@ -32,8 +33,11 @@ export function usePhonePosition(): PhonePosition {
     return device.watchForeground(checkPermission);
   }, [device, permissionClient]);
 
+  useEffect(() => device.watchForeground(setIsForeground), [device]);
+
   useEffect(() => {
-    if (permission !== 'granted') {
+    // On iOS, a watch keeps the app and the GPS running in the background.
+    if (permission !== 'granted' || !isForeground) {
       return;
     }
     let cancelExpiry: CancelTimer | undefined;
@@ -52,8 +56,9 @@ export function usePhonePosition(): PhonePosition {
     return () => {
       stopWatching();
       cancelExpiry?.();
+      setFix(null);
     };
-  }, [clock, locationClient, permission]);
+  }, [clock, isForeground, locationClient, permission]);
 
   async function requestAccess(): Promise<void> {
     if (accessState === 'denied') {

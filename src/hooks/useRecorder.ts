@@ -1,8 +1,7 @@
-import throttle from 'lodash.throttle';
-import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { ConnectionState, LiveState, Recorder, RecorderState } from '../recording/types';
 import { useAccountServices } from './useAccountServices';
+import { useForegroundStore } from './useForegroundStore';
 
 /** Faster updates are unreadable, and each one redraws a map that follows the roller. */
 const LIVE_REDRAW_INTERVAL_MS = 200;
@@ -21,17 +20,5 @@ export function useConnectionState<T>(selectValue: (state: ConnectionState) => T
 
 /** `selectValue` must return a primitive or a part of the state, never a new object. */
 export function useLiveState<T>(selectValue: (state: LiveState) => T): T {
-  const { liveStore } = useRecorder();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const notifyListener = throttle(listener, LIVE_REDRAW_INTERVAL_MS);
-      const unsubscribe = liveStore.subscribe(notifyListener);
-      return () => {
-        unsubscribe();
-        notifyListener.cancel();
-      };
-    },
-    [liveStore],
-  );
-  return useSyncExternalStore(subscribe, () => selectValue(liveStore.getState()));
+  return useForegroundStore(useRecorder().liveStore, selectValue, LIVE_REDRAW_INTERVAL_MS);
 }

@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
 import type { SyncStatus } from '../networking/sync/types';
 import { useAccountServices } from './useAccountServices';
+import { useForegroundStore } from './useForegroundStore';
 
 export function useSyncStatus<T>(selectValue: (status: SyncStatus) => T): T {
-  return useStore(useAccountServices().syncService.statusStore, selectValue);
+  return useForegroundStore(useAccountServices().syncService.statusStore, selectValue);
 }

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { MenuButton } from '../../components/overlay/MenuButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { LotStatusChip } from '../../components/StatusChip';
 import { calculateBoundaryArea } from '../../domain/geometry/validateBoundary';
+import { checkMethod } from '../../domain/verification/verifyLot';
 import { useAccountServices } from '../../hooks/useAccountServices';
+import { useForegroundStore } from '../../hooks/useForegroundStore';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatShare } from '../../report/figures/limitFormatting';
 import { useTheme } from '../../theme/themes';
+import { MAP_COLORS } from '../../theme/tokens';
 import { useLotMenuActions } from '../lotForm/useLotMenuActions';
 import type { LotItem } from './projectDetailModel';
 
@@ -20,7 +23,7 @@ export function LotRow({ item: { lot, status } }: { item: LotItem }): ReactEleme
   const navigation = useNavigation();
   const { storage, recording } = useAccountServices();
   const menuActions = useLotMenuActions(lot);
-  const lotCompliancePct = useStore(
+  const lotCompliancePct = useForegroundStore(
     storage.compactionService.progressStore,
     progress => progress[lot.id]?.lotCompliancePct ?? null,
   );
@@ -29,7 +32,8 @@ export function LotRow({ item: { lot, status } }: { item: LotItem }): ReactEleme
     lot.laneCount === null
       ? formatter.formatQuantity('area', areaM2)
       : t('common.laneCount', { count: lot.laneCount });
-  const percent = formatter.formatPercent(lotCompliancePct);
+  const percent = formatShare(lotCompliancePct, lot, formatter);
+  const isBelowRequirement = checkMethod(lot, { lotCompliancePct }) === false;
 
   function openLot(): void {
     if (recording.recorder.store.getState().recording?.lotId === lot.id) {
@@ -62,7 +66,10 @@ export function LotRow({ item: { lot, status } }: { item: LotItem }): ReactEleme
           </View>
           <View style={tw`min-w-14 items-end gap-1`}>
             <AppText variant="strong">{percent}</AppText>
-            <ProgressBar ratio={(lotCompliancePct ?? 0) / 100} />
+            <ProgressBar
+              ratio={(lotCompliancePct ?? 0) / 100}
+              fillColor={isBelowRequirement ? MAP_COLORS.below : undefined}
+            />
           </View>
         </AppPressable>
         <View style={tw`-mr-3`}>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
@@ -8,6 +7,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { ValueRow } from '../../components/ValueRow';
 import type { Project } from '../../domain/records';
 import { useAccountServices } from '../../hooks/useAccountServices';
+import { useForegroundStore } from '../../hooks/useForegroundStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../theme/themes';
 import type { LayerSection } from './projectDetailModel';
@@ -22,7 +22,7 @@ export function ProjectOverview({ project, sections }: ProjectOverviewProps): Re
   const { tw } = useTheme();
   const { progressStore } = useAccountServices().storage.compactionService;
   const lotItems = sections.flatMap(section => section.data);
-  const rolledAreaM2 = useStore(progressStore, progress =>
+  const rolledAreaM2 = useForegroundStore(progressStore, progress =>
     lotItems.reduce((sum, { lot }) => sum + (progress[lot.id]?.coveredAreaM2 ?? 0), 0),
   );
   const reportCount = lotItems.reduce((sum, item) => sum + item.reportCount, 0);
