@@ -6,6 +6,7 @@ import { createPhonePersistence } from '../src/networking/auth/phonePersistence'
 import { createNativeServices } from '../src/platform/native/nativeServices';
 import type { Services } from '../src/services';
 import { createEmulatorBackend } from './backend/emulatorBackend';
+import { attachSimulator } from './controls/attachSimulator';
 import { DevShell } from './controls/DevShell';
 import type { DevToggle } from './controls/devToggles';
 import { FakeBluetoothClient } from './fakes/FakeBluetoothClient';
@@ -40,4 +41,5 @@ function Root(): ReactElement {
   return <DevShell services={services} simulator={simulator} toggles={[offlineToggle]} />;
 }
 
+attachSimulator(services, simulator);
 AppRegistry.registerComponent(appName, () => Root);

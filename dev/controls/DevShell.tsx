@@ -1,10 +1,9 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useReducer, useState, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { App } from '../../App';
 import type { Services } from '../../src/services';
 import { DARK_THEME } from '../../src/theme/themes';
 import type { SiteSimulator } from '../simulator/SiteSimulator';
-import { attachSimulator } from './attachSimulator';
 import { listSimulatorToggles, type DevToggle } from './devToggles';
 
 const { tw } = DARK_THEME;
@@ -56,9 +55,8 @@ function DevControls({ simulator, toggles }: Omit<DevShellProps, 'services'>): R
   );
 }
 
-/** The app with the dev controls above it. The simulated rollers roll the open lot. */
+/** The app with the dev controls above it. */
 export function DevShell({ services, simulator, toggles }: DevShellProps): ReactElement {
-  useEffect(() => attachSimulator(services, simulator), [services, simulator]);
   return (
     <View style={tw`flex-1`}>
       <App services={services} />

@@ -4,7 +4,10 @@ import type { Services } from '../../src/services';
 import { getAppServices } from '../../src/store/appServices';
 import type { SiteSimulator } from '../simulator/SiteSimulator';
 
-/** The simulated machines roll the lot of the focused route, from its start at each recording. */
+/**
+ * The simulated machines roll the lot of the focused route, from its start at each recording.
+ * Call it before the first render: a later listener is lost when a sign-in replaces the navigator.
+ */
 export function attachSimulator(services: Services, simulator: SiteSimulator): Unsubscribe {
   let stopWatchingRecorder: Unsubscribe | undefined;
   return navigationRef.addListener('state', () => {

@@ -4,6 +4,7 @@ import type { PermissionName } from '../../src/platform/permissionClient';
 import { systemClock } from '../../src/platform/systemClock';
 import type { Services } from '../../src/services';
 import { createEmulatorBackend } from '../backend/emulatorBackend';
+import { attachSimulator } from '../controls/attachSimulator';
 import { DevShell } from '../controls/DevShell';
 import type { DevToggle } from '../controls/devToggles';
 import { createFakePlatform } from '../fakes/createFakePlatform';
@@ -38,6 +39,7 @@ const services: Services = {
 };
 
 const simulator = new SiteSimulator({ clock: systemClock, bluetoothClient, locationClient });
+attachSimulator(services, simulator);
 
 function createPermissionToggle(label: string, name: PermissionName): DevToggle {
   return {
