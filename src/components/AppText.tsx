@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '.
 /** iOS shrinks fitted text to 4 pt when a rounding error makes its frame lower than `lineHeight`. */
 const FITTED_TEXT_STYLE = Platform.select({ ios: { lineHeight: undefined } });
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   'aria-live'?: 'polite';

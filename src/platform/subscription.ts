@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<T> {
+interface Emitter<T> {
   addListener(listener: (event: T) => void): Unsubscribe;
   emitEvent(event: T): void;
 }

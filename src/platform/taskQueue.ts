@@ -1,4 +1,4 @@
-export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
+type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one at a time, in call order. A rejection does not affect the following tasks. */
 export function createTaskQueue(): EnqueueTask {

@@ -6,7 +6,7 @@ import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardFrame } from './KeyboardFrame';
 
-export const NARROW_CONTENT_WIDTH = 592;
+const NARROW_CONTENT_WIDTH = 592;
 
 /** Content that every screen shows below its header, such as the recording bar. */
 export const ScreenNoticeContext = createContext<ReactNode>(null);
@@ -28,7 +28,7 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
