@@ -1,5 +1,6 @@
 import { calculateDistance } from '../geometry/polygon';
 import type { Point } from '../geometry/types';
+import { getMinRunLengthM } from '../minRunLength';
 import { KMH_PER_METRE_PER_MS, MIN_MOVING_SPEED_KMH, type Sample } from '../sample';
 
 const MIN_STEP_LENGTH_M = 0.25;
@@ -36,6 +37,8 @@ interface TrackPoint {
 export interface TravelState {
   /** Sum of speed × interval. */
   odometerM: number;
+  /** `odometerM` at the latest stationary sample. */
+  stopOdometerM: number;
   previousSpeedKmh: number;
   stepStart: TrackPoint | null;
   /** The latest position, when it was too far from `stepStart`. */
@@ -49,6 +52,7 @@ export interface TravelState {
 export function createTravelState(): TravelState {
   return {
     odometerM: 0,
+    stopOdometerM: 0,
     previousSpeedKmh: 0,
     stepStart: null,
     outlier: null,
@@ -145,6 +149,9 @@ export function advanceTravel(
     (Math.max(speedKmh, state.previousSpeedKmh) * intervalMs) / KMH_PER_METRE_PER_MS;
   state.odometerM = odometerM;
   state.previousSpeedKmh = speedKmh;
+  if (isStationary) {
+    state.stopOdometerM = odometerM;
+  }
 
   if (stepStart !== null && isStationary) {
     trackStop(state, stepStart, { point, timestampMs, odometerM });
@@ -155,8 +162,9 @@ export function advanceTravel(
     return null;
   }
   state.stopPoint = null;
-  // Position noise alone must not complete a step.
-  return odometerM - stepStart.odometerM < MIN_STEP_LENGTH_M
+  // Neither position noise nor speed noise must complete a step.
+  return odometerM - stepStart.odometerM < MIN_STEP_LENGTH_M ||
+    odometerM - state.stopOdometerM < getMinRunLengthM(sample)
     ? null
     : completeStep(state, stepStart, { point, timestampMs, odometerM }, sample);
 }
