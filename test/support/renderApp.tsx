@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,16 +14,27 @@ const SAFE_AREA_METRICS = {
 const CONTROL_ROLE = /^(button|tab|radio|switch|link)$/;
 
 let renderedApp;
+let consoleMessages;
+let consoleSpies;
 
 beforeEach(() => {
   // Animations, toasts and list batching use the global timers; the app's logic uses its Clock.
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   setWindowSize(PHONE_SIZE);
+  // A test that expects console output replaces the implementation of the spy.
+  consoleMessages = [];
+  consoleSpies = ['error', 'warn'].map(level =>
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => consoleMessages.push(format(...args))),
+  );
 });
 
 afterEach(() => {
   renderedApp?.killProcess();
   jest.useRealTimers();
+  consoleSpies.forEach(spy => spy.mockRestore());
+  expect(consoleMessages).toEqual([]);
 });
 
 export function setWindowSize(size) {
@@ -37,11 +49,12 @@ function expectLabelledControls() {
       type === 'TextInput' || (type === 'View' && props.onClick && props.accessible);
     return isControl && !(props.accessibilityLabel ?? props['aria-label']);
   });
-  expect(
-    unlabelledControls.map(
+  if (unlabelledControls.length > 0) {
+    const descriptions = unlabelledControls.map(
       control => control.findAllByType('Text')[0]?.props.children ?? control.type,
-    ),
-  ).toEqual([]);
+    );
+    throw new Error(`found controls without an accessibility label: ${descriptions.join(', ')}`);
+  }
 }
 
 export async function advanceTime(durationMs) {
