@@ -1,21 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import type { CancelTimer } from '../platform/clock';
-import { createTimeSlicer, type YieldWhenDue } from '../platform/timeSlicer';
+import type { YieldWhenDue } from '../platform/timeSlicer';
+import { createAbortableSlicer } from '../report/longTask';
 import { useAppServices } from './useAppServices';
+
+export type ProgressListener = (progressRatio: number) => void;
+
+export interface LatestResult<T> {
+  /** Undefined until the first run has finished. */
+  result?: T;
+  /** The progress of the first run. */
+  progressRatio: number;
+}
 
 /**
  * Runs `task` whenever its identity changes, one run at a time and `cooldownMs` apart. Tasks that
- * are replaced in the meantime are skipped. Returns the latest result, or undefined at first.
+ * are replaced in the meantime are skipped, and unmounting aborts the run at its next yield.
  * A rejection goes to the nearest error boundary.
  */
 export function useLatestResult<T>(
-  task: (yieldWhenDue: YieldWhenDue) => Promise<T>,
+  task: (yieldWhenDue: YieldWhenDue, onProgress: ProgressListener) => Promise<T>,
   cooldownMs = 0,
-): T | undefined {
+): LatestResult<T> {
   const { clock } = useAppServices();
   const { showBoundary } = useErrorBoundary();
   const [result, setResult] = useState<T>();
+  const [progressPct, setProgressPct] = useState(0);
+  const hasResultRef = useRef(false);
   const [{ startedTask, isFinished }, setRun] = useState({ startedTask: task, isFinished: false });
 
   if (isFinished && startedTask !== task) {
@@ -23,22 +35,34 @@ export function useLatestResult<T>(
   }
 
   useEffect(() => {
-    let isMounted = true;
+    const controller = new AbortController();
+    const { signal } = controller;
     let cancelCooldown: CancelTimer | undefined;
-    startedTask(createTimeSlicer(clock)).then(value => {
-      if (isMounted) {
-        setResult(value);
-        cancelCooldown = clock.startTimeout(
-          () => setRun({ startedTask, isFinished: true }),
-          cooldownMs,
-        );
+
+    function updateProgress(progressRatio: number): void {
+      if (!hasResultRef.current) {
+        setProgressPct(Math.floor(progressRatio * 100));
       }
-    }, showBoundary);
+    }
+
+    function finishRun(value: T): void {
+      hasResultRef.current = true;
+      setResult(value);
+      cancelCooldown = clock.startTimeout(
+        () => setRun({ startedTask, isFinished: true }),
+        cooldownMs,
+      );
+    }
+
+    startedTask(createAbortableSlicer(clock, signal), updateProgress).then(
+      value => signal.aborted || finishRun(value),
+      error => signal.aborted || showBoundary(error),
+    );
     return () => {
-      isMounted = false;
+      controller.abort();
       cancelCooldown?.();
     };
   }, [startedTask, cooldownMs, clock, showBoundary]);
 
-  return result;
+  return { result, progressRatio: progressPct / 100 };
 }

@@ -6,7 +6,7 @@ import { advanceTime, applyChange, getControl, pressControl } from '../support/r
 const SLIDER_WIDTH = 200;
 
 async function dragSlider(ratio) {
-  fireEvent(screen.getByRole('slider'), 'layout', {
+  fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: SLIDER_WIDTH } },
   });
   await applyChange(() =>
@@ -50,12 +50,12 @@ test('a screen reader can adjust the slider', async () => {
   await openRecordedLot('Replay');
 
   await applyChange(() =>
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     }),
   );
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^9\ss$/ });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^9\ss$/ });
 });
 
 test('the playback stops at the end', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getSitePosition, LANE_LOT_OVERRIDES } from '../../dev/fixtures/recordFixtures';
 import { overrideRules, seedLinearSpotTests } from '../../dev/fixtures/resultFixtures';
-import { generatePasses } from '../../dev/fixtures/sessionFixtures';
+import {
+  BASE_SAMPLE,
+  generateLotPasses,
+  generatePasses,
+  seedSession,
+} from '../../dev/fixtures/sessionFixtures';
 import { layoutMap, tapMap } from '../support/mapActions';
 import { openRecordedLot } from '../support/recordedLot';
 import { applyChange, getRouteName, pressControl, typeText } from '../support/renderApp';
@@ -77,6 +82,38 @@ test('editing the reference value keeps the roller value of the pair', async () 
   await saveReferenceValue('64');
 
   expect(screen.getByText('64 MN/m² · 30.0 CMV')).toBeOnTheScreen();
+});
+
+describe('a spot test whose session is excluded', () => {
+  beforeEach(async () => {
+    let sessionId;
+    const { storage, lot } = await openRecordedLot('Verification', {
+      async seedRecords(context) {
+        const startMs = BASE_SAMPLE.timestampMs + 3_600_000;
+        const samples = generateLotPasses(context.lot, [{ stiffness: 80 }], { startMs });
+        sessionId = (await seedSession(context.storage, context.lot, samples)).id;
+      },
+    });
+    await pressControl('Calibration');
+    await pressControl('Add spot test');
+    await tapMap({ x: 200, y: 200 });
+    await saveReferenceValue('100');
+    const exclusion = { lotId: lot.id, sessionId, reason: 'Wrong layer' };
+    await applyChange(() => storage.repository.createRecord('sessionExclusions', exclusion));
+  });
+
+  test('is listed as not counted', () => {
+    expect(screen.getByText('100 MN/m² · Not counted')).toBeOnTheScreen();
+    expect(screen.getByText('0 of the 9 spot tests needed.')).toBeOnTheScreen();
+  });
+
+  test('takes the value of the remaining sessions when it is saved again', async () => {
+    await pressControl('Spot test 1');
+    await pressControl('Edit spot test');
+    await pressControl('Save');
+
+    expect(screen.getByText('100 MN/m² · 50.0 CMV')).toBeOnTheScreen();
+  });
 });
 
 test('a spot test is deleted after a confirmation', async () => {

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/dom';
 import type { Lot, Session } from '../../../src/domain/records';
 import type { AccountStorage } from '../../../src/storage/accountStorage';
 import {
@@ -12,6 +11,7 @@ import { generatePasses, seedSession, seedSessionRecord } from '../../fixtures/s
 import { seedSimulatedSession } from '../../simulator/seedSimulatedSession';
 import { getSoftSpotLocation } from '../../simulator/softSpot';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { tapMapCenter } from '../tapMapCenter';
 
 type LotRouteName =
   | 'LotResult'
@@ -26,6 +26,8 @@ type SeedData = (storage: AccountStorage, lot: Lot) => Promise<unknown>;
 interface LotScenarioOptions {
   lotOverrides?: Partial<Lot>;
   seedData?: SeedData;
+  /** Replaces file reads once the data is seeded. */
+  readBytes?: () => Promise<never>;
   /** The accessible names of the controls to press, in order. */
   controlNames?: (string | RegExp)[];
   revealedText?: string | RegExp;
@@ -72,6 +74,14 @@ async function seedMixedSessions(storage: AccountStorage, lot: Lot): Promise<voi
   });
 }
 
+async function seedOutdatedSpotTests(storage: AccountStorage, lot: Lot): Promise<void> {
+  const { id: sessionId } = await seedSimulatedSession(storage, lot);
+  await seedMeasuredSpotTests(storage, lot);
+  await seedSimulatedSession(storage, lot, { seed: 7 });
+  const reason = 'Recorded with a loose sensor';
+  storage.repository.createRecord('sessionExclusions', { lotId: lot.id, sessionId, reason });
+}
+
 async function seedTrainingRun(storage: AccountStorage, lot: Lot): Promise<void> {
   const session = await seedSimulatedSession(storage, lot);
   storage.repository.updateRecord('lots', lot.id, {
@@ -100,19 +110,9 @@ async function selectPhonePosition({
   await typeText('Plate load modulus', '112');
 }
 
-async function tapMapCenter({ advanceTime, revealText }: ScenarioContext): Promise<void> {
-  const map = screen.getByLabelText(/^Map of/);
-  const { x, y, width, height } = map.getBoundingClientRect();
-  const pointer = {
-    pointerId: 1,
-    pointerType: 'mouse',
-    clientX: x + width / 2,
-    clientY: y + height / 2,
-  };
-  fireEvent.pointerDown(map, { ...pointer, buttons: 1 });
-  fireEvent.pointerUp(map, pointer);
-  await advanceTime(0);
-  await revealText('First stiffness');
+async function openCellDetails(context: ScenarioContext): Promise<void> {
+  await tapMapCenter(context);
+  await context.revealText('First stiffness');
 }
 
 async function playReplay({ advanceTime, pressControl }: ScenarioContext): Promise<void> {
@@ -138,6 +138,9 @@ function createScenario(
       const { storage } = context.app;
       const lot = seedLot(storage, { ...YARD_LOT_OVERRIDES, ...lotOverrides });
       await seedData(storage, lot);
+      if (options.readBytes) {
+        context.app.services.fileSystem.readBytes = options.readBytes;
+      }
       await context.openRoute(routeName, { lotId: lot.id });
       for (const controlName of controlNames) {
         await context.pressControl(controlName);
@@ -169,7 +172,7 @@ export const resultScenarios: Scenario[] = [
   createScenario('lot-result-cell', 'LotResult', {
     lotOverrides: ASPHALT_LOT_OVERRIDES,
     controlNames: ['Map'],
-    finishState: tapMapCenter,
+    finishState: openCellDetails,
   }),
   createScenario('lot-result-evaluation', 'LotResult', { controlNames: ['Evaluation'] }),
   createScenario('lot-result-passes', 'LotResult', {
@@ -182,6 +185,11 @@ export const resultScenarios: Scenario[] = [
   }),
   createScenario('lot-result-menu', 'LotResult', { controlNames: ['More actions'] }),
   createScenario('lot-result-empty', 'LotResult', { seedData: () => Promise.resolve() }),
+  createScenario('lot-result-loading', 'LotResult', { readBytes: () => new Promise(() => {}) }),
+  createScenario('lot-result-read-error', 'LotResult', {
+    readBytes: () => Promise.reject(new Error('EIO: simulated read failure')),
+    revealedText: 'Try again',
+  }),
   createScenario('verification-checks', 'Verification', { seedData: seedCalibration }),
   createScenario('verification-weak-areas', 'Verification', { controlNames: ['Weak areas'] }),
   createScenario('verification-calibration', 'Verification', {
@@ -193,6 +201,10 @@ export const resultScenarios: Scenario[] = [
     seedData: seedCalibration,
     controlNames: ['Calibration'],
     revealedText: '9 spot tests',
+  }),
+  createScenario('verification-spot-tests-outdated', 'Verification', {
+    seedData: seedOutdatedSpotTests,
+    controlNames: ['Calibration'],
   }),
   createScenario('verification-calibration-empty', 'Verification', {
     controlNames: ['Calibration'],
@@ -213,6 +225,7 @@ export const resultScenarios: Scenario[] = [
     controlNames: [/^Playback speed/, 'Play'],
     finishState: playReplay,
   }),
+  createScenario('replay-loading', 'Replay', { readBytes: () => new Promise(() => {}) }),
   createScenario('replay-empty', 'Replay', {
     seedData: (storage, lot) => seedSession(storage, lot, []),
   }),

@@ -4,7 +4,12 @@ import type { Figure } from '../../report/figures/types';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
 
-export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
+interface FigureGridProps {
+  figures: Figure[];
+  valueVariant?: 'label' | 'heading';
+}
+
+export function FigureGrid({ figures, valueVariant = 'label' }: FigureGridProps): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-y-2`}>
@@ -17,7 +22,7 @@ export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
           <AppText variant="fieldLabel" color="muted">
             {label}
           </AppText>
-          <AppText variant="label">{value}</AppText>
+          <AppText variant={valueVariant}>{value}</AppText>
         </View>
       ))}
     </View>

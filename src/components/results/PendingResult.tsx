@@ -1,30 +1,28 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconPlate } from '../IconPlate';
 import { ProgressBar } from '../ProgressBar';
 
 interface PendingResultProps {
   label: string;
-  /** A spinner is shown when the progress is unknown. */
-  progressRatio?: number;
+  progressRatio: number;
 }
 
 /** Fills the content area while a result is calculated. */
 export function PendingResult({ label, progressRatio }: PendingResultProps): ReactElement {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   return (
-    <View style={tw`mx-4 mb-4 flex-1 items-center justify-center rounded-card bg-neutralTint`}>
+    <Card style={tw`mx-4 mb-4 flex-1 items-center justify-center`}>
       <View style={tw`w-60 items-center gap-3`}>
+        <IconPlate icon="hourglass-half" />
         <AppText variant="label" color="muted" style={tw`text-center`}>
           {label}
         </AppText>
-        {progressRatio === undefined ? (
-          <ActivityIndicator aria-hidden color={colors.muted} />
-        ) : (
-          <ProgressBar ratio={progressRatio} label={label} />
-        )}
+        <ProgressBar ratio={progressRatio} label={label} />
       </View>
-    </View>
+    </Card>
   );
 }

@@ -86,8 +86,9 @@ export async function compareTrainingRun(
   run: Pick<TrainingRun, 'softSpotLocations'>,
   measuredLot: MeasuredLot,
   yieldWhenDue: () => Promise<void>,
+  onProgress?: (progressRatio: number) => void,
 ): Promise<TrainingComparison> {
-  const weakAreas = await findWeakAreas(measuredLot, yieldWhenDue);
+  const weakAreas = await findWeakAreas(measuredLot, yieldWhenDue, onProgress);
   const marks: MarkComparison[] = [];
   for (const location of run.softSpotLocations) {
     marks.push(compareMark(location, measuredLot, weakAreas));

@@ -5,6 +5,7 @@ export const NO_LABEL = 0;
 
 /** A sparse map from cells to the label of their connected component. */
 export class CellLabels {
+  labelledCellCount = 0;
   private readonly labelsByTileKey = new Map<number, Uint32Array>();
 
   getLabel(column: number, row: number): number {
@@ -12,6 +13,7 @@ export class CellLabels {
     return tileLabels === undefined ? NO_LABEL : tileLabels[getCellIndex(column, row)];
   }
 
+  /** The cell must not have a label yet. */
   setLabel(column: number, row: number, label: number): void {
     const tileKey = getTileKey(column, row);
     let tileLabels = this.labelsByTileKey.get(tileKey);
@@ -20,5 +22,6 @@ export class CellLabels {
       this.labelsByTileKey.set(tileKey, tileLabels);
     }
     tileLabels[getCellIndex(column, row)] = label;
+    this.labelledCellCount += 1;
   }
 }

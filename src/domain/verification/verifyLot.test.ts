@@ -50,6 +50,16 @@ test.each([
   },
 );
 
+test('an outdated spot test does not count toward a usable calibration', async () => {
+  const results = await measureTestLot({
+    lotOverrides: overrideRules({ requiredReferenceValue: 90 }),
+    spotTestCount: 9,
+  });
+  results.spotTests[0].isOutdated = true;
+
+  expect(verifyLot(results).calibration.problem).toBe('tooFewSpotTests');
+});
+
 test.each([
   [[40, 42], 'increased'],
   [[40, 41.9], 'unchanged'],

@@ -3,7 +3,7 @@ import type { LayerKind, Lot, Verdict } from '../records';
 import type { LotSummary } from '../summary/types';
 import { removeRoundingError } from '../units';
 import { evaluateCalibration, type Calibration } from './calibration';
-import type { CalibrationPair } from './regression';
+import { listValidSpotTests, type EvaluatedSpotTest } from './spotTests';
 
 /** The class of the mean stiffness change over the last pass. */
 export type GainStatus = CellClass<'change'>;
@@ -12,7 +12,7 @@ export interface VerificationInput {
   lot: Lot;
   layerKind: LayerKind;
   summary: LotSummary;
-  spotTests: readonly CalibrationPair[];
+  spotTests: readonly EvaluatedSpotTest[];
 }
 
 export interface LotVerification {
@@ -25,7 +25,10 @@ export interface LotVerification {
 }
 
 /** Returns null on a lane lot without `laneLengthM`. */
-export function checkMethod(lot: Lot, { lotCompliancePct }: LotSummary): boolean | null {
+export function checkMethod(
+  lot: Lot,
+  { lotCompliancePct }: Pick<LotSummary, 'lotCompliancePct'>,
+): boolean | null {
   return lotCompliancePct === null
     ? null
     : removeRoundingError(lotCompliancePct) >= lot.requiredCompliancePct;
@@ -49,7 +52,9 @@ export function verifyLot({
 }: VerificationInput): LotVerification {
   const rules = lot.verificationRules;
   const isEarthwork = layerKind === 'earthwork';
-  const calibration = isEarthwork ? evaluateCalibration(spotTests, rules, summary) : null;
+  const calibration = isEarthwork
+    ? evaluateCalibration(listValidSpotTests(spotTests), rules, summary)
+    : null;
   const isMethodPassed = checkMethod(lot, summary);
   return {
     verdict: isMethodPassed === null ? null : decideVerdict(isMethodPassed, calibration),

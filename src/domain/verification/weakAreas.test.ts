@@ -88,6 +88,18 @@ test('the search yields within one large area', async () => {
   expect(yieldWhenDue.mock.calls.length).toBeGreaterThan(100);
 });
 
+test('the progress rises to 1 in small steps within one large area', async () => {
+  const ratios = [];
+  const measuredLot = await measureTestLot({ passes: [{ stiffness: 30 }] });
+
+  await findWeakAreas(measuredLot, jest.fn(), ratio => ratios.push(ratio));
+
+  expect(Math.max(...ratios.map((ratio, index) => ratio - (ratios[index - 1] ?? 0)))).toBeLessThan(
+    0.1,
+  );
+  expect(ratios.at(-1)).toBe(1);
+});
+
 test('a lot without a stiffness target has no result', async () => {
   const measuredLot = await measureTestLot({ lotOverrides: { targetStiffness: null } });
 

@@ -35,7 +35,7 @@ function insertBySeverity(ranking: WeakComponent[], component: WeakComponent): v
   ranking.splice(MAX_RANKED_AREA_COUNT);
 }
 
-/** The centroid of a concave component can lie outside it; its weakest cell then stands in. */
+/** The centroid of a concave component can lie outside it; the result is then its weakest cell. */
 function locateComponent(
   component: WeakComponent,
   labels: CellLabels,
@@ -47,41 +47,12 @@ function locateComponent(
   return getCellCenter(geometry, isInside ? { column, row } : component.weakestCell);
 }
 
-/** Resolves to null when the lot has no `targetStiffness` or no stiffness reading. */
-export async function findWeakAreas(
-  { lot, geometry, grid, summary }: MeasuredLot,
-  yieldWhenDue: () => Promise<void>,
-): Promise<WeakAreaResult | null> {
-  const { targetStiffness, verificationRules } = lot;
-  if (targetStiffness === null || summary.stiffness === null) {
-    return null;
-  }
-  const labels = new CellLabels();
-  const search = { grid, targetStiffness, labels, yieldWhenDue };
-  const ranking: WeakComponent[] = [];
-  let componentCount = 0;
-  let areaCount = 0;
-  let totalAreaM2 = 0;
-
-  for (const tile of grid.listTiles()) {
-    for (const cell of grid.listTileCells(tile)) {
-      if (
-        isWeakCell(cell, targetStiffness) &&
-        labels.getLabel(cell.column, cell.row) === NO_LABEL
-      ) {
-        componentCount += 1;
-        const component = await labelComponent(cell, componentCount, search);
-        if (removeRoundingError(component.areaM2) >= verificationRules.minWeakAreaM2) {
-          areaCount += 1;
-          totalAreaM2 += component.areaM2;
-          insertBySeverity(ranking, component);
-        }
-      }
-    }
-    await yieldWhenDue();
-  }
-
-  const rankedAreas = ranking.map((component, index) => {
+function createRankedAreas(
+  ranking: WeakComponent[],
+  labels: CellLabels,
+  geometry: LotGeometry,
+): WeakArea[] {
+  return ranking.map((component, index) => {
     const point = locateComponent(component, labels, geometry);
     return {
       number: index + 1,
@@ -92,5 +63,48 @@ export async function findWeakAreas(
       location: geometry.unprojectPoint(point),
     };
   });
+}
+
+/** Resolves to null when the lot has no `targetStiffness` or no stiffness reading. */
+export async function findWeakAreas(
+  { lot, geometry, grid, summary }: MeasuredLot,
+  yieldWhenDue: () => Promise<void>,
+  onProgress?: (progressRatio: number) => void,
+): Promise<WeakAreaResult | null> {
+  const { targetStiffness, verificationRules } = lot;
+  if (targetStiffness === null || summary.stiffness === null) {
+    return null;
+  }
+  const labels = new CellLabels();
+  const search = { grid, targetStiffness, labels, yieldWhenDue: reportProgress };
+  const ranking: WeakComponent[] = [];
+  let componentCount = 0;
+  let areaCount = 0;
+  let totalAreaM2 = 0;
+  let skippedCellCount = 0;
+
+  function reportProgress(): Promise<void> {
+    onProgress?.((skippedCellCount + labels.labelledCellCount) / summary.coveredCellCount);
+    return yieldWhenDue();
+  }
+
+  for (const tile of grid.listTiles()) {
+    for (const cell of grid.listTileCells(tile)) {
+      if (!isWeakCell(cell, targetStiffness)) {
+        skippedCellCount += 1;
+      } else if (labels.getLabel(cell.column, cell.row) === NO_LABEL) {
+        componentCount += 1;
+        const component = await labelComponent(cell, componentCount, search);
+        if (removeRoundingError(component.areaM2) >= verificationRules.minWeakAreaM2) {
+          areaCount += 1;
+          totalAreaM2 += component.areaM2;
+          insertBySeverity(ranking, component);
+        }
+      }
+    }
+    await reportProgress();
+  }
+
+  const rankedAreas = createRankedAreas(ranking, labels, geometry);
   return { rankedAreas, areaCount, totalAreaM2, labels };
 }

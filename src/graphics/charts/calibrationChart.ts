@@ -4,6 +4,7 @@ import {
   type CalibrationPair,
   type RegressionLine,
 } from '../../domain/verification/regression';
+import { listValidSpotTests } from '../../domain/verification/spotTests';
 import { verifyLot } from '../../domain/verification/verifyLot';
 import { createCalibrationFigures } from '../../report/figures/calibrationFigures';
 import type { LotResults } from '../../report/figures/types';
@@ -75,7 +76,7 @@ function createSpotTestLayer(
 
 /** The spot tests with their regression line. Returns null on asphalt and without spot tests. */
 export function layoutCalibrationChart(results: LotResults, context: ChartContext): Chart | null {
-  const { spotTests } = results;
+  const spotTests = listValidSpotTests(results.spotTests);
   const { calibration } = verifyLot(results);
   if (calibration === null || spotTests.length === 0) {
     return null;

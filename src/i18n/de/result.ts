@@ -4,6 +4,7 @@ export const result: typeof english = {
   createReport: 'Bericht erstellen',
   record: 'Walzen',
   recordAgain: 'Weiter walzen',
+  enterLaneLength: 'Spurlänge eingeben',
   downloading: 'Messwerte eines anderen Geräts fehlen noch. Dieses Ergebnis ist unvollständig.',
   empty: {
     title: 'Noch nichts aufgezeichnet',
@@ -47,6 +48,8 @@ export const result: typeof english = {
     unknownAccuracy:
       'Die Übergänge sind Richtwerte: Der Empfänger hat keine Lagegenauigkeit gemeldet.',
     wideLanes: 'Die Spuren sind breiter als die Bandage. Nur deren Breite zählt als gewalzt.',
+    outdatedSpotTests:
+      'Mindestens eine Einzelprüfung zählt nicht, weil sich die Messfahrten zu ihrem Walzenwert geändert haben.',
     stiffnessExcluded: 'Die Steifigkeit wurde von der Bewertung ausgenommen.',
     temperatureExcluded: 'Die Temperatur wurde von der Bewertung ausgenommen.',
     sessionExcluded: 'Mindestens eine Messfahrt ist von diesen Werten ausgeschlossen.',

@@ -70,6 +70,9 @@ export const verification: typeof english = {
     count_one: '{{count}} Einzelprüfung',
     count_other: '{{count}} Einzelprüfungen',
     rollerValue: 'Walzenwert',
+    outdated: 'Zählt nicht',
+    outdatedHint:
+      'Bearbeiten und speichern Sie eine Prüfung, damit sie mit dem aktuellen Walzenwert wieder zählt.',
     name: 'Einzelprüfung {{number}}',
     add: 'Neue Einzelprüfung',
     edit: 'Einzelprüfung bearbeiten',

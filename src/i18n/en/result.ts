@@ -2,6 +2,7 @@ export const result = {
   createReport: 'Create report',
   record: 'Record',
   recordAgain: 'Record again',
+  enterLaneLength: 'Enter lane length',
   downloading: 'Measurements from another device have not arrived yet. This result is incomplete.',
   empty: {
     title: 'Nothing recorded yet',
@@ -40,6 +41,8 @@ export const result = {
     indicativePasses: 'Pass counts are indicative: the median position accuracy was {{accuracy}}.',
     unknownAccuracy: 'Pass counts are indicative: the receiver reported no position accuracy.',
     wideLanes: 'The lanes are wider than the drum. Only the drum’s width counts as rolled.',
+    outdatedSpotTests:
+      'At least one spot test is not counted, because the sessions behind its roller value have changed.',
     stiffnessExcluded: 'Stiffness was left out of the verdict.',
     temperatureExcluded: 'Temperature was left out of the verdict.',
     sessionExcluded: 'At least one session is excluded from these figures.',

@@ -59,6 +59,9 @@ export const verification = {
     count_one: '{{count}} spot test',
     count_other: '{{count}} spot tests',
     rollerValue: 'Roller value',
+    outdated: 'Not counted',
+    outdatedHint:
+      'To count a test again, edit and save it. It then takes the current roller value.',
     name: 'Spot test {{number}}',
     add: 'Add spot test',
     edit: 'Edit spot test',

@@ -1,10 +1,11 @@
-import type { Lot, ReferenceKind, SpotTest } from '../../domain/records';
+import type { Lot, ReferenceKind } from '../../domain/records';
 import {
   roundRollerTarget,
   type Calibration,
   type UsableCalibration,
 } from '../../domain/verification/calibration';
 import type { RegressionLine } from '../../domain/verification/regression';
+import { listValidSpotTests, type EvaluatedSpotTest } from '../../domain/verification/spotTests';
 import { verifyLot } from '../../domain/verification/verifyLot';
 import { appendUnit, roundDecimals, type Formatter } from '../../i18n/formatter';
 import type { Localization } from '../../i18n/localization';
@@ -25,7 +26,7 @@ export const REFERENCE_UNITS: Record<ReferenceKind, string> = {
 };
 
 export interface SpotTestRow {
-  spotTest: SpotTest;
+  spotTest: EvaluatedSpotTest;
   number: number;
   location: string;
   referenceValue: string;
@@ -90,7 +91,7 @@ export function describeCalibration(
     return t(`verification.calibration.${outcome}`, formatComparison(calibration, lot, formatter));
   }
   return t(`verification.calibration.problem.${calibration.problem}`, {
-    testCount: spotTests.length,
+    testCount: listValidSpotTests(spotTests).length,
     minTestCount: lot.verificationRules.minSpotTestCount,
     correlation: formatCorrelation(calibration.line, lot, formatter),
     minCorrelation: formatLimit(lot.verificationRules.minCorrelationCoefficient, formatter),
@@ -143,13 +144,15 @@ export function createSpotTestRows(
   { lot, spotTests }: Pick<LotResults, 'lot' | 'spotTests'>,
   localization: Localization,
 ): SpotTestRow[] {
-  const { formatter } = localization;
+  const { t, formatter } = localization;
   return sortByTimestamp(spotTests, 'createdAt').map((spotTest, index) => ({
     spotTest,
     number: index + 1,
     location: formatLocation(spotTest.location, localization),
     referenceValue: formatter.formatSetting(spotTest.referenceValue),
-    rollerValue: formatStiffnessValue(spotTest.rollerValue, lot, formatter),
+    rollerValue: spotTest.isOutdated
+      ? t('verification.spotTests.outdated')
+      : formatStiffnessValue(spotTest.rollerValue, lot, formatter),
   }));
 }
 

@@ -11,10 +11,18 @@ export interface Evaluation {
   passTable: FigureTable;
 }
 
-function getPassChangePct(passes: PassEvaluation[], index: number): number | null {
-  return index === 0
-    ? null
-    : (passes[index].meanStiffness / passes[index - 1].meanStiffness - 1) * 100;
+/** Two means are comparable when the smaller of their areas is at least this share of the larger. */
+const MIN_COMPARABLE_AREA_RATIO = 0.8;
+
+/** A pass over a soft spot alone has a low mean, which must not print as a fall in stiffness. */
+function getPassChangePct(pass: PassEvaluation, previousPass?: PassEvaluation): number | null {
+  if (previousPass === undefined) {
+    return null;
+  }
+  const areasM2 = [pass.areaM2, previousPass.areaM2];
+  return Math.min(...areasM2) >= MIN_COMPARABLE_AREA_RATIO * Math.max(...areasM2)
+    ? (pass.meanStiffness / previousPass.meanStiffness - 1) * 100
+    : null;
 }
 
 /** A pass that reached only a few cells must not print as an area of 0. */
@@ -36,7 +44,7 @@ function createPassTable(
     rows: summary.passEvaluations.map((pass, index, passes) => [
       formatter.formatNumber(pass.passNumber),
       formatStiffnessValue(pass.meanStiffness, lot, formatter),
-      formatChange(getPassChangePct(passes, index), lot, formatter),
+      formatChange(getPassChangePct(pass, passes[index - 1]), lot, formatter),
       formatPassArea(pass, formatter),
     ]),
   };

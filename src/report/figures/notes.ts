@@ -59,6 +59,10 @@ const NOTE_RULES = {
         session => session.machineSettings.drumWidthM < (results.lot.laneWidthM ?? 0),
       ),
   },
+  outdatedSpotTests: {
+    tone: 'warning',
+    isApplicable: ({ spotTests }) => spotTests.some(spotTest => spotTest.isOutdated),
+  },
   stiffnessExcluded: {
     tone: 'info',
     isApplicable: ({ lot }) => lot.targetStiffness === null,

@@ -11,8 +11,12 @@ const COLUMN_KEYS = ['min', 'mean', 'max'] as const;
 
 type FormatValue = (value: number | null) => string;
 
-function createRow(label: string, statistics: Statistics | null, format: FormatValue): string[] {
-  return [label, ...COLUMN_KEYS.map(key => format(statistics?.[key] ?? null))];
+function createRow(
+  label: string,
+  statistics: Statistics | null,
+  formatValue: FormatValue,
+): string[] {
+  return [label, ...COLUMN_KEYS.map(key => formatValue(statistics?.[key] ?? null))];
 }
 
 export function createStatisticsTable(
@@ -22,10 +26,10 @@ export function createStatisticsTable(
   function createQuantityRow(
     quantity: 'temperature' | 'speed' | 'frequency' | 'amplitude',
     statistics: Statistics | null,
-    format: FormatValue = value => formatter.formatValue(quantity, value),
+    formatValue: FormatValue = value => formatter.formatValue(quantity, value),
   ): string[] {
     const label = `${t(`common.parameter.${quantity}`)}, ${formatter.getUnit(quantity).symbol}`;
-    return createRow(label, statistics, format);
+    return createRow(label, statistics, formatValue);
   }
 
   function formatPassCount(passCount: number | null): string {

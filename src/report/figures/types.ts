@@ -1,4 +1,4 @@
-import type { Session, SessionExclusion, SpotTest } from '../../domain/records';
+import type { Session, SessionExclusion } from '../../domain/records';
 import type { VerificationInput } from '../../domain/verification/verifyLot';
 
 /** The input of every figure. The screens and the PDF print the same figures. */
@@ -6,7 +6,6 @@ export interface LotResults extends VerificationInput {
   /** Includes the excluded sessions. */
   sessions: readonly Session[];
   exclusions: readonly SessionExclusion[];
-  spotTests: readonly SpotTest[];
 }
 
 export interface Figure {

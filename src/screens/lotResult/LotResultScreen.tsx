@@ -10,6 +10,7 @@ import { useRecorderState } from '../../hooks/useRecorder';
 import { useChildRecords, useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../routes/types';
 import { useLotMenuActions } from '../lotForm/useLotMenuActions';
+import { ResultActions, useHasHeaderActions } from './ResultActions';
 import { ResultTabs, type ResultTab } from './ResultTabs';
 import { useLotLinks } from './useLotLinks';
 
@@ -24,6 +25,7 @@ export function LotResultScreen({ navigation, route }: RouteProps<'LotResult'>):
   const isRecordedHere = useRecorderState(state => state.recording?.lotId === lotId);
   const isMonitoring = status === 'recording' && !isRecordedHere;
   const [tab, setTab] = useState<ResultTab>(isMonitoring ? 'map' : 'summary');
+  const hasHeaderActions = useHasHeaderActions();
   const isPlanned = status === 'planned';
 
   return (
@@ -33,6 +35,7 @@ export function LotResultScreen({ navigation, route }: RouteProps<'LotResult'>):
       headerActions={
         <>
           <LotStatusChip status={status} />
+          {hasHeaderActions && !isPlanned && <ResultActions lotId={lotId} />}
           <MenuButton
             title={lot.name}
             actions={isPlanned ? lotActions : [...links, ...lotActions]}

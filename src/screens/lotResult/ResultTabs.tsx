@@ -10,7 +10,7 @@ import { useLotResults } from '../../hooks/useLotResults';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { useLayout } from '../../theme/useLayout';
 import { EvaluationTab } from './EvaluationTab';
-import { ResultActions } from './ResultActions';
+import { ResultActions, useHasHeaderActions } from './ResultActions';
 import { SummaryTab } from './SummaryTab';
 
 const TAB_ICONS = { map: 'map', summary: 'list-check', evaluation: 'chart-line' } as const;
@@ -27,6 +27,7 @@ export function ResultTabs({ compaction, tab, onTabChange }: ResultTabsProps): R
   const { t } = useLocalization();
   const { fontScale } = useLayout();
   const isMapBeside = useIsMapBeside();
+  const hasHeaderActions = useHasHeaderActions();
   const results = useLotResults(compaction);
   const [view, setView] = useState<MapView>('targets');
   const { lot, layerKind } = results;
@@ -63,7 +64,7 @@ export function ResultTabs({ compaction, tab, onTabChange }: ResultTabsProps): R
         />
       }
       tabs={tabs.length > 1 && <Tabs choices={choices} value={visibleTab} onChange={onTabChange} />}
-      footer={<ResultActions lotId={lot.id} />}>
+      footer={!hasHeaderActions && <ResultActions lotId={lot.id} />}>
       {visibleTab === 'summary' && <SummaryTab compaction={compaction} results={results} />}
       {visibleTab === 'evaluation' && (
         <EvaluationTab results={results} onShowChangeMap={showChangeMap} />

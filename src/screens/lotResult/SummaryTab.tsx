@@ -13,6 +13,7 @@ import { getVerdictIcon } from '../../components/results/getVerdictIcon';
 import { TrainingCard } from '../../components/results/TrainingCard';
 import { StatusChip } from '../../components/StatusChip';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import type { Lot } from '../../domain/records';
 import { calculateHistogram } from '../../domain/verification/histogram';
 import { layoutHistogramChart } from '../../graphics/charts/histogramChart';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -63,6 +64,21 @@ function TrainingRunBanner({ lotId }: { lotId: string }): ReactElement | null {
   ) : null;
 }
 
+function LaneLengthBanner({ lot }: { lot: Lot }): ReactElement | null {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  return lot.mode === 'lane' && lot.laneLengthM === null ? (
+    <Banner
+      tone="info"
+      message={t('lotForm.laneLengthHint')}
+      action={{
+        label: t('result.enterLaneLength'),
+        onPress: () => navigation.navigate('LotForm', { layerId: lot.layerId, lotId: lot.id }),
+      }}
+    />
+  ) : null;
+}
+
 function renderNotes(notes: Note[], tone: Note['tone']): ReactElement[] {
   return notes
     .filter(note => note.tone === tone)
@@ -75,12 +91,13 @@ export function SummaryTab({ compaction, results }: SummaryTabProps): ReactEleme
   const { lot } = results;
   const refreshControl = useSyncRefreshControl();
   const links = useLotLinks(lot.id);
-  const histogram = useCellScan(compaction, calculateHistogram) ?? null;
+  const histogram = useCellScan(compaction, calculateHistogram).result ?? null;
   const notes = createNotes(results, localization);
   return (
     <ScrollContent refreshControl={refreshControl}>
       <DownloadBanner lotId={lot.id} />
       <SummaryHero results={results} />
+      <LaneLengthBanner lot={lot} />
       <TrainingRunBanner lotId={lot.id} />
       {renderNotes(notes, 'warning')}
       <TargetCard results={results} />

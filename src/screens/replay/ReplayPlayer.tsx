@@ -37,7 +37,7 @@ export function ReplayPlayer({ lotId, replay }: ReplayPlayerProps): ReactElement
   const [view, setView] = useState<MapView>('targets');
   const playback = usePlayback(replay.durationS);
   const { elapsedS, isPlaying } = playback;
-  const frame = useLatestResult(
+  const { result: frame } = useLatestResult(
     useCallback(
       async () => ({ ...(await replay.seekTime(elapsedS)), elapsedS }),
       [replay, elapsedS],

@@ -1,22 +1,23 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Screen, ScrollContent } from '../../components/layout/Screen';
 import { PendingResult } from '../../components/results/PendingResult';
 import { SampleReadBoundary } from '../../components/results/SampleReadBoundary';
 import { StateCard } from '../../components/StateCard';
 import { useAccountServices } from '../../hooks/useAccountServices';
-import { useLatestResult } from '../../hooks/useLatestResult';
+import { useLatestResult, type ProgressListener } from '../../hooks/useLatestResult';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRecord } from '../../hooks/useRecords';
+import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { RouteProps } from '../../routes/types';
 import { ReplayPlayer } from './ReplayPlayer';
 
 function ReplayLoader({ lotId }: { lotId: string }): ReactElement {
   const { t } = useLocalization();
   const { compactionService } = useAccountServices().storage;
-  const [progressRatio, setProgressRatio] = useState(0);
-  const replay = useLatestResult(
+  const { result: replay, progressRatio } = useLatestResult(
     useCallback(
-      () => compactionService.openReplay(lotId, setProgressRatio),
+      (_yieldWhenDue: YieldWhenDue, onProgress: ProgressListener) =>
+        compactionService.openReplay(lotId, onProgress),
       [compactionService, lotId],
     ),
   );

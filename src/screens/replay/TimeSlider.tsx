@@ -37,7 +37,8 @@ export function TimeSlider({ playback }: { playback: Playback }): ReactElement {
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" sets no trait, and VoiceOver cannot move the slider.
+        accessibilityRole="adjustable"
         aria-label={t('training.replay.time')}
         aria-valuetext={formatter.formatDuration(elapsedS)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,27 +1,27 @@
-import type { ReactElement } from 'react';
-import { useField } from 'react-final-form';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useField, useForm } from 'react-final-form';
 import { Banner } from '../../components/Banner';
 import { NumberField } from '../../components/forms/NumberField';
 import { ScrollContent } from '../../components/layout/Screen';
 import { LotMap } from '../../components/map/LotMap';
 import { PositionButton } from '../../components/PositionButton';
+import { DownloadBanner } from '../../components/results/DownloadBanner';
 import { MapSplit } from '../../components/results/MapSplit';
 import { listSpotTestMarkers } from '../../components/results/resultMarkers';
-import { findCellAt } from '../../domain/grid/cellLookup';
 import type { Lot, LotLocation } from '../../domain/records';
+import { readRollerValue, type RollerReading } from '../../domain/verification/spotTests';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useLotResults } from '../../hooks/useLotResults';
 import { usePhonePosition } from '../../hooks/usePhonePosition';
-import { useChildRecords } from '../../hooks/useRecords';
 import { createSpotTestRows, REFERENCE_UNITS } from '../../report/figures/calibrationFigures';
 import { formatLocation } from '../../report/figures/formatLocation';
 import { formatStiffness } from '../../report/figures/limitFormatting';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { useTheme } from '../../theme/themes';
 
-export interface SpotTestDraft {
+/** The reading is taken when the location is set, so that later passes do not change the pair. */
+export interface SpotTestDraft extends RollerReading {
   location: LotLocation | null;
-  /** Taken when the location is set, so that later passes do not change the pair. */
-  rollerValue: number | null;
   referenceValue: number | null;
 }
 
@@ -82,20 +82,31 @@ export function SpotTestFields({
   const localization = useLocalization();
   const { tw } = useTheme();
   const locationField = useField('location');
-  const rollerValueField = useField('rollerValue');
+  const form = useForm<SpotTestDraft>();
   const { lot, geometry } = compaction;
   const { referenceKind } = lot.verificationRules;
-  const spotTests = useChildRecords('spotTests', lot.id);
+  const { spotTests } = useLotResults(compaction);
+  const isOutdated = spotTests.some(spotTest => spotTest.id === spotTestId && spotTest.isOutdated);
   const markers = listSpotTestMarkers(
     createSpotTestRows({ lot, spotTests }, localization),
     geometry,
   );
 
   function setLocation(location: LotLocation): void {
-    const cell = findCellAt(compaction, geometry.projectLocation(location));
-    rollerValueField.input.onChange(cell?.lastStiffness ?? null);
-    locationField.input.onChange(location);
+    const { rollerValue, sessionIds } = readRollerValue(compaction, location);
+    form.batch(() => {
+      form.change('location', location);
+      form.change('rollerValue', rollerValue);
+      form.change('sessionIds', sessionIds);
+    });
   }
+
+  const refreshReading = useEffectEvent(() => draft.location && setLocation(draft.location));
+  useEffect(() => {
+    if (isOutdated) {
+      refreshReading();
+    }
+  }, [isOutdated]);
 
   return (
     <MapSplit
@@ -110,6 +121,7 @@ export function SpotTestFields({
         />
       }>
       <ScrollContent contentContainerStyle={tw`gap-2 pb-0`}>
+        <DownloadBanner lotId={lot.id} />
         <LocationBanner
           lot={lot}
           draft={draft}

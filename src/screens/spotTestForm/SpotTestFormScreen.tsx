@@ -11,7 +11,12 @@ import type { RouteProps } from '../../routes/types';
 import { generateId } from '../../storage/generateId';
 import { SpotTestFields, type SpotTestDraft } from './SpotTestFields';
 
-const EMPTY_DRAFT: SpotTestDraft = { location: null, rollerValue: null, referenceValue: null };
+const EMPTY_DRAFT: SpotTestDraft = {
+  location: null,
+  rollerValue: null,
+  sessionIds: [],
+  referenceValue: null,
+};
 
 export function SpotTestFormScreen({ route }: RouteProps<'SpotTestForm'>): ReactElement {
   const { lotId, spotTestId } = route.params;
@@ -19,7 +24,7 @@ export function SpotTestFormScreen({ route }: RouteProps<'SpotTestForm'>): React
   const repository = useRepository();
   const lot = useRecord('lots', lotId);
   const [recordId] = useState(() => spotTestId ?? generateId());
-  const { location, rollerValue, referenceValue } =
+  const { location, sessionIds, rollerValue, referenceValue } =
     repository.getRecord('spotTests', recordId) ?? EMPTY_DRAFT;
 
   function validateDraft(draft: SpotTestDraft): FormErrors {
@@ -40,7 +45,7 @@ export function SpotTestFormScreen({ route }: RouteProps<'SpotTestForm'>): React
     <FormScreen
       title={t(spotTestId ? 'verification.spotTests.edit' : 'verification.spotTests.add')}
       subtitle={lot.name}
-      initialValues={{ location, rollerValue, referenceValue }}
+      initialValues={{ location, sessionIds, rollerValue, referenceValue }}
       validate={validateDraft}
       onSubmit={saveDraft}>
       {draft => (

@@ -28,6 +28,7 @@ export function EstimateCard({ rows }: { rows: EstimateRow[] }): ReactElement {
             )}
           </View>
           <FigureGrid
+            valueVariant="heading"
             figures={[
               { label: t('training.driver'), value: estimated },
               { label: t('training.measured'), value: measured },

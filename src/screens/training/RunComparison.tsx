@@ -10,13 +10,16 @@ import { TrainingCard } from '../../components/results/TrainingCard';
 import type { Lot } from '../../domain/records';
 import { compareTrainingRun } from '../../domain/training/compareTrainingRun';
 import { useAccountServices } from '../../hooks/useAccountServices';
-import { useLatestResult } from '../../hooks/useLatestResult';
+import { useLatestResult, type ProgressListener } from '../../hooks/useLatestResult';
 import { useLocalization } from '../../hooks/useLocalization';
 import { CELL_SCAN_COOLDOWN_MS } from '../../hooks/useLotResults';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import { EstimateCard } from './EstimateCard';
 import { MarkCard } from './MarkCard';
 import { createEstimateRows, createMarkRows, type MeasuredRun } from './trainingModel';
+
+/** The approximate share of the time that reading the samples takes. */
+const REPLAY_PROGRESS_RATIO = 0.8;
 
 interface RunComparisonProps {
   lot: Lot;
@@ -32,17 +35,29 @@ export function RunComparison({ lot, run, runSelector }: RunComparisonProps): Re
 
   // The driver judged the lot at the end of this run, so later sessions must not count.
   const compareRun = useCallback(
-    async (yieldWhenDue: YieldWhenDue) => {
-      const replay = await compactionService.openReplay(lot.id);
+    async (yieldWhenDue: YieldWhenDue, onProgress: ProgressListener) => {
+      const replay = await compactionService.openReplay(lot.id, ratio =>
+        onProgress(REPLAY_PROGRESS_RATIO * ratio),
+      );
       const { compaction } = await replay.seekTime(replay.getElapsedS(lastSampleMs));
-      const comparison = await compareTrainingRun({ softSpotLocations }, compaction, yieldWhenDue);
+      const comparison = await compareTrainingRun(
+        { softSpotLocations },
+        compaction,
+        yieldWhenDue,
+        ratio => onProgress(REPLAY_PROGRESS_RATIO + (1 - REPLAY_PROGRESS_RATIO) * ratio),
+      );
       return { compaction, comparison };
     },
     [compactionService, lot, lastSampleMs, softSpotLocations],
   );
-  const result = useLatestResult(compareRun, CELL_SCAN_COOLDOWN_MS);
+  const { result, progressRatio } = useLatestResult(compareRun, CELL_SCAN_COOLDOWN_MS);
   if (result === undefined) {
-    return <PendingResult label={localization.t('verification.analysing')} />;
+    return (
+      <PendingResult
+        label={localization.t('verification.analysing')}
+        progressRatio={progressRatio}
+      />
+    );
   }
 
   const { compaction, comparison } = result;

@@ -41,6 +41,7 @@ export function CalibrationTab({ results }: { results: LotResults }): ReactEleme
   const { lot } = results;
   const { referenceKind, requiredReferenceValue } = lot.verificationRules;
   const { figures, spotTestRows } = createCalibrationFigures(results, localization);
+  const hasOutdatedTests = results.spotTests.some(spotTest => spotTest.isOutdated);
   const requirement =
     requiredReferenceValue === null
       ? t('verification.calibration.enterRequiredValue')
@@ -52,6 +53,7 @@ export function CalibrationTab({ results }: { results: LotResults }): ReactEleme
       <Banner
         tone={getCalibrationTone(calibration)}
         message={describeCalibration(calibration, results, localization)}
+        detail={hasOutdatedTests ? t('result.notes.outdatedSpotTests') : undefined}
       />
       <Card style={tw`py-2`}>
         <ListRow

@@ -13,7 +13,10 @@ import { formatStiffness } from '../../report/figures/limitFormatting';
 function SpotTestItem({ lot, row }: { lot: Lot; row: SpotTestRow }): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useNavigation();
-  const { id, referenceValue, rollerValue } = row.spotTest;
+  const { id, referenceValue, rollerValue, isOutdated } = row.spotTest;
+  const rollerText = isOutdated
+    ? t('verification.spotTests.outdated')
+    : formatStiffness(rollerValue, lot, formatter);
   const name = t('verification.spotTests.name', { number: row.number });
   const editAction: MenuAction = {
     label: t('verification.spotTests.edit'),
@@ -31,7 +34,7 @@ function SpotTestItem({ lot, row }: { lot: Lot; row: SpotTestRow }): ReactElemen
   return (
     <MarkerRow
       marker={{ label: String(row.number), shape: 'square' }}
-      title={`${formatReferenceValue(referenceValue, lot, formatter)} · ${formatStiffness(rollerValue, lot, formatter)}`}
+      title={`${formatReferenceValue(referenceValue, lot, formatter)} · ${rollerText}`}
       subtitle={row.location}
       trailing={<MenuButton title={name} label={name} actions={[editAction, deleteAction]} />}
     />
@@ -51,7 +54,14 @@ export function SpotTestList({ lot, rows }: { lot: Lot; rows: SpotTestRow[] }): 
   }
   return (
     <Card>
-      <CardHeading title={t('verification.spotTests.count', { count: rows.length })} />
+      <CardHeading
+        title={t('verification.spotTests.count', { count: rows.length })}
+        subtitle={
+          rows.some(row => row.spotTest.isOutdated)
+            ? t('verification.spotTests.outdatedHint')
+            : undefined
+        }
+      />
       {rows.map(row => (
         <SpotTestItem key={row.spotTest.id} lot={lot} row={row} />
       ))}

@@ -42,9 +42,9 @@ export function VerificationTabs({
   const navigation = useNavigation();
   const mapRef = useRef<MapHandle>(null);
   const results = useLotResults(compaction);
-  const weakAreas = useCellScan(compaction, findWeakAreas);
+  const { result: weakAreas, progressRatio } = useCellScan(compaction, findWeakAreas);
   if (weakAreas === undefined) {
-    return <PendingResult label={t('verification.analysing')} />;
+    return <PendingResult label={t('verification.analysing')} progressRatio={progressRatio} />;
   }
 
   const { lot, layerKind } = results;
