@@ -15,6 +15,20 @@ interface RecordEditor<C extends CollectionName> {
   saveFields(draft: Draft<RecordFields<C>>): void;
 }
 
+/** Fields that are valid or meaningful only together. Two edits of a group must never be mixed. */
+const FIELD_GROUPS: { [C in CollectionName]?: (keyof RecordFields<C> & string)[][] } = {
+  lots: [
+    ['mode', 'boundary', 'laneCount', 'laneWidthM', 'laneLengthM'],
+    ['layerId', 'machineType', 'targetTempMin', 'targetTempMax'],
+    ['targetStiffness', 'stiffnessUnit'],
+  ],
+};
+
+function addGroupedNames(collection: CollectionName, names: string[]): string[] {
+  const groups: string[][] = FIELD_GROUPS[collection] ?? [];
+  return [names, ...groups.filter(group => group.some(name => names.includes(name)))].flat();
+}
+
 function pickFields<C extends CollectionName>(
   collection: C,
   record: RecordByCollection[C],
@@ -27,7 +41,7 @@ function pickFields<C extends CollectionName>(
 
 /**
  * Edits the record `editedId`, or a new one when it is undefined. A save writes only the changed
- * fields, so it keeps what another device changed in the others while the form was open.
+ * fields and their groups, so it keeps what another device changed in the others in the meantime.
  */
 export function useRecordEditor<C extends CollectionName>(
   collection: C,
@@ -46,14 +60,16 @@ export function useRecordEditor<C extends CollectionName>(
       repository.createRecord(collection, draft as RecordFields<C>, recordId);
       return;
     }
-    const changedEntries = Object.entries(draft).filter(
-      ([name, value]) => value !== initialFields[name as keyof RecordFields<C>],
-    );
-    if (changedEntries.length > 0) {
+    const changedNames = Object.entries(draft)
+      .filter(([name, value]) => value !== initialFields[name as keyof RecordFields<C>])
+      .map(([name]) => name);
+    const savedNames = addGroupedNames(collection, changedNames);
+    const savedEntries = Object.entries(draft).filter(([name]) => savedNames.includes(name));
+    if (savedEntries.length > 0) {
       repository.updateRecord(
         collection,
         recordId,
-        Object.fromEntries(changedEntries) as Partial<RecordFields<C>>,
+        Object.fromEntries(savedEntries) as Partial<RecordFields<C>>,
       );
     }
   }

@@ -16,7 +16,7 @@ export const boundary: typeof english = {
   import: 'Import',
   copy: 'Kopieren',
   copyTitle: 'Grenze eines Loses übernehmen',
-  addGpsCorner: 'GPS-Ecke setzen',
+  addGpsCorner: 'GPS-Ecke',
   coordinates: {
     action: 'Eingeben',
     title: 'Ecke nach Koordinaten',

@@ -7,6 +7,8 @@ export const lotForm: typeof english = {
   deleteMessage:
     'Aufzeichnungen und Berichte werden auf allen Ihren Geräten gelöscht. Das lässt sich nicht rückgängig machen.',
   hasSessions: 'Dieses Los hat Aufzeichnungen. Neue Sollwerte oder Grenzen ändern das Ergebnis.',
+  fieldsRestored:
+    'Ein anderes Gerät hat einige Felder festgelegt. Sie zeigen wieder die gespeicherten Werte.',
   identity: 'Los und Walze',
   name: 'Name des Loses',
   layer: 'Schicht',

@@ -5,6 +5,8 @@ export const lotForm = {
   deleteMessage:
     'Its recordings and reports are deleted on all your devices. This cannot be undone.',
   hasSessions: 'This lot has recordings. Changing its targets or boundary recalculates the result.',
+  fieldsRestored:
+    'Work on another device has locked some fields. They show the saved values again.',
   identity: 'Lot and roller',
   name: 'Lot name',
   layer: 'Layer',

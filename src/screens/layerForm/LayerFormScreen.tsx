@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
 import { FieldPair } from '../../components/forms/FieldFrame';
+import { FieldRestorer } from '../../components/forms/FieldRestorer';
 import { ChoiceField, TextField } from '../../components/forms/fields';
 import { FieldSuggestions } from '../../components/forms/FieldSuggestions';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -29,6 +31,7 @@ export function LayerFormScreen({ route }: RouteProps<'LayerForm'>): ReactElemen
     order: Math.max(0, ...layers.map(layer => layer.order)) + 1,
   }));
   const hasLots = useChildRecords('lots', editor.recordId).length > 0;
+  const storedKind = layers.find(layer => layer.id === layerId)?.kind;
 
   return (
     <FormScreen
@@ -39,43 +42,48 @@ export function LayerFormScreen({ route }: RouteProps<'LayerForm'>): ReactElemen
       onSubmit={editor.saveFields}>
       {({ kind }) => (
         <ScrollContent isNarrow>
-          <TextField name="name" label={t('projects.layer.name')} autoFocus={!layerId} />
-          <ChoiceField
-            name="kind"
-            label={t('projects.layer.kind')}
-            isDisabled={hasLots}
-            hint={hasLots ? t('projects.layer.kindLocked') : undefined}
-            choices={[
-              { value: 'asphalt', icon: 'road', label: t('common.layerKind.asphalt') },
-              { value: 'earthwork', icon: 'mound', label: t('common.layerKind.earthwork') },
-            ]}
-          />
-          <TextField
-            name="material"
-            label={t('projects.layer.material')}
-            placeholder={t('projects.form.optional')}
-          />
-          <FieldSuggestions
-            name="material"
-            suggestions={
-              kind === 'asphalt'
-                ? ASPHALT_MIXES
-                : SOIL_KEYS.map(key => t(`projects.layer.materials.${key}`))
-            }
-          />
-          <FieldPair>
-            <NumberField
-              name="thicknessCm"
-              quantity="thickness"
-              label={t('projects.layer.thickness')}
+          <Card>
+            <TextField name="name" label={t('projects.layer.name')} autoFocus={!layerId} />
+            <ChoiceField
+              name="kind"
+              label={t('projects.layer.kind')}
+              isDisabled={hasLots}
+              hint={hasLots ? t('projects.layer.kindLocked') : undefined}
+              choices={[
+                { value: 'asphalt', icon: 'road', label: t('common.layerKind.asphalt') },
+                { value: 'earthwork', icon: 'mound', label: t('common.layerKind.earthwork') },
+              ]}
             />
-            <NumberField
-              name="order"
-              keypad="integer"
-              label={t('projects.layer.order')}
-              hint={t('projects.layer.orderHint')}
+            <TextField
+              name="material"
+              label={t('projects.layer.material')}
+              placeholder={t('projects.form.optional')}
             />
-          </FieldPair>
+            <FieldSuggestions
+              name="material"
+              suggestions={
+                kind === 'asphalt'
+                  ? ASPHALT_MIXES
+                  : SOIL_KEYS.map(key => t(`projects.layer.materials.${key}`))
+              }
+            />
+            <FieldPair>
+              <NumberField
+                name="thicknessCm"
+                quantity="thickness"
+                label={t('projects.layer.thickness')}
+              />
+              <NumberField
+                name="order"
+                keypad="integer"
+                label={t('projects.layer.order')}
+                hint={t('projects.layer.orderHint')}
+              />
+            </FieldPair>
+          </Card>
+          <FieldRestorer
+            storedValues={hasLots && kind !== storedKind ? { kind: storedKind } : {}}
+          />
         </ScrollContent>
       )}
     </FormScreen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { FieldRestorer } from '../../components/forms/FieldRestorer';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ScrollContent } from '../../components/layout/Screen';
 import type { Layer } from '../../domain/records';
@@ -11,6 +12,7 @@ import type { RouteProps } from '../../routes/types';
 import { useTheme } from '../../theme/themes';
 import { useLayout } from '../../theme/useLayout';
 import { BoundaryError, BoundaryPane, BoundarySection } from './boundary/boundaryFields';
+import { findLockedValues } from './lockedFields';
 import {
   convertToDraft,
   convertToFormValues,
@@ -51,10 +53,11 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
       {values => {
         const isAreaLot = values.mode === 'area';
         const hasMapPane = isAreaLot && hasSidePane;
+        const lanesSection = !isAreaLot && <LanesSection hasSessions={hasSessions} />;
         return (
           <>
             <View style={tw`flex-1 flex-row`}>
-              <ScrollContent isNarrow style={tw.style(hasMapPane ? 'w-105 grow-0' : 'flex-1')}>
+              <ScrollContent isNarrow style={tw.style(hasSidePane ? 'w-105 grow-0' : 'flex-1')}>
                 {hasSessions && <Banner tone="info" message={t('lotForm.hasSessions')} />}
                 <IdentitySection
                   values={values}
@@ -66,7 +69,7 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
                   layer={getLayer(values)}
                   hasSpotTests={hasSpotTests}
                 />
-                {!isAreaLot && <LanesSection hasSessions={hasSessions} />}
+                {!hasSidePane && lanesSection}
                 {isAreaLot && (
                   <BoundarySection
                     hasSummary={!hasMapPane}
@@ -75,13 +78,19 @@ export function LotFormScreen({ route }: RouteProps<'LotForm'>): ReactElement {
                   />
                 )}
               </ScrollContent>
+              {hasSidePane && lanesSection && (
+                <ScrollContent style={tw`flex-1`} contentContainerStyle={tw`pl-0`}>
+                  {lanesSection}
+                </ScrollContent>
+              )}
               {hasMapPane && (
-                <View style={tw`flex-1 pr-4 pt-1`}>
+                <View style={tw`flex-1 pb-3 pr-4 pt-1`}>
                   <BoundaryPane projectId={project.id} lotId={editor.recordId} />
                 </View>
               )}
             </View>
             {isAreaLot && <BoundaryError />}
+            <FieldRestorer storedValues={findLockedValues(repository, editor.recordId, values)} />
           </>
         );
       }}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card, CardHeading } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/NumberField';
+import { Columns } from '../../components/layout/Columns';
 import { ScrollContent } from '../../components/layout/Screen';
 import { findViolations } from '../../domain/fieldSchemas';
 import { DEFAULT_REQUIRED_COMPLIANCE_PCT, DEFAULT_VERIFICATION_RULES } from '../../domain/lotRules';
@@ -55,31 +56,44 @@ export function VerificationRulesScreen({ route }: RouteProps<'VerificationRules
       validate={values => findViolations(RECORD_FIELD_SCHEMAS.lots, values)}
       onSubmit={editor.saveFields}>
       {({ verificationRules }) => (
-        <ScrollContent isNarrow>
-          <Card>
-            <CardHeading title={t('verification.method.title')} />
-            <NumberField
-              name="requiredCompliancePct"
-              unit="%"
-              label={t('verification.rules.requiredCompliance')}
-            />
-          </Card>
-          {isEarthwork && (
-            <CalibrationFields lotId={lotId} referenceKind={verificationRules.referenceKind} />
-          )}
-          {isEarthwork && <GainFields />}
-          <Card>
-            <CardHeading title={t('verification.weakAreas.title')} />
-            <NumberField
-              name="verificationRules.minWeakAreaM2"
-              quantity="area"
-              label={t('verification.rules.minWeakArea')}
-            />
-          </Card>
-          <AppText variant="caption" color="muted">
-            {t('verification.rules.disclaimer')}
-          </AppText>
-          <RestoreDefaultsButton rules={verificationRules} />
+        <ScrollContent>
+          <Columns
+            left={
+              <>
+                <Card>
+                  <CardHeading icon="clipboard-check" title={t('verification.method.title')} />
+                  <NumberField
+                    name="requiredCompliancePct"
+                    unit="%"
+                    label={t('verification.rules.requiredCompliance')}
+                  />
+                </Card>
+                {isEarthwork && (
+                  <CalibrationFields
+                    lotId={lotId}
+                    referenceKind={verificationRules.referenceKind}
+                  />
+                )}
+              </>
+            }
+            right={
+              <>
+                {isEarthwork && <GainFields />}
+                <Card>
+                  <CardHeading icon="location-dot" title={t('verification.weakAreas.title')} />
+                  <NumberField
+                    name="verificationRules.minWeakAreaM2"
+                    quantity="area"
+                    label={t('verification.rules.minWeakArea')}
+                  />
+                </Card>
+                <AppText variant="caption" color="muted">
+                  {t('verification.rules.disclaimer')}
+                </AppText>
+                <RestoreDefaultsButton rules={verificationRules} />
+              </>
+            }
+          />
         </ScrollContent>
       )}
     </FormScreen>

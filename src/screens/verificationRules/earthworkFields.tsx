@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Card, CardHeading } from '../../components/Card';
 import { FieldPair } from '../../components/forms/FieldFrame';
+import { FieldRestorer } from '../../components/forms/FieldRestorer';
 import { ChoiceField } from '../../components/forms/fields';
 import { NumberField } from '../../components/forms/NumberField';
 import type { ReferenceKind } from '../../domain/records';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useChildRecords } from '../../hooks/useRecords';
+import { useChildRecords, useRecord } from '../../hooks/useRecords';
 import { REFERENCE_UNITS } from '../../report/figures/calibrationFigures';
 
 const REFERENCE_KINDS: ReferenceKind[] = ['plateLoadModulus', 'density'];
@@ -18,9 +19,11 @@ interface CalibrationFieldsProps {
 export function CalibrationFields({ lotId, referenceKind }: CalibrationFieldsProps): ReactElement {
   const { t } = useLocalization();
   const hasSpotTests = useChildRecords('spotTests', lotId).length > 0;
+  const { verificationRules } = useRecord('lots', lotId);
+  const isLockViolated = hasSpotTests && referenceKind !== verificationRules.referenceKind;
   return (
     <Card>
-      <CardHeading title={t('verification.calibration.title')} />
+      <CardHeading icon="scale-balanced" title={t('verification.calibration.title')} />
       <ChoiceField
         name="verificationRules.referenceKind"
         label={t('verification.rules.referenceKind')}
@@ -48,6 +51,7 @@ export function CalibrationFields({ lotId, referenceKind }: CalibrationFieldsPro
         name="verificationRules.standardDeviationFactor"
         label={t('verification.rules.deviationFactor')}
       />
+      <FieldRestorer storedValues={isLockViolated ? { verificationRules } : {}} />
     </Card>
   );
 }
@@ -56,7 +60,7 @@ export function GainFields(): ReactElement {
   const { t } = useLocalization();
   return (
     <Card>
-      <CardHeading title={t('verification.gain.title')} />
+      <CardHeading icon="chart-line" title={t('verification.gain.title')} />
       <NumberField
         name="verificationRules.gainLimitPct"
         unit="%"

@@ -55,7 +55,9 @@ export function BoundaryEditor({
           phonePosition={position.fix}
         />
       ) : (
-        <ScrollView style={tw`flex-1`} contentContainerStyle={tw`grow justify-center`}>
+        <ScrollView
+          style={tw`flex-1 rounded-card bg-inset`}
+          contentContainerStyle={tw`grow justify-center p-3`}>
           <StateCard
             icon="map-location-dot"
             title={t('boundary.noOrigin.title')}
