@@ -14,12 +14,22 @@ import { DEFAULT_COLOR_THRESHOLDS, type ColorThresholds } from '../../domain/set
 import { useAppServices } from '../../hooks/useAppServices';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
+import type { Localization } from '../../i18n/localization';
 import { ThresholdPreview } from './ThresholdPreview';
 
 type ThresholdName = keyof ColorThresholds;
 type ThresholdFieldProps = Omit<ComponentProps<typeof NumberField>, 'label'> & {
   name: ThresholdName;
 };
+
+function validateThresholds(values: ColorThresholds, t: Localization['t']): FormErrors {
+  const orderError = t('settings.thresholds.speedOrder');
+  return {
+    ...(values.mediumSpeedKmh <= values.slowSpeedKmh && { mediumSpeedKmh: orderError }),
+    ...(values.maxSpeedKmh <= values.mediumSpeedKmh && { maxSpeedKmh: orderError }),
+    ...findViolations(colorThresholdsSchema, values),
+  };
+}
 
 function ThresholdField(props: ThresholdFieldProps): ReactElement {
   const { t } = useLocalization();
@@ -31,7 +41,7 @@ function ThresholdFields({ values }: { values: ColorThresholds }): ReactElement 
   const form = useForm<ColorThresholds>();
   // The previews keep the last valid values while a field is being typed.
   const [previewValues, setPreviewValues] = useState(values);
-  if (values !== previewValues && colorThresholdsSchema.isValidSync(values)) {
+  if (values !== previewValues && Object.keys(validateThresholds(values, t)).length === 0) {
     setPreviewValues(values);
   }
 
@@ -98,20 +108,11 @@ export function ColorThresholdsScreen(): ReactElement {
   const { settingsStore } = useAppServices();
   const thresholds = useSetting('colorThresholds');
 
-  function validateThresholds(values: ColorThresholds): FormErrors {
-    const orderError = t('settings.thresholds.speedOrder');
-    return {
-      mediumSpeedKmh: values.mediumSpeedKmh <= values.slowSpeedKmh ? orderError : undefined,
-      maxSpeedKmh: values.maxSpeedKmh <= values.mediumSpeedKmh ? orderError : undefined,
-      ...findViolations(colorThresholdsSchema, values),
-    };
-  }
-
   return (
     <FormScreen
       title={t('settings.thresholds.title')}
       initialValues={thresholds}
-      validate={validateThresholds}
+      validate={values => validateThresholds(values, t)}
       onSubmit={colorThresholds => settingsStore.setState({ colorThresholds })}>
       {values => (
         <ScrollContent>

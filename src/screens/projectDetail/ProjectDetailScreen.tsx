@@ -24,7 +24,8 @@ export function ProjectDetailScreen({
   const { projectId } = route.params;
   const { t } = useLocalization();
   const { tw } = useTheme();
-  const { hasSidePane } = useLayout();
+  const { hasSidePane, isLandscape } = useLayout();
+  const isOverviewBeside = hasSidePane || isLandscape;
   const refreshControl = useSyncRefreshControl();
   const project = useRecord('projects', projectId);
   const menuActions = useProjectMenuActions(project);
@@ -44,7 +45,9 @@ export function ProjectDetailScreen({
       subtitle={project.site}
       headerActions={<MenuButton title={project.name} actions={menuActions} />}>
       <View style={tw`flex-1 flex-row pt-1`}>
-        {hasSidePane && <ScrollView style={tw`ml-4 w-90 grow-0`}>{overview}</ScrollView>}
+        {isOverviewBeside && (
+          <ScrollView style={tw`ml-4 w-2/5 max-w-90 grow-0`}>{overview}</ScrollView>
+        )}
         <SectionList
           sections={sections}
           keyExtractor={item => item.lot.id}
@@ -53,7 +56,7 @@ export function ProjectDetailScreen({
           renderSectionFooter={({ section }) => <LayerCardFooter layer={section.layer} />}
           stickySectionHeadersEnabled={false}
           refreshControl={refreshControl}
-          ListHeaderComponent={hasSidePane || sections.length === 0 ? null : overview}
+          ListHeaderComponent={isOverviewBeside || sections.length === 0 ? null : overview}
           ListFooterComponent={
             sections.length > 0 ? (
               <Button variant="secondary" {...addLayerAction} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
 import { TextField } from '../../components/forms/fields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ScrollContent } from '../../components/layout/Screen';
@@ -35,26 +36,33 @@ export function ProjectFormScreen({ navigation, route }: RouteProps<'ProjectForm
           : () => navigation.replace('ProjectDetail', { projectId: editor.recordId })
       }>
       <ScrollContent isNarrow>
-        <TextField name="name" icon="road" label={t('projects.form.name')} autoFocus={!projectId} />
-        <TextField
-          name="site"
-          icon="location-dot"
-          label={t('projects.form.site')}
-          placeholder={placeholder}
-        />
-        <TextField
-          name="client"
-          icon="building"
-          label={t('projects.form.client')}
-          placeholder={placeholder}
-          autoCapitalize="words"
-        />
-        <TextField
-          name="notes"
-          label={t('projects.form.notes')}
-          placeholder={placeholder}
-          multiline
-        />
+        <Card>
+          <TextField
+            name="name"
+            icon="road"
+            label={t('projects.form.name')}
+            autoFocus={!projectId}
+          />
+          <TextField
+            name="site"
+            icon="location-dot"
+            label={t('projects.form.site')}
+            placeholder={placeholder}
+          />
+          <TextField
+            name="client"
+            icon="building"
+            label={t('projects.form.client')}
+            placeholder={placeholder}
+            autoCapitalize="words"
+          />
+          <TextField
+            name="notes"
+            label={t('projects.form.notes')}
+            placeholder={placeholder}
+            multiline
+          />
+        </Card>
       </ScrollContent>
     </FormScreen>
   );

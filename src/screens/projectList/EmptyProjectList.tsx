@@ -17,7 +17,7 @@ const STEPS = [
 function CardSkeleton(): ReactElement {
   const { tw } = useTheme();
   return (
-    <Card>
+    <Card style={tw`min-w-72 flex-1`}>
       <View style={tw`flex-row items-center gap-3`}>
         <Skeleton style={tw`h-11 w-11 rounded-plate`} />
         <Skeleton style={tw`h-5 w-1/2`} />
@@ -47,7 +47,11 @@ export function EmptyProjectList({
 
   if (!hasProjects && isFirstSync) {
     return (
-      <View accessible aria-label={t('common.loading')} style={tw`grow gap-3`}>
+      <View
+        accessible
+        aria-label={t('common.loading')}
+        style={tw`grow flex-row flex-wrap content-start gap-3`}>
+        <CardSkeleton />
         <CardSkeleton />
         <CardSkeleton />
       </View>

@@ -24,6 +24,7 @@ export function SearchBar({ query, onChange }: SearchBarProps): ReactElement {
         placeholderTextColor={colors.placeholder}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
+        disableFullscreenUI
         autoCorrect={false}
         value={query}
         onChangeText={onChange}
