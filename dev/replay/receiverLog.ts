@@ -46,16 +46,48 @@ function listValidLines(bytes: Uint8Array): ValidLine[] {
   return lines;
 }
 
+function getTimeOfDayMs({ sentence }: ValidLine): number | null {
+  return 'timeOfDayMs' in sentence ? sentence.timeOfDayMs : null;
+}
+
+function calculateElapsedMs(startMs: number, endTimeOfDayMs: number): number {
+  return getNearestUnixTimeMs(endTimeOfDayMs, startMs) - startMs;
+}
+
+/** True when a `PRLMC` differs from the position times before and after it, which agree. */
+function hasSeparateReadingClock(lines: ValidLine[]): boolean {
+  let positionTimeMs: number | null = null;
+  let isReadingDistant = false;
+  for (const line of lines) {
+    const timeMs = getTimeOfDayMs(line);
+    if (timeMs === null) {
+      continue;
+    }
+    const isDistant =
+      Math.abs(calculateElapsedMs(positionTimeMs ?? timeMs, timeMs)) > MAX_REORDERING_MS;
+    if (line.sentence.type === 'PRLMC') {
+      isReadingDistant = isDistant;
+    } else if (isReadingDistant && !isDistant) {
+      return true;
+    } else {
+      positionTimeMs = timeMs;
+      isReadingDistant = false;
+    }
+  }
+  return false;
+}
+
 function listBursts(bytes: Uint8Array, lines: ValidLine[]): LogBurst[] {
   const burstStarts = [{ delayMs: 0, startOffset: 0 }];
   let burstTimeMs: number | null = null;
-  for (const { startOffset, sentence } of lines) {
-    if ('timeOfDayMs' in sentence && sentence.timeOfDayMs !== null) {
-      burstTimeMs ??= sentence.timeOfDayMs;
-      const elapsedMs: number =
-        getNearestUnixTimeMs(sentence.timeOfDayMs, burstTimeMs) - burstTimeMs;
+  const ignoredType = hasSeparateReadingClock(lines) ? 'PRLMC' : null;
+  for (const line of lines) {
+    const timeMs = getTimeOfDayMs(line);
+    if (timeMs !== null && line.sentence.type !== ignoredType) {
+      burstTimeMs ??= timeMs;
+      const elapsedMs = calculateElapsedMs(burstTimeMs, timeMs);
       if (elapsedMs > 0 || elapsedMs < -MAX_REORDERING_MS) {
-        burstStarts.push({ delayMs: Math.max(0, elapsedMs), startOffset });
+        burstStarts.push({ delayMs: Math.max(0, elapsedMs), startOffset: line.startOffset });
         burstTimeMs += elapsedMs;
       }
     }

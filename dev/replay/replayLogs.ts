@@ -5,6 +5,7 @@ import { ROLLER_NAME_PREFIXES } from '../../src/receiver/advertisedName';
 import { classifyMeasurement } from '../../src/recording/sampleRules';
 import type { AccountStorage } from '../../src/storage/accountStorage';
 import { generateId } from '../../src/storage/generateId';
+import { FakeClock } from '../fakes/FakeClock';
 import { FakeRecordingPhone } from '../fakes/FakeRecordingPhone';
 import type { FakePeripheral } from '../fakes/FakePeripheral';
 import { seedLayer, seedLot, seedProject } from '../fixtures/recordFixtures';
@@ -12,8 +13,10 @@ import { encodeSentence } from '../simulator/nmeaEncoder';
 import type { LotFile } from './lotFile';
 import type { ReceiverLog } from './receiverLog';
 
-/** Opens the link of a receiver that sends no `PRLMI`, without consuming an epoch of its log. */
-const START_SENTENCE_BYTES = strToU8(encodeSentence('GPTXT,01,01,02,replay'));
+// They connect a receiver whose log has no `PRLMI`, without consuming an epoch of that log.
+const EMPTY_IDENTITY_BYTES = strToU8(encodeSentence('PRLMI,,,,,,'));
+const TEXT_SENTENCE_BYTES = strToU8(encodeSentence('GPTXT,01,01,02,replay'));
+
 /** Longer than every timeout of the recorder. The rest of a longer gap passes without timers. */
 const MAX_TIMED_GAP_MS = 15_000;
 
@@ -40,12 +43,13 @@ function seedLotFile(storage: AccountStorage, { lotFields, layerKind, spotTests 
       location,
       referenceValue,
       rollerValue,
+      sessionIds: [],
     });
   }
   return lot;
 }
 
-/** Does what the driver does before tapping Start. Settings that the log lacks keep their default. */
+/** Settings that the log lacks keep their default. */
 async function connectReceiver(
   phone: FakeRecordingPhone,
   lot: Lot,
@@ -63,7 +67,9 @@ async function connectReceiver(
   });
   connection.connectMachine(peripheral.advertisement);
   await clock.advanceTime(0);
-  peripheral.sendBytes(log.identityBytes ?? START_SENTENCE_BYTES);
+  peripheral.sendBytes(
+    log.identityBytes ?? (log.hasMachineReadings ? EMPTY_IDENTITY_BYTES : TEXT_SENTENCE_BYTES),
+  );
   connection.saveMachineSettings({
     stiffnessUnit: log.hasMachineReadings ? lot.stiffnessUnit : null,
   });
@@ -102,7 +108,7 @@ export async function replayLogs(
   if (laneNumber > laneCount) {
     throw new Error(`--lane-number must be in 1..${laneCount}, received ${laneNumber}`);
   }
-  const phone = new FakeRecordingPhone();
+  const phone = new FakeRecordingPhone(new FakeClock(Date.now()));
   const lot = seedLotFile(phone.storage, lotFile);
   let droppedSampleCount = 0;
   phone.services.connection.watchMeasurements(measurement => {

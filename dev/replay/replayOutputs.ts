@@ -1,11 +1,6 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import type { Sample } from '../../src/domain/sample';
-import { DEFAULT_COLOR_THRESHOLDS } from '../../src/domain/settings';
 import { fitRegressionLine } from '../../src/domain/verification/regression';
-import { buildReportHtml } from '../../src/report/buildReportHtml';
-import { loadReportInputs } from '../../src/report/reportInputs';
-import { printHtmlToPdf } from '../browser/printHtmlToPdf';
-import { createTestLocalization } from '../fixtures/localizationFixtures';
 import type { ReplayResult } from './replayLogs';
 
 function formatSampleLine(sessionId: string, sampleIndex: number, sample: Sample): string {
@@ -52,15 +47,4 @@ export async function writeSamples(
       appendFileSync(outputPath, lines.join(''));
     }
   }
-}
-
-export async function writePdf({ phone, lot }: ReplayResult, outputPath: string): Promise<void> {
-  const html = await buildReportHtml(await loadReportInputs(phone.storage, lot.id), {
-    localization: createTestLocalization(),
-    clock: phone.clock,
-    thresholds: DEFAULT_COLOR_THRESHOLDS,
-    revisionNumber: null,
-    authorName: '',
-  });
-  writeFileSync(outputPath, await printHtmlToPdf(html));
 }

@@ -9,7 +9,11 @@ import {
   LANE_LOT_OVERRIDES,
 } from '../fixtures/recordFixtures';
 import { generatePasses } from '../fixtures/sessionFixtures';
-import { encodeEpoch } from '../simulator/nmeaEncoder';
+import {
+  encodeEpoch,
+  encodePositionSentences,
+  encodeReadingSentence,
+} from '../simulator/nmeaEncoder';
 import { runReplay } from './runReplay';
 
 const LOT = { ...EARTHWORK_LOT_FIELDS, layerKind: 'earthwork' };
@@ -90,6 +94,15 @@ test('merges logs in time order, whatever their order in the arguments', async (
   const summary = await replayFiles(['earlier.nmea'], { 'earlier.nmea': log });
 
   expect(summary).toMatchObject({ maxPassCount: 4, meanStiffnessChangePct: 100 });
+});
+
+test('keeps the readings of a log without PRLMI whose PRLMC clock is an hour ahead', async () => {
+  const sentences = SAMPLES.flatMap(sample => [
+    ...encodePositionSentences(sample),
+    encodeReadingSentence({ ...sample, timestampMs: sample.timestampMs + 3_600_000 }),
+  ]);
+
+  expect(await replayFiles([], { 'log.nmea': sentences.join('') })).toEqual(await replayFiles([]));
 });
 
 test('counts the fixes that are dropped for accuracy', async () => {

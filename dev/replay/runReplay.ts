@@ -4,7 +4,8 @@ import { parseFile } from './parseFile';
 import { parseReceiverLog } from './receiverLog';
 import { parseReplayArguments } from './replayArguments';
 import { replayLogs } from './replayLogs';
-import { summarizeReplay, writePdf, writeSamples } from './replayOutputs';
+import { summarizeReplay, writeSamples } from './replayOutputs';
+import { writePdf } from './writePdf';
 
 /** Writes the output files that `args` names and resolves to the summary. */
 export async function runReplay(args: string[]): Promise<Record<string, unknown>> {

@@ -1,6 +1,7 @@
 import type { Lot } from '../../src/domain/records';
 import type { Sample } from '../../src/domain/sample';
 import type { Clock } from '../../src/platform/clock';
+import type { MachineReading } from '../../src/receiver/measurement';
 import type { FakeBluetoothClient } from '../fakes/FakeBluetoothClient';
 import type { FakeLocationClient } from '../fakes/FakeLocationClient';
 import type { FakePeripheral } from '../fakes/FakePeripheral';
@@ -29,6 +30,9 @@ export interface SimulatorControls {
   positionQuality: 'rtk' | 'poor' | 'none';
   /** Epochs per 100 ms of clock time. The receiver time runs ahead accordingly. */
   speedFactor: number;
+  /** Replaces the simulated values. */
+  readingOverrides: Partial<MachineReading>;
+  isSendingReadings: boolean;
 }
 
 interface SiteSimulatorOptions {
@@ -53,6 +57,8 @@ export class SiteSimulator {
     isMoving: true,
     positionQuality: 'rtk',
     speedFactor: 1,
+    readingOverrides: {},
+    isSendingReadings: true,
   };
   private readonly receivers: SimulatedReceiver[];
   private lot: Lot | null = null;
@@ -123,9 +129,10 @@ export class SiteSimulator {
       receiver.epochCount = 0;
       return;
     }
-    const sample = this.generateSample(receiver.run);
+    const sample = { ...this.generateSample(receiver.run), ...this.controls.readingOverrides };
     if (this.controls.isSending) {
-      receiver.peripheral.sendBytes(encodeEpoch(receiver.machine, sample, receiver.epochCount));
+      const machine = this.controls.isSendingReadings ? receiver.machine : SIMULATED_GNSS_RECEIVER;
+      receiver.peripheral.sendBytes(encodeEpoch(machine, sample, receiver.epochCount));
       receiver.epochCount++;
     }
   }

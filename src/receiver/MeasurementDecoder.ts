@@ -4,8 +4,9 @@ import { LineAssembler } from './LineAssembler';
 import type { Fix, Measurement, MeasurementTime } from './measurement';
 import { MeasurementAssembler } from './MeasurementAssembler';
 import { parseSentence } from './parseSentence';
+import { ReadingClock } from './ReadingClock';
 import { ReceiverClock } from './ReceiverClock';
-import type { MachineIdentity, PositionSentence, Sentence } from './sentences';
+import type { MachineIdentity, PositionSentence, ReadingSentence, Sentence } from './sentences';
 import { SpeedEstimator } from './SpeedEstimator';
 
 export interface DecoderListener {
@@ -24,6 +25,7 @@ function hasSolution(fix: Fix): boolean {
 export class MeasurementDecoder {
   private readonly lineAssembler = new LineAssembler();
   private readonly speedEstimator = new SpeedEstimator();
+  private readonly readingClock = new ReadingClock();
   private readonly receiverClock: ReceiverClock;
   private readonly measurementAssembler: MeasurementAssembler;
   private readonly epochAssembler: EpochAssembler;
@@ -35,7 +37,7 @@ export class MeasurementDecoder {
   ) {
     this.receiverClock = new ReceiverClock(clock);
     this.measurementAssembler = new MeasurementAssembler(listener.onMeasurement);
-    this.epochAssembler = new EpochAssembler((fix, time) => this.addReceiverFix(fix, time));
+    this.epochAssembler = new EpochAssembler((fix, time) => this.addFix(fix, time));
   }
 
   addBytes(bytes: Uint8Array): void {
@@ -52,7 +54,8 @@ export class MeasurementDecoder {
   /** Ignored for a receiver with GNSS: the phone is at another point of the machine. */
   addPhoneFix(fix: Fix): void {
     if (!this.hasPositionSentences && hasSolution(fix)) {
-      this.measurementAssembler.addFix(fix, this.getTime(null));
+      // Android reports an unknown speed as 0.
+      this.addFix({ ...fix, speedKmh: fix.speedKmh || null }, this.getTime(null));
     }
   }
 
@@ -69,7 +72,7 @@ export class MeasurementDecoder {
     this.measurementAssembler.flushFix();
   }
 
-  private addReceiverFix(fix: Fix | null, time: MeasurementTime): void {
+  private addFix(fix: Fix | null, time: MeasurementTime): void {
     const fixWithSpeed =
       fix !== null && hasSolution(fix)
         ? { ...fix, speedKmh: this.speedEstimator.estimateSpeedKmh(fix, time) }
@@ -81,20 +84,32 @@ export class MeasurementDecoder {
     if (sentence.type === 'PRLMI') {
       this.listener.onIdentity(sentence.identity);
     } else if (sentence.type === 'PRLMC') {
-      this.measurementAssembler.addReading(sentence.reading, this.getTime(sentence.timeOfDayMs));
+      this.addReadingSentence(sentence);
     } else if (sentence.type !== 'ignored') {
       this.addPositionSentence(sentence);
     }
   }
 
+  private addReadingSentence({ reading, timeOfDayMs }: ReadingSentence): void {
+    const time = this.readingClock.resolveTime(reading, this.getTime(timeOfDayMs));
+    if (time !== null) {
+      this.measurementAssembler.addReading(reading, time);
+    }
+  }
+
   private addPositionSentence(sentence: PositionSentence): void {
-    // Without a fix, receivers report a default date such as 1980-01-06.
-    const dateMs = sentence.type === 'RMC' && sentence.position !== null ? sentence.dateMs : null;
+    // Without a fix, receivers report a stale time and a default date such as 1980-01-06.
+    const hasFix = sentence.type !== 'GST' && sentence.position !== null;
+    const dateMs = sentence.type === 'RMC' && hasFix ? sentence.dateMs : null;
     if (dateMs !== null && sentence.timeOfDayMs !== null) {
       this.receiverClock.setDate(dateMs, sentence.timeOfDayMs);
     }
     this.hasPositionSentences = true;
-    this.epochAssembler.addSentence(sentence, this.getTime(sentence.timeOfDayMs));
+    const time = this.getTime(sentence.timeOfDayMs);
+    if (sentence.type !== 'GST') {
+      this.readingClock.setPositionTime(hasFix ? time : this.getTime(null));
+    }
+    this.epochAssembler.addSentence(sentence, time);
   }
 
   private getTime(timeOfDayMs: number | null): MeasurementTime {

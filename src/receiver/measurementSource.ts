@@ -4,6 +4,8 @@ import { MeasurementDecoder, type DecoderListener } from './MeasurementDecoder';
 import { ReceiverLink } from './ReceiverLink';
 
 const TICK_INTERVAL_MS = 250;
+/** A roller sends its identity once a second. */
+export const IDENTITY_TIMEOUT_MS = 2500;
 
 export type SourceStatus = 'disconnected' | 'connecting' | 'connected' | 'reconnecting';
 
@@ -14,13 +16,17 @@ export type SourcePlatform = Pick<
 
 interface SourceListener extends Omit<DecoderListener, 'onValidData'> {
   onStatusChange(status: SourceStatus): void;
-  /** Called on each timer tick and platform event: the moment to evaluate timeouts. */
+  /** Called on each timer tick and platform event, to evaluate timeouts. */
   onTick(): void;
 }
 
 interface MeasurementSource {
-  /** Replaces the current source. A null `peripheralId` selects the location of the phone alone. */
-  openSource(peripheralId: string | null): void;
+  /**
+   * Replaces the current source. A null `peripheralId` selects the location of the phone alone.
+   * With `expectsIdentity` the status stays `connecting` until the identity arrives or times out,
+   * so that no session starts with outdated machine settings.
+   */
+  openSource(peripheralId: string | null, expectsIdentity: boolean): void;
   closeSource(): void;
 }
 
@@ -38,16 +44,25 @@ export function createMeasurementSource(
       setStatus('reconnecting');
     },
   });
-  let decoder = createDecoder();
+  let decoder = createDecoder(false);
   let status: SourceStatus = 'disconnected';
   let eventSubscriptions: Unsubscribe[] = [];
   let stopRadioWatch: Unsubscribe | null = null;
 
-  function createDecoder(): MeasurementDecoder {
+  function createDecoder(expectsIdentity: boolean): MeasurementDecoder {
+    let identityDeadlineMs: number | null = null;
     return new MeasurementDecoder(clock, {
-      ...listener,
+      onMeasurement: listener.onMeasurement,
       onValidData() {
+        const nowMs = clock.getMonotonicMs();
+        identityDeadlineMs ??= expectsIdentity ? nowMs + IDENTITY_TIMEOUT_MS : nowMs;
         link.confirmValidData();
+        if (status === 'reconnecting' || nowMs >= identityDeadlineMs) {
+          setStatus('connected');
+        }
+      },
+      onIdentity(identity) {
+        listener.onIdentity(identity);
         setStatus('connected');
       },
     });
@@ -93,12 +108,12 @@ export function createMeasurementSource(
     link.disconnectPeripheral();
     stopRadioWatch?.();
     stopRadioWatch = null;
-    decoder = createDecoder();
   }
 
   return {
-    openSource(peripheralId) {
+    openSource(peripheralId, expectsIdentity) {
       disconnectPeripheral();
+      decoder = createDecoder(expectsIdentity);
       setStatus('connecting');
       if (eventSubscriptions.length === 0) {
         eventSubscriptions = subscribeToEvents();

@@ -12,7 +12,7 @@ const MIN_RSSI_CHANGE_DB = 5;
 
 interface ScanState {
   status: 'idle' | 'scanning' | 'finished' | 'failed';
-  /** In order of discovery, so that a row does not move while the user aims at it. */
+  /** In order of discovery, so that a row does not move before the user taps it. */
   advertisements: readonly Advertisement[];
 }
 

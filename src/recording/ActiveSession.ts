@@ -12,7 +12,7 @@ export interface SessionContext extends RecorderStores {
   storage: AccountStorage;
 }
 
-/** The unfinished session of this device. It keeps its record and the recorder stores in step. */
+/** The unfinished session of this device. It updates its record and the recorder stores. */
 export class ActiveSession {
   readonly writer: SessionWriter;
   private readonly lotHandle: LotHandle;
@@ -107,17 +107,9 @@ export class ActiveSession {
     return !this.isCompleting && (this.getRecord()?.state ?? 'completed') === 'completed';
   }
 
-  closeSession(): void {
-    const { store, liveStore } = this.context;
+  closeLot(): void {
     this.isCompleting = true;
     this.lotHandle.closeLot();
-    store.setState({
-      recording: null,
-      warnings: NO_WARNINGS,
-      laneIndex: 0,
-      isLaneDistanceUnconfirmed: false,
-    });
-    liveStore.setState({ laneDistanceM: 0, recordingTimeS: 0 });
   }
 
   private handleFlushFailure(): void {

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Sample } from '../domain/sample';
 import type { ColorThresholds } from '../domain/settings';
+import { getRollerPose } from '../graphics/map/rollerPose';
 import type { Measurement } from '../receiver/measurement';
 import type { SourceStatus } from '../receiver/measurementSource';
 import { LINK_TIMEOUT_MS } from '../receiver/ReceiverLink';
@@ -21,6 +22,7 @@ export class MeasurementProcessor {
   /** Null unless connected. */
   private positionMonitor: PositionMonitor | null = null;
   private lastMeasurementMs = 0;
+  private readingDeadlineMs = Infinity;
 
   constructor(
     private readonly context: SessionContext,
@@ -30,6 +32,7 @@ export class MeasurementProcessor {
   setSourceStatus(status: SourceStatus): void {
     const nowMs = this.context.clock.getMonotonicMs();
     this.positionMonitor = status === 'connected' ? new PositionMonitor(nowMs) : null;
+    this.readingDeadlineMs = status === 'connected' ? nowMs + LINK_TIMEOUT_MS : Infinity;
     if (status === 'connecting') {
       this.gearTracker = new GearTracker();
     }
@@ -45,6 +48,9 @@ export class MeasurementProcessor {
     const { store, liveStore } = this.context;
     const sample = this.buildLiveSample(measurement);
     this.lastMeasurementMs = measurement.receivedAtMs;
+    if (measurement.trigger === 'reading') {
+      this.readingDeadlineMs = measurement.receivedAtMs + LINK_TIMEOUT_MS;
+    }
     setFieldIfChanged(store, 'isGearInferred', !measurement.reading?.gear);
     if (activeSession?.isRecording()) {
       activeSession.writer.writeMeasurement(measurement, sample);
@@ -63,6 +69,7 @@ export class MeasurementProcessor {
       'positionStatus',
       this.positionMonitor?.getStatus(nowMs) ?? 'searching',
     );
+    setFieldIfChanged(store, 'isReadingOverdue', nowMs > this.readingDeadlineMs);
     if (nowMs - this.lastMeasurementMs > LINK_TIMEOUT_MS) {
       this.clearLiveValues();
     }
@@ -99,12 +106,21 @@ export class MeasurementProcessor {
     }
   }
 
-  private calculateSoilGainPct({ lat, lng }: Sample, activeSession: ActiveSession): number | null {
-    const { layerId, mode } = activeSession.getLot();
-    const layer = this.context.storage.repository.getRecord('layers', layerId);
-    const compaction = layer?.kind === 'earthwork' ? activeSession.getCompaction() : null;
-    const position = lat === null || lng === null ? null : { lat, lng };
-    const location = mode === 'lane' ? activeSession.writer.getProgress() : position;
-    return compaction && location && calculateLocalGainPct(compaction, location);
+  private calculateSoilGainPct(sample: Sample, activeSession: ActiveSession): number | null {
+    const layer = this.context.storage.repository.getRecord(
+      'layers',
+      activeSession.getLot().layerId,
+    );
+    const compaction = activeSession.getCompaction();
+    if (layer?.kind !== 'earthwork' || compaction === null) {
+      return null;
+    }
+    const { laneIndex, laneDistanceM } = activeSession.writer.getProgress();
+    const pose = getRollerPose(
+      { ...sample, laneIndex, laneDistanceM },
+      activeSession.session.machineSettings,
+      compaction.geometry,
+    );
+    return pose && calculateLocalGainPct(compaction, pose.point);
   }
 }

@@ -2,7 +2,8 @@ import type { Lot, Machine } from '../domain/records';
 import { ActiveSession, type SessionContext } from './ActiveSession';
 import type { BackgroundService } from './backgroundService';
 import type { MachineConnection } from './machineConnection';
-import { createSessionRecord, findUnfinishedSession } from './sessionRecords';
+import { clearSessionState } from './recorderStores';
+import { createSessionRecord, findUnfinishedSession, isSessionMachine } from './sessionRecords';
 import { tryWrite } from './tryWrite';
 import type { RecorderFailure } from './types';
 
@@ -37,8 +38,7 @@ export class SessionController {
     if (this.activeSession !== null) {
       return this.activeSession.session.lotId === lotId ? this.resumeSession() : 'otherLotActive';
     }
-    const { clock, storage } = this.context;
-    const lot = storage.repository.getRecord('lots', lotId);
+    const lot = this.context.storage.repository.getRecord('lots', lotId);
     if (lot === undefined) {
       throw new Error(`collection lots has no record with id ${lotId}`);
     }
@@ -46,45 +46,39 @@ export class SessionController {
     if (machine === null) {
       return 'notConnected';
     }
-    const failure = await this.startService(lot, machine);
-    if (failure !== null) {
-      return failure;
-    }
-    const session = tryWrite(() =>
-      createSessionRecord(storage, lotId, machine, clock.getUnixTimeMs()),
-    );
-    if (session === null) {
-      await this.backgroundService.stopService();
-      return 'storageFull';
-    }
-    this.activeSession = new ActiveSession(this.context, session, lot);
-    return this.enterRecording(this.activeSession);
+    return (await this.startService(lot, machine)) ?? this.openSession(lot, machine);
   }
 
+  /** A session has one machine with fixed settings, so any other continues the lot in a new one. */
   async resumeSession(): Promise<CommandResult> {
     const { activeSession } = this;
     if (activeSession === null || activeSession.isRecording()) {
       return null;
     }
     const machine = this.getConnectedMachine();
-    if (machine?.id !== activeSession.session.machineId) {
+    if (machine === null) {
       return 'notConnected';
     }
     if (!(await activeSession.writer.flushSamples())) {
       return 'storageFull';
     }
-    const failure = await this.startService(activeSession.getLot(), machine);
-    return failure ?? this.enterRecording(activeSession);
+    const lot = activeSession.getLot();
+    const failure = await this.startService(lot, machine);
+    if (failure !== null) {
+      return failure;
+    }
+    if (isSessionMachine(activeSession.session, machine)) {
+      return this.enterRecording(activeSession);
+    }
+    return (await this.completeSession()) ?? this.openSession(lot, machine);
   }
 
   async stopSession(): Promise<CommandResult> {
-    const { activeSession } = this;
-    if (activeSession !== null && !(await activeSession.completeSession())) {
-      await activeSession.pauseSession('storageFull');
-      return 'storageFull';
+    const failure = await this.completeSession();
+    if (failure === null) {
+      await this.releaseResources();
     }
-    await this.releaseResources();
-    return null;
+    return failure;
   }
 
   /** Stores the buffered samples of a session that another device has ended. */
@@ -110,12 +104,25 @@ export class SessionController {
       activeSession.pauseSession('linkLost');
     } else if (activeSession?.isAwaitingLink() && this.isReceiving(activeSession)) {
       activeSession.resumeSession();
+    } else if (activeSession?.isAwaitingLink() && this.isOtherMachineSelected(activeSession)) {
+      activeSession.pauseSession('manual');
     }
+  }
+
+  /** True when the link works, but the machine reports other settings than the session has. */
+  isSessionOutdated(): boolean {
+    const isConnected = this.connection.store.getState().status === 'connected';
+    return isConnected && this.activeSession?.isAwaitingLink() === true;
   }
 
   private isReceiving({ session }: ActiveSession): boolean {
     const { status, machine } = this.connection.store.getState();
-    return status === 'connected' && machine?.id === session.machineId;
+    return status === 'connected' && isSessionMachine(session, machine);
+  }
+
+  private isOtherMachineSelected({ session }: ActiveSession): boolean {
+    const { status, machine } = this.connection.store.getState();
+    return status === 'connecting' && machine?.id !== session.machineId;
   }
 
   /** A machine that is reconnecting counts: the session then resumes when the link returns. */
@@ -128,6 +135,31 @@ export class SessionController {
     return this.backgroundService.startService(lot.name, machine.dataSource !== 'phone');
   }
 
+  private async openSession(lot: Lot, machine: Machine): Promise<CommandResult> {
+    const { clock, storage } = this.context;
+    const session = tryWrite(() =>
+      createSessionRecord(storage, lot.id, machine, clock.getUnixTimeMs()),
+    );
+    if (session === null) {
+      this.closeSession();
+      await this.backgroundService.stopService();
+      return 'storageFull';
+    }
+    const previousSession = this.activeSession;
+    this.activeSession = new ActiveSession(this.context, session, lot);
+    previousSession?.closeLot();
+    return this.enterRecording(this.activeSession);
+  }
+
+  private async completeSession(): Promise<CommandResult> {
+    const { activeSession } = this;
+    if (activeSession === null || (await activeSession.completeSession())) {
+      return null;
+    }
+    await activeSession.pauseSession('storageFull');
+    return 'storageFull';
+  }
+
   private enterRecording(activeSession: ActiveSession): CommandResult {
     if (this.isReceiving(activeSession)) {
       return activeSession.resumeSession() ? null : 'storageFull';
@@ -136,9 +168,16 @@ export class SessionController {
     return null;
   }
 
+  private closeSession(): void {
+    if (this.activeSession !== null) {
+      this.activeSession.closeLot();
+      this.activeSession = null;
+      clearSessionState(this.context);
+    }
+  }
+
   private async releaseResources(): Promise<void> {
-    this.activeSession?.closeSession();
-    this.activeSession = null;
+    this.closeSession();
     this.connection.disconnectMachine();
     await this.backgroundService.stopService();
   }

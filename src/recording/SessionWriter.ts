@@ -1,12 +1,13 @@
 import { MAX_SAMPLE_INTERVAL_MS } from '../domain/grid/SessionSweep';
 import type { LaneLocation, RecordingMode, Session } from '../domain/records';
-import { KMH_PER_METRE_PER_MS, type Sample } from '../domain/sample';
+import type { Sample } from '../domain/sample';
 import type { CancelTimer, Clock } from '../platform/clock';
 import type { Measurement } from '../receiver/measurement';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { SampleWriter } from '../storage/samples/types';
 import { DuplicateFilter } from './DuplicateFilter';
-import { classifyMeasurement, getSignedSpeedKmh } from './sampleRules';
+import { LaneOdometer } from './LaneOdometer';
+import { classifyMeasurement } from './sampleRules';
 import { SampleTimeline } from './SampleTimeline';
 import { readCheckpoint, writeCheckpoint, type SessionCheckpoint } from './sessionCheckpoint';
 
@@ -20,7 +21,7 @@ interface SessionWriterOptions {
   mode: RecordingMode;
   /** Applies unless the session has a checkpoint. */
   initialLaneLocation: LaneLocation;
-  /** The sample times show an interruption that no pause has announced. */
+  /** The sample times show an interruption without a pause. */
   onGap(): void;
   onFlushFailure(): void;
 }
@@ -31,8 +32,8 @@ export class SessionWriter {
   private readonly timeline: SampleTimeline;
   private readonly sampleWriter: SampleWriter;
   private readonly duplicateFilter = new DuplicateFilter();
+  private readonly laneOdometer = new LaneOdometer();
   private isSegmentPending = true;
-  private previousSignedSpeedKmh = 0;
   private scheduledFlush: { dueMs: number; cancelTimer: CancelTimer } | null = null;
 
   constructor(private readonly options: SessionWriterOptions) {
@@ -116,10 +117,7 @@ export class SessionWriter {
   }
 
   private advanceLane(sample: Sample, intervalMs: number): Sample {
-    const signedSpeedKmh = getSignedSpeedKmh(sample);
-    const meanSpeedKmh = (this.previousSignedSpeedKmh + signedSpeedKmh) / 2;
-    this.previousSignedSpeedKmh = signedSpeedKmh;
-    this.progress.laneDistanceM += (meanSpeedKmh * intervalMs) / KMH_PER_METRE_PER_MS;
+    this.progress.laneDistanceM += this.laneOdometer.measureStepM(sample, intervalMs);
     const { laneIndex, laneDistanceM } = this.progress;
     const accuracyM = sample.lat === null ? null : sample.accuracyM;
     return { ...sample, laneIndex, laneDistanceM, accuracyM };

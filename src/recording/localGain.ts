@@ -1,17 +1,17 @@
 import { mean } from 'simple-statistics';
+import type { Point } from '../domain/geometry/types';
 import { getCellPosition } from '../domain/grid/cellLookup';
-import type { LotLocation } from '../domain/records';
 import type { LotCompaction } from '../storage/compaction/types';
 
 /** The change of a single cell is dominated by measurement noise. */
 const NEIGHBOR_OFFSETS = [-2, -1, 0, 1, 2];
 
-/** The mean stiffness change over the last pass of the cells around `location`, in its lane if any. */
+/** The mean stiffness change over the last pass of the cells around `point`, in its lane if any. */
 export function calculateLocalGainPct(
   { geometry, grid }: Pick<LotCompaction, 'geometry' | 'grid'>,
-  location: LotLocation,
+  point: Point,
 ): number | null {
-  const { column, row } = getCellPosition(geometry, geometry.projectLocation(location));
+  const { column, row } = getCellPosition(geometry, point);
   const columnOffsets = geometry.mode === 'lane' ? [0] : NEIGHBOR_OFFSETS;
   const changesPct = columnOffsets
     .flatMap(columnOffset =>

@@ -9,13 +9,7 @@ function getMachine({ connection }) {
 
 async function connectGnssReceiver() {
   const harness = new RecordingHarness();
-  harness.peripheral = harness.phone.bluetoothClient.addPeripheral({
-    peripheralId: 'gnss',
-    name: 'RTK rover',
-    rssiDbm: -70,
-  });
-  harness.machine.settings = { ...COMPACTOR_SETTINGS, dataSource: 'gnssReceiver' };
-  await harness.connectRoller();
+  await harness.connectGnssReceiver();
   return harness;
 }
 

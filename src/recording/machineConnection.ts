@@ -8,7 +8,7 @@ import type { MachineIdentity } from '../receiver/sentences';
 import type { AccountStorage } from '../storage/accountStorage';
 import { generateId } from '../storage/generateId';
 import { createMachineRegistry, getMachineId, type Pairing } from './machineRegistry';
-import { resolveMachineSettings } from './machineSettings';
+import { getDataSource, resolveMachineSettings } from './machineSettings';
 import { tryWrite } from './tryWrite';
 import type { ConnectionState, Peripheral } from './types';
 
@@ -101,7 +101,8 @@ export function createMachineConnection(
     connectMachine(peripheral, machineId) {
       const machine = findMachine(machineId ?? (peripheral && findPairedMachineId(peripheral)));
       store.setState({ ...DISCONNECTED_STATE, status: 'connecting', peripheral, machine });
-      source.openSource(peripheral?.peripheralId ?? null);
+      const dataSource = machine?.dataSource ?? getDataSource(store.getState());
+      source.openSource(peripheral?.peripheralId ?? null, dataSource === 'roller');
     },
     disconnectMachine() {
       source.closeSource();

@@ -1,6 +1,6 @@
-import { DEFAULT_DRUM_WIDTH_M } from '../domain/lotRules';
+import { DEFAULT_DRUM_WIDTH_M, isSameStiffnessUnit } from '../domain/lotRules';
 import { TEXT_LIMITS } from '../domain/recordLimits';
-import type { DataSource, MachineSettings } from '../domain/records';
+import type { DataSource, Lot, MachineSettings } from '../domain/records';
 import { getAdvertisedMachineType, getDisplayName } from '../receiver/advertisedName';
 import type { MachineIdentity } from '../receiver/sentences';
 import type { ConnectionState } from './types';
@@ -51,4 +51,11 @@ export function resolveMachineSettings(
     antennaOffsetM: reported.antennaOffsetM ?? stored?.antennaOffsetM ?? 0,
     stiffnessUnit: reported.stiffnessUnit ?? stored?.stiffnessUnit ?? null,
   };
+}
+
+/** Returns the stiffness unit of the machine when it differs from that of the lot. */
+export function findMismatchedUnit(lot: Lot, { stiffnessUnit }: MachineSettings): string | null {
+  return stiffnessUnit === null || isSameStiffnessUnit(stiffnessUnit, lot.stiffnessUnit)
+    ? null
+    : stiffnessUnit;
 }

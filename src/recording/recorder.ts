@@ -36,6 +36,7 @@ export function createRecorder(options: RecorderOptions): Recorder {
         processor.setSourceStatus(status);
       }
       controller.applyConnectionState();
+      enqueueCommand(async () => controller.isSessionOutdated() && controller.resumeSession());
     }),
     storage.repository.watchChanges(() => {
       if (controller.getActiveSession()?.isEndedRemotely()) {

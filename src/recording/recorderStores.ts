@@ -9,6 +9,7 @@ export function createRecorderStores(): RecorderStores {
       recording: null,
       remotelyEndedLotId: null,
       positionStatus: 'searching',
+      isReadingOverdue: false,
       warnings: NO_WARNINGS,
       laneIndex: 0,
       isLaneDistanceUnconfirmed: false,
@@ -20,4 +21,14 @@ export function createRecorderStores(): RecorderStores {
       recordingTimeS: 0,
     })),
   };
+}
+
+export function clearSessionState({ store, liveStore }: RecorderStores): void {
+  store.setState({
+    recording: null,
+    warnings: NO_WARNINGS,
+    laneIndex: 0,
+    isLaneDistanceUnconfirmed: false,
+  });
+  liveStore.setState({ laneDistanceM: 0, recordingTimeS: 0 });
 }

@@ -1,5 +1,5 @@
 import type { RecordingMode } from '../domain/records';
-import { MIN_MOVING_SPEED_KMH, type Gear, type Sample } from '../domain/sample';
+import type { Gear, Sample } from '../domain/sample';
 import { hasPoorAccuracy, type Measurement } from '../receiver/measurement';
 
 /** An area lot takes one sample per fix, a lane lot one per reading, or per fix without readings. */
@@ -42,12 +42,4 @@ export function buildSample(measurement: Measurement, gear: Gear, timestampMs: n
     laneIndex: null,
     laneDistanceM: null,
   };
-}
-
-/** Negative in reverse gear, and 0 while the machine is stationary. */
-export function getSignedSpeedKmh({ speedKmh, gear }: Sample): number {
-  if (speedKmh === null || speedKmh < MIN_MOVING_SPEED_KMH) {
-    return 0;
-  }
-  return gear === 'reverse' ? -speedKmh : speedKmh;
 }

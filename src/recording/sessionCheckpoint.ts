@@ -3,7 +3,7 @@ import type { KeyValueStore } from '../platform/keyValueStore';
 
 const CHECKPOINT_KEY = 'recording/v1/checkpoint';
 
-/** The progress of the latest session at its last flush. It spares recovery reading the samples. */
+/** The progress of the latest session at its last flush. Recovery reads no sample file. */
 export interface SessionCheckpoint extends LaneLocation {
   sessionId: string;
   sampleCount: number;

@@ -21,6 +21,19 @@ export function createSessionRecord(
   });
 }
 
+/** False when the samples of `machine` would be evaluated differently from those of `session`. */
+export function isSessionMachine(
+  { machineId, machineSettings }: Session,
+  machine: Machine | null,
+): boolean {
+  return (
+    machine?.id === machineId &&
+    machine.drumWidthM === machineSettings.drumWidthM &&
+    machine.antennaOffsetM === machineSettings.antennaOffsetM &&
+    machine.stiffnessUnit === machineSettings.stiffnessUnit
+  );
+}
+
 /** The sessions of other installations may still be recording there. */
 export function findUnfinishedSession({
   repository,

@@ -44,6 +44,8 @@ export interface RecorderState {
   /** The lot whose session another device ended while this one recorded it. */
   remotelyEndedLotId: string | null;
   positionStatus: PositionStatus;
+  /** True when a connected source has sent no machine reading for more than 3 s. */
+  isReadingOverdue: boolean;
   /** In order of priority. Empty unless recording. */
   warnings: readonly CabWarning[];
   laneIndex: number;
@@ -72,6 +74,7 @@ export interface Recorder extends RecorderStores {
   /** Resumes the active session if it belongs to the lot. */
   startRecording(lotId: string): Promise<RecorderFailure | null>;
   pauseRecording(): void;
+  /** Continues in a new session when the machine or its settings have changed. */
   resumeRecording(): Promise<RecorderFailure | null>;
   /** Also disconnects the machine. */
   stopRecording(): Promise<RecorderFailure | null>;

@@ -120,9 +120,26 @@ test('a speed warning names the limit and vibrates once', async () => {
   expect(app.services.device.triggeredHaptics.filter(kind => kind === 'warning')).toHaveLength(1);
 });
 
-test('warns of vibrating on cold asphalt', async () => {
-  const { app, lot } = await startRecording(ASPHALT_LOT_OVERRIDES);
-  await updateLot(app, lot, { targetTempMin: 200, targetTempMax: 220 });
-  await advanceTime(25_000);
-  expectBanner(/Asphalt too cold/);
+test.each([
+  ['Asphalt too cold', { tempC: 80 }],
+  ['Drum is jumping', { jumpPct: 35 }],
+])('shows "%s" after 2 s of %j', async (title, readingOverrides) => {
+  const { app } = await startRecording(ASPHALT_LOT_OVERRIDES);
+  app.simulator.controls.readingOverrides = readingOverrides;
+  await advanceTime(2200);
+  expectBanner(new RegExp(title));
+});
+
+test('reports no further gain on the second pass over soil of constant stiffness', async () => {
+  const { app } = await startRecording();
+  app.simulator.controls.readingOverrides = { stiffness: 40 };
+  await advanceTime(30_000);
+  expectBanner(/No further gain/);
+});
+
+test('reports a roller that sends positions but no readings', async () => {
+  const { app } = await startRecording();
+  app.simulator.controls.isSendingReadings = false;
+  await advanceTime(3500);
+  expectBanner(/No values from the roller/);
 });

@@ -86,7 +86,7 @@ test('selects the view with a map button in a low window', async () => {
   await openLiveScreen();
   await pressControl('Map view');
   await pressControl('Speed');
-  expect(screen.getByLabelText('Map of West half: Speed, km/h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Map of West half: Speed')).toBeOnTheScreen();
 });
 
 test('keeps the view and the camera on rotation', async () => {

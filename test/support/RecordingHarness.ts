@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeRecordingPhone } from '../../dev/fakes/FakeRecordingPhone';
 import {
@@ -7,7 +8,11 @@ import {
   seedLot,
 } from '../../dev/fixtures/recordFixtures';
 import { BASE_SAMPLE } from '../../dev/fixtures/sessionFixtures';
-import { encodeEpoch } from '../../dev/simulator/nmeaEncoder';
+import {
+  encodeIdentitySentence,
+  encodePositionSentences,
+  encodeReadingSentence,
+} from '../../dev/simulator/nmeaEncoder';
 
 const EPOCH_INTERVAL_MS = 100;
 const ADVERTISEMENT = { peripheralId: 'peripheral-1', name: 'RLM-C-0001', rssiDbm: -60 };
@@ -22,6 +27,9 @@ export class RecordingHarness {
   machine = { receiverId: 'R-0001', settings: COMPACTOR_SETTINGS };
   receiverTimeMs = this.phone.clock.getUnixTimeMs();
   northM = 0;
+  sendsIdentity = true;
+  sendsReadings = true;
+  getReadingTimeMs = positionTimeMs => positionTimeMs;
   lot;
 
   constructor(lotOverrides = {}) {
@@ -74,6 +82,14 @@ export class RecordingHarness {
     await this.sendEpochs(300, { speedKmh: 0 });
   }
 
+  async connectGnssReceiver() {
+    const advertisement = { peripheralId: 'gnss', name: 'RTK rover', rssiDbm: -70 };
+    this.peripheral = this.phone.bluetoothClient.addPeripheral(advertisement);
+    this.sendsIdentity = false;
+    this.sendsReadings = false;
+    await this.connectRoller();
+  }
+
   /** Time passes on the phone and in the receiver, which sends nothing. */
   async advanceTime(durationMs) {
     this.receiverTimeMs += durationMs;
@@ -93,7 +109,14 @@ export class RecordingHarness {
       headingDeg,
       ...fields,
     };
-    this.peripheral.sendBytes(encodeEpoch(this.machine, sample, 0));
+    const { receiverId, settings } = this.machine;
+    const reading = { ...sample, timestampMs: this.getReadingTimeMs(sample.timestampMs) };
+    const sentences = [
+      this.sendsIdentity ? encodeIdentitySentence(receiverId, settings) : '',
+      ...encodePositionSentences(sample),
+      this.sendsReadings ? encodeReadingSentence(reading) : '',
+    ];
+    this.peripheral.sendBytes(strToU8(sentences.join('')));
   }
 
   async sendEpochs(durationMs, fields = {}) {

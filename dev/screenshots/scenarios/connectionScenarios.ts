@@ -76,9 +76,16 @@ export const connectionScenarios: Scenario[] = [
   },
   {
     name: 'machine-connection-unit-mismatch',
+    prepareState: context => connectMachine(context, 'Tandem 1', { stiffnessUnit: 'MN/m²' }),
+  },
+  {
+    name: 'machine-connection-other-machine',
     async prepareState(context) {
-      await connectMachine(context, 'Tandem 1', { stiffnessUnit: 'MN/m²' });
-      await context.pressControl('Continue');
+      await connectMachine(context, 'Tandem 1');
+      for (const name of ['Continue', 'Start', 'Pause', 'Roller connection', 'Compactor 1']) {
+        await context.pressControl(name);
+        await context.advanceTime(1000);
+      }
     },
   },
   {

@@ -9,9 +9,10 @@ import {
   seedLot,
 } from '../../fixtures/recordFixtures';
 import { seedSimulatedSession } from '../../simulator/seedSimulatedSession';
-import { SIMULATED_ROLLERS } from '../../simulator/simulatedMachines';
+import { SIMULATED_GNSS_RECEIVER, SIMULATED_ROLLERS } from '../../simulator/simulatedMachines';
 import type { SimulatorControls } from '../../simulator/SiteSimulator';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { tapMapCenter } from '../tapMapCenter';
 
 const DAY_MS = 86_400_000;
 
@@ -55,6 +56,16 @@ async function startRecording(context: ScenarioContext, overrides = ROAD_LOT): P
   await context.pressControl('Start');
   await context.advanceTime(15_000);
   return lot;
+}
+
+async function recordWithGnssReceiver(context: ScenarioContext): Promise<void> {
+  await openLot(context, { targetStiffness: null });
+  const { connection } = context.app.accountServices.recording;
+  connection.connectMachine(SIMULATED_GNSS_RECEIVER.advertisement);
+  await context.advanceTime(600);
+  connection.saveMachineSettings({ name: 'Hired roller', antennaOffsetM: 1 });
+  await context.pressControl('Start');
+  await context.advanceTime(32_000);
 }
 
 async function startTrainingRun(context: ScenarioContext): Promise<void> {
@@ -119,6 +130,34 @@ export const liveScenarios: Scenario[] = [
   defineSignalScenario('link-lost', { isSending: false }),
   defineSignalScenario('gps-lost', { positionQuality: 'none' }),
   defineSignalScenario('poor-accuracy', { positionQuality: 'poor' }),
+  defineSignalScenario('no-machine-data', { isSendingReadings: false }),
+  defineSignalScenario('drum-jump', { readingOverrides: { jumpPct: 34 } }),
+  defineSignalScenario('cold-asphalt', { readingOverrides: { tempC: 84 } }),
+  defineScenario('waiting-for-gps', context => {
+    context.app.simulator.controls.positionQuality = 'none';
+    return connectRoller(context);
+  }),
+  defineScenario('no-further-gain', async context => {
+    context.app.simulator.controls.readingOverrides = { stiffness: 40 };
+    await connectRoller(context, {});
+    await context.pressControl('Start');
+    await context.advanceTime(30_000);
+  }),
+  defineScenario('cell-details', async context => {
+    await startRecording(context);
+    await context.pressControl('Pause');
+    await context.pressControl('Show the whole lot');
+    await tapMapCenter(context);
+  }),
+  defineScenario(
+    'unit-mismatch',
+    context => connectRoller(context, { ...ROAD_LOT, stiffnessUnit: 'MN/m²' }),
+    ['Start'],
+  ),
+  {
+    ...defineScenario('gnss-receiver', recordWithGnssReceiver),
+    appOptions: { platform: { GoogleMap: FakeGoogleMap } },
+  },
   defineEventScenario('too-fast-us-units', ({ app }) =>
     app.appServices.settingsStore.setState({
       unitSystem: 'us',
@@ -149,6 +188,7 @@ export const liveScenarios: Scenario[] = [
   defineEventScenario('other-lot', context => openLot(context, {})),
   defineScenario('lane-prompt', context => startRecording(context, LANE_LOT)),
   defineScenario('lanes', context => startRecording(context, LANE_LOT), ['Yes']),
+  defineScenario('lane-views', context => startRecording(context, LANE_LOT), ['Yes', 'Map view']),
   defineScenario('lane-distance', context => startRecording(context, LANE_LOT), ['No']),
   defineScenario(
     'many-lanes',

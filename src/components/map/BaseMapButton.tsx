@@ -3,6 +3,7 @@ import type { BaseMapKind } from '../../domain/settings';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
+import { AppText } from '../AppText';
 import { MapChoiceButton } from './MapChoiceButton';
 
 export function BaseMapButton(): ReactElement {
@@ -12,14 +13,16 @@ export function BaseMapButton(): ReactElement {
     <MapChoiceButton<BaseMapKind>
       icon="map"
       title={t('map.baseMap.title')}
-      hint={t('map.baseMap.hint')}
       choices={[
         { value: 'grid', icon: 'border-all', label: t('map.baseMap.grid') },
         { value: 'map', icon: 'map', label: t('map.baseMap.map') },
         { value: 'satellite', icon: 'earth-europe', label: t('map.baseMap.satellite') },
       ]}
       value={useSetting('baseMapKind')}
-      onChange={baseMapKind => settingsStore.setState({ baseMapKind })}
-    />
+      onChange={baseMapKind => settingsStore.setState({ baseMapKind })}>
+      <AppText variant="caption" color="muted">
+        {t('map.baseMap.hint')}
+      </AppText>
+    </MapChoiceButton>
   );
 }

@@ -9,6 +9,7 @@ import { useTheme } from '../../theme/themes';
 import { FONT_FAMILIES } from '../../theme/tokens';
 
 const LANE_AXIS_HEIGHT = 24;
+const DISTANCE_LABEL_HEIGHT = 20;
 const LABEL_FONT = { fontFamily: FONT_FAMILIES.semiBold, fontSize: 12 };
 
 interface LaneLayerProps {
@@ -31,10 +32,13 @@ export function LaneLayer({ compaction, viewport }: LaneLayerProps): ReactElemen
   const { formatter } = useLocalization();
   const { colors } = useTheme();
   const axisTop = viewport.height - LANE_AXIS_HEIGHT;
+  const distanceTicks = listDistanceTicks(viewport, formatter).filter(
+    ({ position }) => position >= DISTANCE_LABEL_HEIGHT && position <= axisTop,
+  );
   return (
     <>
       <Path d={buildLaneEdgePath(compaction, viewport)} stroke={colors.text} />
-      {listDistanceTicks(viewport, formatter).map(({ position, label }) => (
+      {distanceTicks.map(({ position, label }) => (
         <Text key={label} x={6} y={position - 4} fill={colors.muted} {...LABEL_FONT}>
           {label}
         </Text>

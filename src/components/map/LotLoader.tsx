@@ -5,8 +5,9 @@ import { useLotCompaction } from '../../hooks/useLotCompaction';
 import type { LotCompaction, LotCompactionState } from '../../storage/compaction/types';
 import { useTheme } from '../../theme/themes';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconPlate } from '../IconPlate';
 import { ProgressBar } from '../ProgressBar';
-import { StateCard } from '../StateCard';
 
 interface LotLoadStatusProps {
   state: Exclude<LotCompactionState, { status: 'ready' }>;
@@ -16,29 +17,31 @@ interface LotLoadStatusProps {
 export function LotLoadStatus({ state, onRetry }: LotLoadStatusProps): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
-  if (state.status === 'error') {
-    return (
-      <ScrollView contentContainerStyle={tw`grow justify-center`}>
-        <StateCard
-          icon="triangle-exclamation"
-          tone="error"
-          title={t('map.loadFailed.title')}
-          message={t('map.loadFailed.message')}
-          action={{ label: t('common.retry'), icon: 'rotate-right', onPress: onRetry }}
-        />
-      </ScrollView>
-    );
-  }
   return (
-    <View
-      style={tw`min-h-40 flex-1 items-center justify-center rounded-card border border-outline bg-card p-6`}>
-      <View style={tw`w-full max-w-60 items-center gap-3`}>
-        <AppText variant="label" color="muted">
-          {t('map.loading')}
-        </AppText>
-        <ProgressBar ratio={state.progressRatio} label={t('map.loading')} />
-      </View>
-    </View>
+    <ScrollView
+      style={tw`min-h-40 rounded-card border border-outline bg-card`}
+      contentContainerStyle={tw`grow items-center justify-center gap-2 p-4`}>
+      {state.status === 'error' ? (
+        <>
+          <IconPlate icon="triangle-exclamation" tone="error" size={48} />
+          <AppText role="heading" variant="strong" style={tw`text-center`}>
+            {t('map.loadFailed.title')}
+          </AppText>
+          <AppText variant="small" color="muted" style={tw`text-center`}>
+            {t('map.loadFailed.message')}
+          </AppText>
+          <Button icon="rotate-right" label={t('common.retry')} onPress={onRetry} />
+        </>
+      ) : (
+        <View style={tw`w-full max-w-60 items-center gap-3`}>
+          <IconPlate icon="map" tone="success" size={48} />
+          <AppText variant="label" color="muted">
+            {t('map.loading')}
+          </AppText>
+          <ProgressBar ratio={state.progressRatio} label={t('map.loading')} />
+        </View>
+      )}
+    </ScrollView>
   );
 }
 

@@ -7,19 +7,17 @@ import type { MapView } from '../../domain/grid/cellClasses';
 import { findCellAt } from '../../domain/grid/cellLookup';
 import type { Cell } from '../../domain/grid/types';
 import type { LotLocation } from '../../domain/records';
-import { buildLegend } from '../../graphics/map/legend';
 import { getLotBounds } from '../../graphics/map/lotBounds';
 import type { RollerPose } from '../../graphics/map/rollerPose';
 import { buildPolygonPath, type Viewport } from '../../graphics/map/viewport';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useSetting } from '../../hooks/useSetting';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { useTheme } from '../../theme/themes';
 import { CellLayer } from './CellLayer';
 import { LaneLayer } from './LaneLayer';
+import { LotLegend } from './LotLegend';
 import { MapCanvas, type MapFrameProps } from './MapCanvas';
-import { MapLegend } from './MapLegend';
 import { MapPill } from './MapPill';
 import { MarkerLayer, type MapMarker } from './MarkerLayer';
 import { RollerShape } from './RollerShape';
@@ -37,6 +35,7 @@ export interface MapSelection {
 interface LotMapProps extends MapFrameProps {
   compaction: LotCompaction;
   view: MapView;
+  hasLegend?: boolean;
   roller?: RollerPose | null;
   markers?: readonly MapMarker[];
   selectedPoint?: Point | null;
@@ -46,6 +45,7 @@ interface LotMapProps extends MapFrameProps {
 export function LotMap({
   compaction,
   view,
+  hasLegend = true,
   roller,
   markers = [],
   selectedPoint,
@@ -53,16 +53,11 @@ export function LotMap({
   topContent,
   ...frameProps
 }: LotMapProps): ReactElement {
-  const localization = useLocalization();
+  const { t } = useLocalization();
   const { tw, colors } = useTheme();
-  const thresholds = useSetting('colorThresholds');
   const [isDrawing, setIsDrawing] = useState(false);
   const isDrawingSlowly = useDelayedFlag(isDrawing, DRAWING_NOTICE_DELAY_MS);
   const { lot, geometry } = compaction;
-  const legend = useMemo(
-    () => buildLegend({ view, lot, thresholds }, localization),
-    [view, lot, thresholds, localization],
-  );
   const projection = useMemo(() => lot.boundary && createLocalProjection(lot.boundary[0]), [lot]);
 
   function selectPoint(point: Point): void {
@@ -105,7 +100,7 @@ export function LotMap({
 
   return (
     <MapCanvas
-      label={localization.t('map.label', { lotName: lot.name, viewName: legend.title })}
+      label={t('map.label', { lotName: lot.name, viewName: t(`map.view.${view}`) })}
       contentBounds={getLotBounds(compaction)}
       unprojectPoint={projection?.unprojectPoint}
       followedPoint={roller?.point}
@@ -115,13 +110,15 @@ export function LotMap({
       topContent={
         <>
           {topContent}
-          {isDrawingSlowly && <MapPill>{localization.t('map.drawing')}</MapPill>}
+          {isDrawingSlowly && <MapPill>{t('map.drawing')}</MapPill>}
         </>
       }
       footer={
-        <View style={tw`border-t border-outline bg-card px-2.5 pb-1.5 pt-2`}>
-          <MapLegend legend={legend} />
-        </View>
+        hasLegend && (
+          <View style={tw`border-t border-outline bg-card px-2.5 pb-1.5 pt-2`}>
+            <LotLegend lot={lot} view={view} />
+          </View>
+        )
       }
       {...frameProps}
     />

@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-import { AppText } from '../AppText';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { Sheet } from '../overlay/Sheet';
@@ -9,17 +8,18 @@ import { MapButton } from './MapButton';
 interface MapChoiceButtonProps<T> extends ChoiceProps<T> {
   icon: IconName;
   title: string;
-  hint?: string;
+  /** Shown below the choices. */
+  children?: ReactNode;
 }
 
 /** A map button that opens its choices in a sheet. */
 export function MapChoiceButton<T extends string>({
   icon,
   title,
-  hint,
   choices,
   value,
   onChange,
+  children,
 }: MapChoiceButtonProps<T>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
@@ -44,11 +44,7 @@ export function MapChoiceButton<T extends string>({
               onPress={() => selectValue(choice.value)}
             />
           ))}
-          {hint !== undefined && (
-            <AppText variant="caption" color="muted">
-              {hint}
-            </AppText>
-          )}
+          {children}
         </Sheet>
       )}
     </>

@@ -1,11 +1,11 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Legend } from '../../graphics/map/legend';
 import { useTheme } from '../../theme/themes';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 
-const MIN_FONT_SIZE = 11;
+const MIN_FONT_SIZE = 10;
 const MAX_FONT_SIZE = 13;
 const LINE_HEIGHT_EM = 1.3;
 
@@ -20,7 +20,7 @@ function describeLegend({ title, entries }: Legend): string {
 }
 
 /** Always one row: the font size follows the available width. */
-export const MapLegend = memo(({ legend }: { legend: Legend }): ReactElement => {
+export function MapLegend({ legend }: { legend: Legend }): ReactElement {
   const { tw } = useTheme();
   const { fontScale } = useLayout();
   const [width, setWidth] = useState(0);
@@ -57,4 +57,4 @@ export const MapLegend = memo(({ legend }: { legend: Legend }): ReactElement => 
       ))}
     </View>
   );
-});
+}

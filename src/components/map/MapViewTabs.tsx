@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapView } from '../../domain/grid/cellClasses';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -41,7 +41,10 @@ export function MapViewTabs({ views, ...selection }: MapViewSelectorProps): Reac
 }
 
 /** Replaces `MapViewTabs` in a window that is too low for them. */
-export function MapViewButton({ views, ...selection }: MapViewSelectorProps): ReactElement {
+export function MapViewButton({
+  views,
+  ...buttonProps
+}: PropsWithChildren<MapViewSelectorProps>): ReactElement {
   const { t } = useLocalization();
   const choices = views.map(view => ({
     value: view,
@@ -50,10 +53,10 @@ export function MapViewButton({ views, ...selection }: MapViewSelectorProps): Re
   }));
   return (
     <MapChoiceButton
-      icon={VIEW_ICONS[selection.value]}
+      icon={VIEW_ICONS[buttonProps.value]}
       title={t('map.selectView')}
       choices={choices}
-      {...selection}
+      {...buttonProps}
     />
   );
 }

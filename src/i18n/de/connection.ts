@@ -49,12 +49,12 @@ export const connection: typeof english = {
   notice: {
     recording: {
       title: 'Die Aufzeichnung läuft',
-      detail: 'Beenden Sie sie, bevor Sie die Maschine wechseln.',
+      detail: 'Pausieren Sie sie, um die Maschine zu wechseln.',
     },
-    otherMachine: {
-      title: 'Die offene Aufzeichnung stammt von einer anderen Maschine',
+    newSession: {
+      title: 'Maschine oder Maschinendaten geändert',
       detail:
-        'Verbinden Sie diese Maschine, um fortzusetzen, oder gehen Sie weiter und beenden Sie die Aufzeichnung.',
+        'Das Los wird in einer neuen Aufzeichnung fortgesetzt. Bisherige Übergänge bleiben unverändert.',
     },
     machineType: {
       title: 'Das Los ist für einen anderen Walzentyp geplant',

@@ -26,6 +26,7 @@ export const live: typeof english = {
   lightTheme: 'Zum hellen Design wechseln',
   lotDone: 'fertig',
   areaRolled: 'gewalzt',
+  flipDirection: 'Richtung umkehren',
   cellDetails: 'Werte an dieser Stelle',
   stopSheet: {
     title: 'Aufzeichnung beenden?',
@@ -68,6 +69,10 @@ export const live: typeof english = {
       title: 'GPS zu ungenau',
       detail: 'Eingefärbt wird erst ab {{maxAccuracy}} Genauigkeit.',
     },
+    noMachineData: {
+      title: 'Keine Messwerte',
+      detail: 'Steifigkeit und Temperatur werden nicht erfasst.',
+    },
     drumJump: { title: 'Bandage springt', detail: 'Amplitude verringern.' },
     coldAsphalt: { title: 'Asphalt zu kalt', detail: 'Vibration ausschalten.' },
     tooFast: { title: 'Langsamer fahren', detail: 'Mit Vibration höchstens {{maxSpeed}}.' },
@@ -84,7 +89,6 @@ export const live: typeof english = {
     distanceField: 'Strecke ab der Startlinie',
     setDistance: 'Strecke übernehmen',
     reset: 'Ich bin an der Startlinie',
-    flip: 'Richtung umkehren',
     flipHint: 'Kehren Sie die Richtung um, wenn die Strecke falsch herum zählt.',
     prompt: 'Sind Sie bei {{distance}}?',
     confirmDistance: 'Ja',

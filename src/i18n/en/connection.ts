@@ -44,10 +44,10 @@ export const connection = {
   enterMachineData: 'Enter machine data',
   disconnect: 'Disconnect',
   notice: {
-    recording: { title: 'Recording is running', detail: 'Stop it before you change the machine.' },
-    otherMachine: {
-      title: 'The open recording is from another machine',
-      detail: 'Connect that machine to resume, or continue and stop the recording.',
+    recording: { title: 'Recording is running', detail: 'Pause it to change the machine.' },
+    newSession: {
+      title: 'The machine or its data has changed',
+      detail: 'Resume continues the lot in a new session. Your earlier passes stay as they are.',
     },
     machineType: {
       title: 'The lot is planned for another type of roller',

@@ -24,6 +24,7 @@ export const live = {
   lightTheme: 'Switch to the light theme',
   lotDone: 'of lot done',
   areaRolled: 'rolled',
+  flipDirection: 'Flip the direction',
   cellDetails: 'Values at this spot',
   stopSheet: {
     title: 'Stop the recording?',
@@ -56,10 +57,14 @@ export const live = {
     reconnecting: { title: 'Roller connection lost', detail: 'Reconnecting…' },
     manual: { title: 'Paused', detail: 'Passes are not counted.' },
     searching: { title: 'Waiting for GPS', detail: 'It needs a clear view of the sky.' },
-    lost: { title: 'GPS signal lost', detail: 'Passes are not counted until it returns.' },
+    lost: { title: 'GPS signal lost', detail: 'Passes are not being counted.' },
     poorAccuracy: {
       title: 'GPS is too inaccurate',
       detail: 'Nothing is coloured until it is within {{maxAccuracy}}.',
+    },
+    noMachineData: {
+      title: 'No values from the roller',
+      detail: 'Stiffness and temperature are not being recorded.',
     },
     drumJump: { title: 'Drum is jumping', detail: 'Lower the amplitude.' },
     coldAsphalt: { title: 'Asphalt too cold', detail: 'Switch vibration off.' },
@@ -80,7 +85,6 @@ export const live = {
     distanceField: 'Distance from the start line',
     setDistance: 'Set distance',
     reset: 'I am at the start line',
-    flip: 'Flip the direction',
     flipHint: 'Flip it if the distance counts the wrong way.',
     prompt: 'Are you at {{distance}}?',
     confirmDistance: 'Yes',

@@ -23,7 +23,7 @@ const POSITION_TONES: Record<PositionStatus, Tone> = {
 export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
   const { t, formatter } = useLocalization();
   const { tw } = useTheme();
-  const { hasLargeMap } = useLiveLayout();
+  const { hasLargeMap, isNarrow } = useLiveLayout();
   const { openConnection } = useRecordingCommands(lot.id);
   const isConnected = useConnectionState(state => state.status === 'connected');
   const machineName = useConnectionState(state => state.machine?.name);
@@ -38,6 +38,8 @@ export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
 
   const positionLabel = useLiveState(formatPosition);
   const machineLabel = (isConnected && machineName) || t('live.noRoller');
+  const linkIcon = isConnected ? 'signal' : 'link-slash';
+  const linkTone = isConnected ? 'success' : 'error';
   return (
     <AppPressable
       aria-label={t('live.openConnection')}
@@ -47,16 +49,12 @@ export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
       {isConnected && positionStatus !== null && (
         <StatusChip icon="satellite" tone={POSITION_TONES[positionStatus]} label={positionLabel} />
       )}
-      {isConnected && !hasLargeMap ? (
-        <View style={tw`h-6 w-6 items-center justify-center rounded-full bg-successTint`}>
-          <Icon name="signal" size={10} color="success" />
+      {isNarrow || (isConnected && !hasLargeMap) ? (
+        <View style={tw`h-6 w-6 items-center justify-center rounded-full bg-${linkTone}Tint`}>
+          <Icon name={linkIcon} size={10} color={linkTone} />
         </View>
       ) : (
-        <StatusChip
-          icon={isConnected ? 'signal' : 'link-slash'}
-          tone={isConnected ? 'success' : 'error'}
-          label={machineLabel}
-        />
+        <StatusChip icon={linkIcon} tone={linkTone} label={machineLabel} />
       )}
     </AppPressable>
   );

@@ -44,7 +44,6 @@ export function LiveHeader({ lot }: { lot: Lot }): ReactElement {
           <ConnectionChips lot={lot} />
           <IconButton
             size={56}
-            variant="secondary"
             icon="circle-half-stroke"
             label={t(isDark ? 'live.lightTheme' : 'live.darkTheme')}
             onPress={() => settingsStore.setState({ themePreference: isDark ? 'light' : 'dark' })}

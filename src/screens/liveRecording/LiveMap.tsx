@@ -31,10 +31,11 @@ function useLastRollerPose(lot: Lot): RollerPose | null {
 interface LiveMapProps {
   lot: Lot;
   view: MapView;
+  hasLegend: boolean;
   extraButtons: ReactNode;
 }
 
-export function LiveMap({ lot, view, extraButtons }: LiveMapProps): ReactElement {
+export function LiveMap({ lot, ...mapProps }: LiveMapProps): ReactElement {
   const { t } = useLocalization();
   const { tw } = useTheme();
   const { state, retryLoad } = useLotCompaction(lot.id);
@@ -61,15 +62,14 @@ export function LiveMap({ lot, view, extraButtons }: LiveMapProps): ReactElement
   return (
     <>
       <LotMap
+        {...mapProps}
         ref={mapRef}
         compaction={state.compaction}
-        view={view}
         roller={roller}
         isFollowingInitially={isRecording}
         selectedPoint={selectedPoint}
         // While the roller works, a stray touch must not cover the screen with a sheet.
         onSelect={isRecording ? undefined : ({ point, cell }) => setSelectedPoint(cell && point)}
-        extraButtons={extraButtons}
         topContent={
           <>
             <ProgressButton compaction={state.compaction} />

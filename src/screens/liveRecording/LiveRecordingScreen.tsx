@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeFrame } from '../../components/layout/Screen';
+import { LotLegend } from '../../components/map/LotLegend';
 import { MapViewButton, MapViewTabs } from '../../components/map/MapViewTabs';
 import { MetricTiles } from '../../components/metrics/MetricTiles';
 import type { MapView } from '../../domain/grid/cellClasses';
@@ -12,6 +13,7 @@ import { useConnectionState, useLiveState } from '../../hooks/useRecorder';
 import { useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../routes/types';
 import { useTheme } from '../../theme/themes';
+import { FlipDirectionButton } from './FlipDirectionButton';
 import { LaneControls } from './lanes/LaneControls';
 import { LiveHeader } from './LiveHeader';
 import { LiveMap } from './LiveMap';
@@ -49,6 +51,7 @@ function MapPanel({ lot }: { lot: Lot }): ReactElement {
   const layout = useLiveLayout();
   // On a phone the lane buttons take the row of the tabs.
   const hasViewTabs = layout.hasViewTabs && (lot.mode === 'area' || layout.hasLargeMap);
+  const hasLegend = lot.mode === 'area' || !layout.isLow;
   const layer = useRecord('layers', lot.layerId);
   const [view, setView] = useState<MapView>('targets');
   const selectorProps = {
@@ -61,7 +64,17 @@ function MapPanel({ lot }: { lot: Lot }): ReactElement {
       <LiveMap
         lot={lot}
         view={view}
-        extraButtons={!hasViewTabs && <MapViewButton {...selectorProps} />}
+        hasLegend={hasLegend}
+        extraButtons={
+          <>
+            {lot.mode === 'area' && <FlipDirectionButton />}
+            {!hasViewTabs && (
+              <MapViewButton {...selectorProps}>
+                {!hasLegend && <LotLegend lot={lot} view={view} />}
+              </MapViewButton>
+            )}
+          </>
+        }
       />
       {hasViewTabs && <MapViewTabs {...selectorProps} />}
     </>
@@ -71,7 +84,7 @@ function MapPanel({ lot }: { lot: Lot }): ReactElement {
 /** Reads no sample itself: only the components that show live values subscribe to them. */
 export function LiveRecordingScreen({ route }: RouteProps<'LiveRecording'>): ReactElement {
   const { tw } = useTheme();
-  const { paneWidth, isPaneTall } = useLiveLayout();
+  const { paneWidth, isPaneTall, isLow } = useLiveLayout();
   const lot = useRecord('lots', route.params.lotId);
   const trainingRun = useTrainingRun(lot.id);
   const otherLotId = useOtherActiveLotId(lot.id);
@@ -91,7 +104,12 @@ export function LiveRecordingScreen({ route }: RouteProps<'LiveRecording'>): Rea
         </View>
         <View
           style={[
-            tw.style('mr-3 gap-2', !hasPane && 'ml-3', isHeaderBesidePane && 'pt-2'),
+            tw.style(
+              'mr-3',
+              isLow ? 'gap-1' : 'gap-2',
+              !hasPane && 'ml-3',
+              isHeaderBesidePane && 'pt-2',
+            ),
             { width: paneWidth },
           ]}>
           {lot.mode === 'lane' && otherLotId === null && <LaneControls lot={lot} />}

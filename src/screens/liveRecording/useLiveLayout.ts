@@ -14,12 +14,15 @@ interface LiveLayout {
   controlsWidth: number;
   hasViewTabs: boolean;
   hasLargeMap: boolean;
+  /** True in a low portrait window, where the controls leave little height for the map. */
+  isLow: boolean;
   /** True when the map column has no room for secondary words and icons at the font scale. */
   isNarrow: boolean;
 }
 
 export function useLiveLayout(): LiveLayout {
   const { width, height, fontScale, isLandscape } = useLayout();
+  const hasViewTabs = useHasViewTabs();
   const hasLargeMap = Math.min(width, height) >= BREAKPOINTS.twoColumns;
   const isPaneTall = isLandscape && hasLargeMap;
   const maxPaneWidth = isPaneTall ? MAX_PANE_WIDTH : MAX_LOW_PANE_WIDTH;
@@ -28,8 +31,9 @@ export function useLiveLayout(): LiveLayout {
     paneWidth,
     isPaneTall,
     controlsWidth: paneWidth ?? width - HORIZONTAL_MARGINS,
-    hasViewTabs: useHasViewTabs(),
+    hasViewTabs,
     hasLargeMap,
+    isLow: !isLandscape && !hasViewTabs,
     isNarrow: (width - (paneWidth ?? 0)) / fontScale < MIN_WIDTH_FOR_FULL_TEXT,
   };
 }

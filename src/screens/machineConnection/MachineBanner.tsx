@@ -4,16 +4,14 @@ import { Banner } from '../../components/Banner';
 import type { Lot } from '../../domain/records';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useConnectionState } from '../../hooks/useRecorder';
-import { useActiveSession } from './connectionHooks';
 import { findMachineNotice } from './connectionModel';
 
-/** Tells the driver when the connected machine does not suit the lot or the active session. */
+/** Tells the driver when the connected machine does not suit the lot. */
 export function MachineBanner({ lot }: { lot: Lot }): ReactElement | null {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const machine = useConnectionState(state => state.machine);
-  const activeSession = useActiveSession();
-  const notice = machine && findMachineNotice(lot, machine, activeSession);
+  const notice = machine && findMachineNotice(lot, machine);
 
   if (notice === null) {
     return null;
@@ -27,7 +25,7 @@ export function MachineBanner({ lot }: { lot: Lot }): ReactElement | null {
       tone="warning"
       message={t(`connection.notice.${notice}.title`)}
       detail={t(`connection.notice.${notice}.detail`)}
-      action={notice === 'missingSensors' ? editAction : undefined}
+      action={notice === 'stiffnessUnit' ? undefined : editAction}
     />
   );
 }

@@ -14,6 +14,7 @@ import { ConnectionHero } from './ConnectionHero';
 import { useAccess, useAutomaticConnection } from './connectionHooks';
 import { ContinueButton } from './ContinueButton';
 import { MachineBanner } from './MachineBanner';
+import { NewSessionBanner } from './NewSessionBanner';
 import { PhoneGpsSection } from './PhoneGpsSection';
 import { ReceiverList } from './ReceiverList';
 import { TestValues } from './TestValues';
@@ -45,6 +46,7 @@ function MachineStatus({ lot }: { lot: Lot }): ReactElement {
   return (
     <>
       <ConnectionHero />
+      <NewSessionBanner />
       <MachineBanner lot={lot} />
       {(isConnected || hasTwoColumns) && <TestValues lotId={lot.id} />}
     </>
@@ -67,7 +69,7 @@ export function MachineConnectionScreen({ route }: RouteProps<'MachineConnection
     <Screen
       title={t('connection.title')}
       subtitle={lot.name}
-      footer={(hasActiveSession || !isStatusHidden) && <ContinueButton lot={lot} />}>
+      footer={(hasActiveSession || !isDisconnected) && <ContinueButton lotId={lot.id} />}>
       <ScrollContent isNarrow={isStatusHidden}>
         {isStatusHidden ? (
           machineChoices

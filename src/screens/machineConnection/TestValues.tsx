@@ -21,13 +21,13 @@ export function TestValues({ lotId }: { lotId: string }): ReactElement {
   const navigation = useNavigation();
   const { connection } = useAccountServices().recording;
   const status = useConnectionState(state => state.status);
-  const isRecorderIdle = useRecorderState(state => state.recording === null);
+  const recording = useRecorderState(state => state.recording);
 
   return (
     <>
       <SectionHeading title={t('connection.testValues')} />
       <LiveTiles />
-      {isRecorderIdle && status !== 'disconnected' && (
+      {recording?.pauseReason !== null && status !== 'disconnected' && (
         <View style={tw`flex-row flex-wrap gap-2`}>
           <Button
             variant="secondary"
@@ -38,14 +38,16 @@ export function TestValues({ lotId }: { lotId: string }): ReactElement {
             style={tw`min-h-14 grow`}
             onPress={() => navigation.navigate('MachineSettings', { lotId })}
           />
-          <Button
-            variant="secondary"
-            size="small"
-            icon="link-slash"
-            label={t('connection.disconnect')}
-            style={tw`min-h-14 grow`}
-            onPress={connection.disconnectMachine}
-          />
+          {recording === null && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="link-slash"
+              label={t('connection.disconnect')}
+              style={tw`min-h-14 grow`}
+              onPress={connection.disconnectMachine}
+            />
+          )}
         </View>
       )}
     </>

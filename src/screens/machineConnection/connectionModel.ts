@@ -1,9 +1,9 @@
-import { isSameStiffnessUnit } from '../../domain/lotRules';
 import type { Lot, Machine, Session } from '../../domain/records';
 import type { Pairing } from '../../recording/machineRegistry';
+import { findMismatchedUnit } from '../../recording/machineSettings';
 import type { RecordRepository } from '../../storage/records/recordRepository';
 
-type MachineNotice = 'otherMachine' | 'missingSensors' | 'stiffnessUnit' | 'machineType';
+type MachineNotice = 'missingSensors' | 'stiffnessUnit' | 'machineType';
 
 /** The minimum RSSI of each signal bar. */
 export const SIGNAL_THRESHOLDS_DBM = [-Infinity, -85, -72, -60];
@@ -30,14 +30,7 @@ export function findPreferredPairing(
   );
 }
 
-export function findMachineNotice(
-  lot: Lot,
-  machine: Machine,
-  activeSession: Session | undefined,
-): MachineNotice | null {
-  if (activeSession && activeSession.machineId !== machine.id) {
-    return 'otherMachine';
-  }
+export function findMachineNotice(lot: Lot, machine: Machine): MachineNotice | null {
   if (
     machine.dataSource !== 'roller' &&
     (lot.targetStiffness !== null || lot.targetTempMin !== null)
@@ -48,11 +41,4 @@ export function findMachineNotice(
     return 'stiffnessUnit';
   }
   return machine.type === lot.machineType ? null : 'machineType';
-}
-
-/** Returns the stiffness unit of the machine when it differs from that of the lot. */
-export function findMismatchedUnit(lot: Lot, { stiffnessUnit }: Machine): string | null {
-  return stiffnessUnit === null || isSameStiffnessUnit(stiffnessUnit, lot.stiffnessUnit)
-    ? null
-    : stiffnessUnit;
 }

@@ -56,7 +56,10 @@ export function CabBanner({
         FLOATING_SHADOW,
         { backgroundColor },
       ]}>
-      <View accessible role="alert" style={tw`shrink grow flex-row items-center gap-2.5`}>
+      <View
+        accessible
+        role="alert"
+        style={tw.style('shrink flex-row items-center gap-2.5', !isCompact && 'grow')}>
         {icon && !isNarrow && <Icon name={icon} size={20} color={color} />}
         <View style={tw`shrink`}>
           <AppText variant={hasLargeMap ? 'heading' : 'strong'} color={color}>

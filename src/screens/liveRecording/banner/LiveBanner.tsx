@@ -35,6 +35,7 @@ const BANNER_APPEARANCES: Record<BannerKind, CabBannerAppearance> = {
   searching: { severity: 'info', icon: 'satellite' },
   lost: { severity: 'error', icon: 'satellite' },
   poorAccuracy: { severity: 'warning', icon: 'satellite' },
+  noMachineData: { severity: 'error', icon: 'wave-square' },
   drumJump: { severity: 'warning', icon: 'triangle-exclamation' },
   coldAsphalt: { severity: 'warning', icon: 'snowflake' },
   tooFast: { severity: 'warning', icon: 'gauge-high' },
@@ -79,6 +80,7 @@ export function LiveBanner({ lot }: { lot: Lot }): ReactElement {
     mode: lot.mode,
     connectionStatus: useConnectionState(state => state.status),
     positionStatus: usePositionStatus(lot),
+    expectsReadings: useConnectionState(state => state.machine?.dataSource === 'roller'),
     isOutsideLot: useIsOutsideLot(lot),
     isTrainingRun: useTrainingRun(lot.id) !== undefined,
   });

@@ -13,6 +13,7 @@ export type BannerKind =
   | PauseReason
   | 'reconnecting'
   | Exclude<PositionStatus, 'good'>
+  | 'noMachineData'
   | CabWarning
   | 'outsideLot'
   | 'outsideLane';
@@ -23,6 +24,7 @@ export interface BannerInputs extends Omit<RecorderState, 'positionStatus'> {
   connectionStatus: ConnectionState['status'];
   /** Null when the recording needs no position. */
   positionStatus: PositionStatus | null;
+  expectsReadings: boolean;
   isOutsideLot: boolean;
   isTrainingRun: boolean;
 }
@@ -53,6 +55,9 @@ function selectGuidanceBanner(inputs: BannerInputs): BannerKind | 'lanePrompt' |
   }
   if (recording !== null && inputs.isLaneDistanceUnconfirmed) {
     return 'lanePrompt';
+  }
+  if (inputs.expectsReadings && inputs.isReadingOverdue) {
+    return 'noMachineData';
   }
   if (inputs.isOutsideLot) {
     return mode === 'area' ? 'outsideLot' : 'outsideLane';

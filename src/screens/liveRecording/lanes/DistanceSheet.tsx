@@ -60,7 +60,7 @@ export function DistanceSheet({ onClose }: { onClose: () => void }): ReactElemen
           <Button
             variant="secondary"
             icon="arrows-up-down"
-            label={t('live.lanes.flip')}
+            label={t('live.flipDirection')}
             onPress={flipDirection}
           />
           <AppText variant="caption" color="muted">

@@ -88,7 +88,7 @@ export function LaneStepper({ laneCount, laneIndex, onSelect }: LaneSelectorProp
             laneCount={laneCount}
             laneIndex={laneIndex}
             onSelect={selectFromGrid}
-            buttonStyle={tw`h-18 w-[24%]`}
+            buttonStyle={tw`h-15 w-[18.8%]`}
           />
         </Sheet>
       )}

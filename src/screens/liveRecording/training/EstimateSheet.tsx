@@ -9,7 +9,7 @@ import { useRepository } from '../../../hooks/useRecords';
 import { useTheme } from '../../../theme/themes';
 import { CabSheet } from '../CabSheet';
 
-const STEP_BUTTON_PROPS = { size: 64, variant: 'secondary' } as const;
+const STEP_BUTTON_PROPS = { size: 56, variant: 'secondary' } as const;
 
 interface EstimateSheetProps {
   trainingRun: TrainingRun;
@@ -55,7 +55,7 @@ export function EstimateSheet({
         />
       </View>
       <AppText>{t('live.training.readyQuestion')}</AppText>
-      <View role="radiogroup" style={tw`mb-2 flex-row gap-2`}>
+      <View role="radiogroup" style={tw`flex-row gap-2`}>
         {[true, false].map(isReady => (
           <Button
             key={String(isReady)}
@@ -68,13 +68,7 @@ export function EstimateSheet({
           />
         ))}
       </View>
-      <Button
-        size="large"
-        variant="danger"
-        icon="stop"
-        label={t('live.training.finish')}
-        onPress={onFinish}
-      />
+      <Button variant="danger" icon="stop" label={t('live.training.finish')} onPress={onFinish} />
     </CabSheet>
   );
 }

@@ -5,12 +5,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { AppForm } from '../../components/forms/AppForm';
 import { NumberField } from '../../components/forms/NumberField';
-import { Sheet } from '../../components/overlay/Sheet';
 import { findViolations, measuredValueSchema } from '../../domain/fieldSchemas';
 import { isSameStiffnessUnit } from '../../domain/lotRules';
 import type { Lot } from '../../domain/records';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useChildRecords, useRepository } from '../../hooks/useRecords';
+import { CabSheet } from './CabSheet';
 
 type TargetValues = Pick<Lot, 'targetStiffness'>;
 
@@ -19,7 +19,7 @@ const targetSchema = object({ targetStiffness: measuredValueSchema });
 interface UnitMismatchSheetProps {
   lot: Lot;
   machineUnit: string;
-  onContinue(): void;
+  onContinue(): Promise<void>;
   onClose(): void;
 }
 
@@ -32,9 +32,9 @@ function UnitChangeForm({ lot, machineUnit, onContinue }: UnitMismatchSheetProps
   const hasTarget = lot.targetStiffness !== null;
   const units = { machineUnit, lotUnit: lot.stiffnessUnit };
 
-  function changeUnit({ targetStiffness }: TargetValues): void {
+  function changeUnit({ targetStiffness }: TargetValues): Promise<void> {
     repository.updateRecord('lots', lot.id, { stiffnessUnit: machineUnit, targetStiffness });
-    onContinue();
+    return onContinue();
   }
 
   return (
@@ -72,7 +72,7 @@ export function UnitMismatchSheet(props: UnitMismatchSheetProps): ReactElement {
   // Spot tests store roller values in the unit of the lot.
   const isUnitFixed = useChildRecords('spotTests', lot.id).length > 0;
   return (
-    <Sheet title={t('connection.unitMismatch.title', { machineUnit })} onClose={onClose}>
+    <CabSheet title={t('connection.unitMismatch.title', { machineUnit })} onClose={onClose}>
       {isUnitFixed ? (
         <AppText variant="small" color="muted">
           {t('connection.unitMismatch.fixedUnit', { lotUnit: lot.stiffnessUnit })}
@@ -81,6 +81,6 @@ export function UnitMismatchSheet(props: UnitMismatchSheetProps): ReactElement {
         <UnitChangeForm {...props} />
       )}
       <Button variant="secondary" label={t('connection.unitMismatch.keep')} onPress={onContinue} />
-    </Sheet>
+    </CabSheet>
   );
 }
