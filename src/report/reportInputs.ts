@@ -1,4 +1,5 @@
 import type { Layer, Project } from '../domain/records';
+import { evaluateSpotTests } from '../domain/verification/spotTests';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { LotCompaction } from '../storage/compaction/types';
 import type { RecordRepository } from '../storage/records/recordRepository';
@@ -32,7 +33,7 @@ export function readReportInputs(
     summary,
     sessions: repository.listChildRecords('sessions', lot.id),
     exclusions: repository.listChildRecords('sessionExclusions', lot.id),
-    spotTests: repository.listChildRecords('spotTests', lot.id),
+    spotTests: evaluateSpotTests(repository.listChildRecords('spotTests', lot.id), compaction),
   };
 }
 
