@@ -23,7 +23,7 @@ export function hasCoordinatePair(row: CsvRow): boolean {
 /** Appends the letters in `48.2,S,11.4,W` or `S,48.2,W,11.4` to their coordinates. */
 function attachHemispheres(cells: string[]): string[] {
   const letterIndex = cells.findIndex((cell, index) =>
-    /^([NS],[EWO]|[EWO],[NS])$/.test(`${cell},${cells[index + 2]}`),
+    /^([NS],[EWO]|[EWO],[NS])$/i.test(`${cell},${cells[index + 2]}`),
   );
   if (letterIndex === -1) {
     return cells;
@@ -31,7 +31,7 @@ function attachHemispheres(cells: string[]): string[] {
   const letterOffset = isFractionalCoordinate(cells[letterIndex - 1] ?? '') ? 1 : -1;
   return cells.map((cell, index) =>
     [letterIndex, letterIndex + 2].includes(index + letterOffset)
-      ? cell + cells[index + letterOffset]
+      ? cell + cells[index + letterOffset].toUpperCase()
       : cell,
   );
 }

@@ -74,7 +74,7 @@ describe('CSV', () => {
 
   test.each([
     ['columns of their own', `Lat,NS,Lon,EW\n${formatRows((lat, lng) => `${lat},S,${lng},W`)}`],
-    ['words after the values', formatRows((lat, lng, number) => `${number} ${lat} S ${lng} W 9.1`)],
+    ['words after the values', formatRows((lat, lng, number) => `${number} ${lat} s ${lng} w 9.1`)],
     ['words before the values', formatRows((lat, lng, number) => `${number} S ${lat} W ${lng}`)],
     ['the header', `Latitude (S),Longitude (°W)\n${PLAIN_ROWS}`],
   ])('reads the hemispheres from %s', (_description, text) => {
