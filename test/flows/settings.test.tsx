@@ -24,7 +24,7 @@ async function openLotFormInUsUnits() {
   return { lot, repository: app.storage.repository };
 }
 
-test('the language lasts through a restart', async () => {
+test('the language persists across a restart', async () => {
   await chooseSetting('Deutsch');
 
   await restartApp();
@@ -62,6 +62,14 @@ test('the preview follows an edited threshold', async () => {
   await typeText('Green up to', '200');
 
   expect(screen.getByText('50–100')).toBeOnTheScreen();
+});
+
+test('the preview ignores speed steps that are out of order', async () => {
+  await chooseSetting('Edit thresholds');
+
+  await typeText('Too fast above', '3');
+
+  expect(screen.getByText('4.0–6.0')).toBeOnTheScreen();
 });
 
 test('speed steps that are out of order are refused', async () => {

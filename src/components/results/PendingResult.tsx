@@ -17,7 +17,7 @@ export function PendingResult({ label, progressRatio }: PendingResultProps): Rea
   return (
     <Card style={tw`mx-4 mb-4 flex-1 items-center justify-center`}>
       <View style={tw`w-60 items-center gap-3`}>
-        <IconPlate icon="hourglass-half" />
+        <IconPlate icon="hourglass-half" size={48} />
         <AppText variant="label" color="muted" style={tw`text-center`}>
           {label}
         </AppText>

@@ -28,7 +28,7 @@ export function BoundaryPane(lotKeys: LotKeys): ReactElement {
   return <BoundaryEditor {...lotKeys} {...useBoundaryField()} />;
 }
 
-/** A summary that opens the editor over the whole screen. An open editor lasts through rotation. */
+/** A summary that opens the editor over the whole screen. A rotation keeps the editor open. */
 export function BoundarySection({
   hasSummary,
   ...lotKeys
