@@ -1,6 +1,6 @@
 import { startRollerRecording } from '../support/RecordingHarness';
 
-describe('reconnection gives up', () => {
+describe('failed reconnection attempts', () => {
   test('attempts continue every 5 s without overlapping, although one never settles', async () => {
     const harness = await startRollerRecording();
     const { peripheral } = harness;
@@ -32,7 +32,7 @@ describe('reconnection gives up', () => {
   });
 });
 
-describe('stale values look live', () => {
+describe('notifications stop without a disconnect event', () => {
   async function stopNotifications(durationMs) {
     const harness = await startRollerRecording();
     await harness.sendEpochs(1000);
@@ -40,22 +40,22 @@ describe('stale values look live', () => {
     return harness;
   }
 
-  test('3 s of silence are not yet a link loss', async () => {
+  test('3 s without data are not yet a link loss', async () => {
     expect((await stopNotifications(3000)).getPauseReason()).toBeNull();
   });
 
-  test('a longer silence pauses the recording', async () => {
+  test('the link timeout pauses the recording', async () => {
     const harness = await stopNotifications(3250);
 
     expect(harness.getPauseReason()).toBe('linkLost');
     expect(harness.listSessions()).toMatchObject([{ state: 'paused' }]);
   });
 
-  test('a longer silence clears the live values', async () => {
+  test('the link timeout clears the live values', async () => {
     expect((await stopNotifications(3250)).recorder.liveStore.getState().sample).toBeNull();
   });
 
-  test('a longer silence closes and reopens the link', async () => {
+  test('the link timeout closes and reopens the link', async () => {
     const { peripheral } = await stopNotifications(3250);
 
     expect(peripheral.connectionAttemptCount).toBe(2);

@@ -93,6 +93,15 @@ describe('changing the machine', () => {
     expect(getControl('Lane 3')).toBeChecked();
   });
 
+  test('a training run continues on another roller', async () => {
+    await openFirstLot({ isTraining: true });
+    await pressControls('Compactor 1', 'Continue', 'Start', 'Start a training run', 'Pause');
+
+    await pressControls('Roller connection', 'Tandem 1', 'Continue', 'Resume');
+
+    expect(getControl('Feels soft here')).toBeOnTheScreen();
+  });
+
   test('a drum width that is corrected during a pause applies from the resumption', async () => {
     const { app } = await openFirstLot();
     await connectGnssReceiver('0');

@@ -61,7 +61,7 @@ test('explains why a poor fix colours nothing', async () => {
   expect(listCellRectangles()).toEqual([]);
 });
 
-test('says when the roller is outside the lot', async () => {
+test('reports a roller outside the lot', async () => {
   const { app, lot } = await startRecording();
   await advanceTime(4000);
   await updateLot(app, lot, { boundary: createRectangleBoundary(6, 2) });
@@ -141,5 +141,5 @@ test('reports a roller that sends positions but no readings', async () => {
   const { app } = await startRecording();
   app.simulator.controls.isSendingReadings = false;
   await advanceTime(3500);
-  expectBanner(/No values from the roller/);
+  expectBanner(/No roller values/);
 });

@@ -72,14 +72,17 @@ test('a confirmed stop completes the session and opens the result', async () => 
   expect(getRouteName()).toBe('LotResult');
 });
 
-test('the recording bar shows the running time and leads back to the live screen', async () => {
+test('the recording bar shows the recording time', async () => {
   await startRecording();
   await pressControl('Back');
   await advanceTime(5500);
   expect(getControl('Back to the recording')).toHaveTextContent(/Recording · 00:05West half/);
+});
 
+test('the recording bar leads back to the live screen', async () => {
+  await startRecording();
+  await pressControl('Back');
   await pressControl('Back to the recording');
-
   expect(getRouteName()).toBe('LiveRecording');
 });
 

@@ -5,7 +5,14 @@ import { LANE_LOT_OVERRIDES } from '../../dev/fixtures/recordFixtures';
 import { SIMULATED_GNSS_RECEIVER } from '../../dev/simulator/simulatedMachines';
 import { connectMachine, openLiveScreen, startRecording } from '../support/liveActions';
 import { listCellRectangles } from '../support/mapActions';
-import { advanceTime, applyChange, getControl, pressControl, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  getControl,
+  pressControl,
+  setWindowSize,
+  typeText,
+} from '../support/renderApp';
 
 const WIDE_LANES = { ...LANE_LOT_OVERRIDES, laneCount: 2, laneWidthM: 3.5 };
 
@@ -28,6 +35,22 @@ test('needs neither GPS nor a base map', async () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.UNSAFE_queryByType(FakeGoogleMap)).toBeNull();
+});
+
+test('reports a GPS loss when the roller sends no speed', async () => {
+  const { app } = await startRecording(LANE_LOT_OVERRIDES);
+  app.simulator.controls.positionQuality = 'none';
+  app.simulator.controls.readingOverrides = { speedKmh: null };
+  await advanceTime(11_000);
+  expect(screen.getByRole('alert')).toHaveTextContent(/GPS signal lost/);
+});
+
+test('shows the legend with the map views in a low window', async () => {
+  setWindowSize({ width: 360, height: 640 });
+  await openLiveScreen(LANE_LOT_OVERRIDES);
+  expect(screen.queryByText('Almost')).toBeNull();
+  await pressControl('Map view');
+  expect(screen.getByText('Almost')).toBeOnTheScreen();
 });
 
 test('reaches any of 20 lanes and its neighbour', async () => {

@@ -137,7 +137,7 @@ test('retries a failed load', async () => {
   expect(listCellRectangles()).toHaveLength(1);
 });
 
-test('spreads a slow rebuild over several slices and says so', async () => {
+test('spreads a slow rebuild over several slices and shows a notice', async () => {
   const context = await openLiveScreen();
   await addPasses(context, [{}]);
   const { clock } = context.app.services;

@@ -30,7 +30,12 @@ export function LotLoadStatus({ state, onRetry }: LotLoadStatusProps): ReactElem
           <AppText variant="small" color="muted" style={tw`text-center`}>
             {t('map.loadFailed.message')}
           </AppText>
-          <Button icon="rotate-right" label={t('common.retry')} onPress={onRetry} />
+          <Button
+            style={tw`mt-2`}
+            icon="rotate-right"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
         </>
       ) : (
         <View style={tw`w-full max-w-60 items-center gap-3`}>

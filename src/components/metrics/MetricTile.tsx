@@ -52,10 +52,13 @@ export const MetricTile = memo((props: MetricTileProps): ReactElement => {
     numberOfLines: 1,
     allowFontScaling: false,
     adjustsFontSizeToFit: true,
-    style: { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT_EM },
+    style: { flexShrink: 1, fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT_EM },
   } as const;
   const fullLabel = t(`common.parameter.${name}`);
   const isWide = valueArea.width >= FULL_LABEL_WIDTH_EM * fontSize;
+  const icon = stateIcon && <Icon name={stateIcon} size={fontSize} />;
+  // The label fills the width of the narrow jump tile.
+  const isIconInCaption = name === 'jump' && !isWide;
 
   return (
     <View
@@ -75,16 +78,19 @@ export const MetricTile = memo((props: MetricTileProps): ReactElement => {
           <AppText {...labelProps}>
             {isWide ? fullLabel : t(`map.metric.shortLabel.${name}`)}
           </AppText>
-          {stateIcon && <Icon name={stateIcon} size={fontSize} />}
+          {!isIconInCaption && icon}
         </View>
         <View
           style={tw`flex-1 justify-center`}
           onLayout={event => setValueArea(event.nativeEvent.layout)}>
           <MetricValue text={value} isNumeric={name !== 'mode'} area={valueArea} />
         </View>
-        <AppText {...labelProps} color="muted">
-          {caption || '\u00A0'}
-        </AppText>
+        <View style={tw`flex-row items-center justify-between`}>
+          <AppText {...labelProps} color="muted">
+            {caption || '\u00A0'}
+          </AppText>
+          {isIconInCaption && icon}
+        </View>
       </View>
     </View>
   );

@@ -63,7 +63,7 @@ export const live = {
       detail: 'Nothing is coloured until it is within {{maxAccuracy}}.',
     },
     noMachineData: {
-      title: 'No values from the roller',
+      title: 'No roller values',
       detail: 'Stiffness and temperature are not being recorded.',
     },
     drumJump: { title: 'Drum is jumping', detail: 'Lower the amplitude.' },

@@ -20,10 +20,25 @@ const POSITION_TONES: Record<PositionStatus, Tone> = {
   lost: 'error',
 };
 
+function LinkChip({ isConnected, label }: { isConnected: boolean; label: string }): ReactElement {
+  const { tw } = useTheme();
+  const { hasLargeMap, isNarrow } = useLiveLayout();
+  const icon = isConnected ? 'signal' : 'link-slash';
+  const tone = isConnected ? 'success' : 'error';
+  if (hasLargeMap || (!isConnected && !isNarrow)) {
+    return <StatusChip icon={icon} tone={tone} label={label} />;
+  }
+  return (
+    <View style={tw`h-6 w-6 items-center justify-center rounded-full bg-${tone}Tint`}>
+      <Icon name={icon} size={10} color={tone} />
+    </View>
+  );
+}
+
 export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
   const { t, formatter } = useLocalization();
   const { tw } = useTheme();
-  const { hasLargeMap, isNarrow } = useLiveLayout();
+  const { isNarrow } = useLiveLayout();
   const { openConnection } = useRecordingCommands(lot.id);
   const isConnected = useConnectionState(state => state.status === 'connected');
   const machineName = useConnectionState(state => state.machine?.name);
@@ -38,23 +53,18 @@ export function ConnectionChips({ lot }: { lot: Lot }): ReactElement {
 
   const positionLabel = useLiveState(formatPosition);
   const machineLabel = (isConnected && machineName) || t('live.noRoller');
-  const linkIcon = isConnected ? 'signal' : 'link-slash';
-  const linkTone = isConnected ? 'success' : 'error';
+  const hasPositionChip = isConnected && positionStatus !== null;
   return (
     <AppPressable
       aria-label={t('live.openConnection')}
       accessibilityHint={`${machineLabel}, ${positionLabel}`}
       onPress={openConnection}
       style={tw`min-h-14 min-w-14 shrink flex-row items-center justify-end gap-1`}>
-      {isConnected && positionStatus !== null && (
+      {hasPositionChip && (
         <StatusChip icon="satellite" tone={POSITION_TONES[positionStatus]} label={positionLabel} />
       )}
-      {isNarrow || (isConnected && !hasLargeMap) ? (
-        <View style={tw`h-6 w-6 items-center justify-center rounded-full bg-${linkTone}Tint`}>
-          <Icon name={linkIcon} size={10} color={linkTone} />
-        </View>
-      ) : (
-        <StatusChip icon={linkIcon} tone={linkTone} label={machineLabel} />
+      {!(hasPositionChip && isNarrow) && (
+        <LinkChip isConnected={isConnected} label={machineLabel} />
       )}
     </AppPressable>
   );

@@ -3,7 +3,7 @@ import { createLotGeometry } from '../../domain/grid/lotGeometry';
 import type { LotGeometry } from '../../domain/grid/types';
 import type { Lot } from '../../domain/records';
 import { getRollerPose, type RollerPose } from '../../graphics/map/rollerPose';
-import { useConnectionState, useRecorderState } from '../../hooks/useRecorder';
+import { useConnectionState, useLiveState, useRecorderState } from '../../hooks/useRecorder';
 import type { ActiveRecording, LiveState, PositionStatus } from '../../recording/types';
 
 /** Null when the recorder is idle or records another lot. */
@@ -41,7 +41,8 @@ export function useRollerLocator(lot: Lot): RollerLocator {
 
 /** Null when the recording needs no position: on a lane lot with the speed of the machine. */
 export function usePositionStatus(lot: Lot): PositionStatus | null {
-  const hasMachineSpeed = useConnectionState(state => state.machine?.dataSource === 'roller');
+  const isRoller = useConnectionState(state => state.machine?.dataSource === 'roller');
+  const isSpeedMissing = useLiveState(state => state.sample?.speedKmh === null);
   const positionStatus = useRecorderState(state => state.positionStatus);
-  return lot.mode === 'lane' && hasMachineSpeed ? null : positionStatus;
+  return lot.mode === 'lane' && isRoller && !isSpeedMissing ? null : positionStatus;
 }

@@ -5,6 +5,7 @@ import { useRecorder } from '../../hooks/useRecorder';
 import { useRepository } from '../../hooks/useRecords';
 import type { RecorderFailure } from '../../recording/types';
 import type { RouteProps } from '../../routes/types';
+import { useTrainingRun } from './training/useTrainingRun';
 
 interface RecordingCommands {
   openConnection(): void;
@@ -22,6 +23,7 @@ export function useRecordingCommands(lotId: string): RecordingCommands {
   const navigation = useNavigation<RouteProps<'LiveRecording'>['navigation']>();
   const recorder = useRecorder();
   const repository = useRepository();
+  const trainingRun = useTrainingRun(lotId);
 
   function openConnection(): void {
     navigation.navigate('MachineConnection', { lotId });
@@ -54,6 +56,14 @@ export function useRecordingCommands(lotId: string): RecordingCommands {
     }
   }
 
+  /** A training run continues when a change of the machine starts a new session. */
+  function updateTrainingSession(): void {
+    const sessionId = recorder.store.getState().recording?.sessionId;
+    if (trainingRun && sessionId && sessionId !== trainingRun.sessionId) {
+      repository.updateRecord('trainingRuns', trainingRun.id, { sessionId });
+    }
+  }
+
   function openResult(): void {
     navigation.popTo('LotResult', { lotId });
   }
@@ -68,7 +78,7 @@ export function useRecordingCommands(lotId: string): RecordingCommands {
     switchLot: otherLotId => navigation.setParams({ lotId: otherLotId }),
     startRecording: () => runCommand(recorder.startRecording(lotId)),
     startTrainingRun: () => runCommand(recorder.startRecording(lotId), createTrainingRun),
-    resumeRecording: () => runCommand(recorder.resumeRecording()),
+    resumeRecording: () => runCommand(recorder.resumeRecording(), updateTrainingSession),
     stopRecording: () => runCommand(recorder.stopRecording(), openResult),
     stopTrainingRun: () => runCommand(recorder.stopRecording(), openComparison),
   };
