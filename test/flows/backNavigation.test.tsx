@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { FakeApp } from '../../dev/fakes/FakeApp';
 import { seedProject } from '../../dev/fixtures/recordFixtures';
 import { navigationRef } from '../../src/routes/navigationRef';
@@ -20,6 +20,20 @@ async function openProjectMenu() {
   await pressControl('More actions');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['closes the sheet', false],
+  ['keeps the sheet while the keyboard is visible', true],
+])('a tap on the backdrop %s', async (_title, isKeyboardVisible) => {
+  await openProjectMenu();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isKeyboardVisible);
+
+  fireEvent.press(screen.getByTestId('sheetBackdrop', { includeHiddenElements: true }));
+
+  expect(screen.queryByText('Edit project') !== null).toBe(isKeyboardVisible);
+});
+
 describe('the back button of Android', () => {
   let handlers;
 
@@ -31,8 +45,6 @@ describe('the back button of Android', () => {
       return { remove: () => handlers.delete(handler) };
     });
   });
-
-  afterEach(() => jest.restoreAllMocks());
 
   function pressBackButton() {
     return applyChange(() => [...handlers].reverse().some(handler => handler()));

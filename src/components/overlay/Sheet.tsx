@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -43,7 +43,8 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
         aria-hidden
         accessible={false}
         focusable={false}
-        onPress={onClose}
+        testID="sheetBackdrop"
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={tw`absolute inset-0 bg-scrim`}
       />
       <Animated.View
