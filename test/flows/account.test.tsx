@@ -89,6 +89,14 @@ describe('password', () => {
     expect(authClient.users[0].password).toBe('new-password');
   });
 
+  test('keeps its leading and trailing spaces', async () => {
+    authClient.isSignInRecent = true;
+
+    await submitNewPassword(' new password ');
+
+    expect(authClient.users[0].password).toBe(' new password ');
+  });
+
   test('is saved after a confirmation by code when the sign-in is old', async () => {
     await submitNewPassword('new-password');
 

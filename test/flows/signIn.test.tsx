@@ -31,6 +31,14 @@ describe('sign-in with a password', () => {
     expect(getRouteName()).toBe('ProjectList');
   });
 
+  test('keeps the spaces around the password', async () => {
+    authClient.users[0].password = ' padded password ';
+
+    await signInWithPassword(email, ' padded password ');
+
+    expect(getRouteName()).toBe('ProjectList');
+  });
+
   test('lasts through a restart without a network', async () => {
     await signInWithPassword();
     authClient.isStalled = true;

@@ -17,7 +17,7 @@ export interface FormControls<V> {
 export interface AppFormProps<V> {
   /** Read once: a later change, such as a synced edit, does not replace what the user typed. */
   initialValues: V;
-  /** Like `onSubmit`, it receives text values trimmed. */
+  /** Like `onSubmit`, it receives text values trimmed, except for `password`. */
   validate(values: V): FormErrors;
   onSubmit(values: V): unknown;
   children(controls: FormControls<V>): ReactNode;
@@ -26,7 +26,7 @@ export interface AppFormProps<V> {
 function trimValues<V extends object>(values: V): V {
   const entries = Object.entries(values).map(([key, value]) => [
     key,
-    typeof value === 'string' ? value.trim() : value,
+    typeof value === 'string' && key !== 'password' ? value.trim() : value,
   ]);
   return Object.fromEntries(entries);
 }
