@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { createWriteStream, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface, type Interface } from 'node:readline';
-import { setTimeout as waitMs } from 'node:timers/promises';
 import firebaseConfig from '../../firebase.json';
 import { waitForExitCode } from '../scripts/runChildProcess';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './emulatorConfig';
@@ -12,7 +11,8 @@ export const EMULATOR_LOG_PATH = 'build/emulators.log';
 
 /** The CLI takes the directory of its configuration as the project root. */
 const LAN_CONFIG_PATH = 'firebase.lan.json';
-const SHUTDOWN_DETECTION_TIMEOUT_MS = 1000;
+/** By default the CLI allows 10 s to load the functions, and then starts without them. */
+const FUNCTIONS_START_TIMEOUT_S = 120;
 
 export interface EmulatorOptions {
   /** Imported at the start if it exists, and exported on a clean shutdown. */
@@ -26,7 +26,8 @@ export interface EmulatorProcess {
   waitUntilReady(): Promise<void>;
   /** Rejects when the CLI exits. */
   waitForFailure(): Promise<never>;
-  stop(): Promise<void>;
+  /** Resolves after the CLI has exported its data and exited. */
+  stopEmulators(): Promise<void>;
 }
 
 function createArguments({ dataDirectory, isOpenToLan }: EmulatorOptions): string[] {
@@ -46,19 +47,20 @@ function createArguments({ dataDirectory, isOpenToLan }: EmulatorOptions): strin
   return args;
 }
 
-function waitForLine(lineReader: Interface, text: string): Promise<true> {
-  return new Promise(resolve =>
-    lineReader.on('line', line => line.includes(text) && resolve(true)),
-  );
+function waitForLine(lineReader: Interface, text: string): Promise<void> {
+  return new Promise(resolve => lineReader.on('line', line => line.includes(text) && resolve()));
 }
 
 export function spawnEmulators(options: EmulatorOptions): EmulatorProcess {
   const child = spawn('firebase', createArguments(options), {
     stdio: ['ignore', 'pipe', 'pipe'],
+    // Ctrl-C must not reach the CLI: a second signal aborts its export and orphans its Java process.
+    detached: true,
     // The last two variables skip the version checks of the CLI.
     env: {
       ...process.env,
       ...NO_METADATA_ENVIRONMENT,
+      FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_START_TIMEOUT_S),
       npm_config_offline: 'true',
       NO_UPDATE_NOTIFIER: 'true',
     },
@@ -68,9 +70,7 @@ export function spawnEmulators(options: EmulatorOptions): EmulatorProcess {
   child.stdout.pipe(logStream, { end: false });
   child.stderr.pipe(logStream, { end: false });
 
-  const lineReader = createInterface(child.stdout);
-  const ready = waitForLine(lineReader, 'All emulators ready');
-  const shutdownStarted = waitForLine(lineReader, 'Starting a clean shutdown');
+  const ready = waitForLine(createInterface(child.stdout), 'All emulators ready');
   const exitMessage = waitForExitCode(child).then(
     exitCode => `The emulators exited with code ${exitCode}. See ${EMULATOR_LOG_PATH}.`,
     () =>
@@ -86,15 +86,8 @@ export function spawnEmulators(options: EmulatorOptions): EmulatorProcess {
     async waitUntilReady() {
       await Promise.race([ready, waitForFailure()]);
     },
-    async stop() {
-      // Ctrl-C also reaches the CLI directly, and a second signal makes it abandon its Java process.
-      const isStopping = await Promise.race([
-        shutdownStarted,
-        waitMs(SHUTDOWN_DETECTION_TIMEOUT_MS, false),
-      ]);
-      if (!isStopping) {
-        child.kill('SIGTERM');
-      }
+    async stopEmulators() {
+      child.kill('SIGTERM');
       await exitMessage;
     },
   };

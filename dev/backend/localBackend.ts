@@ -43,12 +43,12 @@ export async function startLocalBackend(
   });
 
   const smtpSink = await startSmtpSink(onMail);
-  addCleanup(smtpSink.stop);
+  addCleanup(smtpSink.stopServer);
   writeFunctionSettings(smtpSink.url);
 
   console.log('Starting the Firebase emulators…');
   const emulators = spawnEmulators(emulatorOptions);
-  addCleanup(emulators.stop);
+  addCleanup(emulators.stopEmulators);
   await emulators.waitUntilReady();
   return emulators;
 }

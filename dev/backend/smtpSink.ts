@@ -7,7 +7,7 @@ import { saveMessage } from './mailbox';
 
 export interface SmtpSink {
   url: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Stores messages in the mailbox and delivers none. Rejects recipients in `.invalid`. */
@@ -35,6 +35,6 @@ export async function startSmtpSink(onMessage?: (recipient: string) => void): Pr
   const { port } = server.address() as AddressInfo;
   return {
     url: `smtp://${LOOPBACK_HOST}:${port}?requireTLS=false`,
-    stop: () => new Promise(resolve => smtpServer.close(resolve)),
+    stopServer: () => new Promise(resolve => smtpServer.close(resolve)),
   };
 }

@@ -39,11 +39,11 @@ async function uploadRecordedProjects({ id, email, password }: EmulatorUser): Pr
     backend,
     queryClient: new QueryClient(),
   });
-  syncService.start();
+  syncService.startSync();
   await syncService.syncNow();
   await syncService.waitUntilIdle();
   const { phase, pendingCount } = syncService.statusStore.getState();
-  syncService.stop();
+  syncService.stopSync();
   await storage.stopBackgroundWork();
   if (pendingCount > 0) {
     throw new Error(`seeding ${email} ended in phase ${phase} with pendingCount ${pendingCount}`);
@@ -55,10 +55,6 @@ async function isUserMissing(email: string): Promise<boolean> {
   return users.length === 0;
 }
 
-/**
- * A created login gets a new user id, so a device that kept the data of an earlier emulator run
- * never syncs it against a server that does not know its revisions.
- */
 export async function createMissingTestLogins(): Promise<void> {
   if (await isUserMissing(TEST_LOGINS.empty.email)) {
     await createVerifiedUser(TEST_LOGINS.empty);

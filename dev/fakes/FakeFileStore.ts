@@ -27,6 +27,12 @@ export class FakeFileStore implements FileStore {
     this.partsByFileId.delete(fileId);
   }
 
+  createCopy(): FakeFileStore {
+    const copy = new FakeFileStore();
+    this.partsByFileId.forEach((parts, fileId) => copy.partsByFileId.set(fileId, parts));
+    return copy;
+  }
+
   listFileIds(): string[] {
     return Array.from(this.partsByFileId.keys());
   }

@@ -1,4 +1,5 @@
 import type { Commit, RecordDatabase, StoredRecord } from '../../functions/src/sync/types';
+import type { FeedPosition } from '../../src/domain/api/syncRequests';
 import { formatRecordKey } from '../../src/domain/recordKey';
 import { createTaskQueue } from '../../src/platform/taskQueue';
 
@@ -8,6 +9,15 @@ export class FakeRecordDatabase implements RecordDatabase {
   private readonly obsoleteFileIds = new Set<string>();
   private readonly enqueueCommit = createTaskQueue();
   private lastSequence = 0;
+  private epoch = 0;
+
+  async getFeedEnd(): Promise<FeedPosition> {
+    return { epoch: this.epoch, cursor: this.lastSequence };
+  }
+
+  async setEpoch(epoch: number): Promise<void> {
+    this.epoch = epoch;
+  }
 
   async getRecords(keys: string[]): Promise<StoredRecord[]> {
     return keys.flatMap(key => this.recordsByKey.get(key) ?? []);
@@ -44,6 +54,15 @@ export class FakeRecordDatabase implements RecordDatabase {
 
   async removeObsoleteFileId(fileId: string): Promise<void> {
     this.obsoleteFileIds.delete(fileId);
+  }
+
+  createCopy(): FakeRecordDatabase {
+    const copy = new FakeRecordDatabase();
+    this.recordsByKey.forEach((record, key) => copy.recordsByKey.set(key, record));
+    this.obsoleteFileIds.forEach(fileId => copy.obsoleteFileIds.add(fileId));
+    copy.lastSequence = this.lastSequence;
+    copy.epoch = this.epoch;
+    return copy;
   }
 
   /** Includes tombstones. */

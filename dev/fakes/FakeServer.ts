@@ -33,6 +33,10 @@ export function createErrorResponse(error: unknown): FakeResponse {
   return { status: HTTP_STATUS_BY_ERROR_CODE[code], data: JSON.stringify(body) };
 }
 
+function copyUserData({ database, fileStore }: FakeUserData): FakeUserData {
+  return { database: database.createCopy(), fileStore: fileStore.createCopy() };
+}
+
 /** Runs the handlers of the sync functions on in-memory data. */
 export class FakeServer {
   private readonly dataByUserId = new Map<string, FakeUserData>();
@@ -44,6 +48,12 @@ export class FakeServer {
     };
     this.dataByUserId.set(userId, userData);
     return userData;
+  }
+
+  /** The returned function restores the data that the user has now. */
+  createBackup(userId: string): () => void {
+    const backup = copyUserData(this.getUserData(userId));
+    return () => this.dataByUserId.set(userId, copyUserData(backup));
   }
 
   async handleRequest({ route, userId, query, body }: FakeRequest): Promise<FakeResponse> {

@@ -18,7 +18,7 @@ interface PreviewServerOptions {
 
 export interface PreviewServer {
   url: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Resolves once the bundle is built. */
@@ -48,7 +48,7 @@ export async function startPreviewServer({
     handleRequest(request, response).catch(error => response.writeHead(500).end(String(error)));
   });
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     server.close();
     server.closeAllConnections();
     await metro.end();
@@ -57,8 +57,8 @@ export async function startPreviewServer({
   const bundleResponse = await fetch(url + getBundlePath(entryPath));
   const bundleText = await bundleResponse.text();
   if (!bundleResponse.ok) {
-    await stop();
+    await stopServer();
     throw new Error(`bundling ${entryPath} failed: ${JSON.parse(bundleText).message}`);
   }
-  return { url, stop };
+  return { url, stopServer };
 }

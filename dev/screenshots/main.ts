@@ -20,7 +20,7 @@ async function main(): Promise<void> {
     problems.forEach(problem => console.error(problem));
     process.exitCode = problems.length > 0 ? 1 : 0;
   } finally {
-    await server.stop();
+    await server.stopServer();
   }
 }
 

@@ -9,7 +9,7 @@ runScript(async addCleanup => {
   await startLocalBackend(addCleanup);
   console.log('Building the browser preview…');
   const previewServer = await startPreviewServer({ port: 0 });
-  addCleanup(previewServer.stop);
+  addCleanup(previewServer.stopServer);
   return runJestProject(addCleanup, 'browser', {
     CHROMIUM_PATH: chromiumPath,
     PREVIEW_URL: previewServer.url,

@@ -1,4 +1,3 @@
-import { rmSync } from 'node:fs';
 import { readBuildSetting } from '../../scripts/buildSettings';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../backend/emulatorConfig';
 import { EMULATOR_LOG_PATH } from '../backend/emulatorProcess';
@@ -63,13 +62,11 @@ runScript(async addCleanup => {
     dataDirectory: DATA_DIRECTORY,
     onMail: recipient => console.log(`Sign-in code for ${recipient}: ${readSignInCode(recipient)}`),
   });
-  // After a crash, this export would be older than the sync cursors of the devices.
-  rmSync(DATA_DIRECTORY, { recursive: true, force: true });
 
   console.log('Preparing the test logins and the browser preview…');
   await createMissingTestLogins();
   const previewServer = await startPreviewServer();
-  addCleanup(previewServer.stop);
+  addCleanup(previewServer.stopServer);
 
   printOverview(previewServer.url, lanHost || LOOPBACK_HOST);
   return Promise.race([runBundlers(addCleanup, isOpenToLan), emulators.waitForFailure()]);

@@ -16,7 +16,8 @@ function waitForStopSignal(): Promise<number> {
 
 /**
  * Runs `runMain` until it resolves to an exit code, rejects or is interrupted, then runs the
- * cleanups in reverse order and exits.
+ * cleanups in reverse order and exits. Start the script with `node --import tsx`: the `tsx` command
+ * sends SIGKILL to a process that does not acknowledge a signal within 60 ms.
  */
 export async function runScript(
   runMain: (addCleanup: AddCleanup) => Promise<number>,

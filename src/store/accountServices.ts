@@ -30,7 +30,7 @@ export function createAccountServices(
   });
   const queryClient = new QueryClient();
   const syncService = createSyncService({ platform, storage, backend, queryClient });
-  syncService.start();
+  syncService.startSync();
 
   return {
     storage,
@@ -38,7 +38,7 @@ export function createAccountServices(
     syncService,
     queryClient,
     dispose() {
-      syncService.stop();
+      syncService.stopSync();
       recording.dispose().then(() => storage.stopBackgroundWork());
       queryClient.clear();
     },

@@ -10,8 +10,8 @@ import { createEmulatorDevices } from './support/emulatorDevices';
 import { callEndpoint, fetchIdToken } from './support/testUsers';
 
 let user;
-let cab;
-let office;
+let recordingDevice;
+let monitoringDevice;
 
 /** Loses the reply in the middle of the transfer, restarts the app and transfers again. */
 async function expectResumedTransfer(
@@ -35,26 +35,29 @@ async function expectResumedTransfer(
 
 beforeEach(async () => {
   user = await createVerifiedUser();
-  [cab, office] = await createEmulatorDevices(2, user);
+  [recordingDevice, monitoringDevice] = await createEmulatorDevices(2, user);
 });
 
 test('a session of 360,000 samples reaches a second device after cut transfers', async () => {
-  const shift = planShift(cab.storage, { seed: 1, hourCount: 10 });
+  const shift = planShift(recordingDevice.storage, { seed: 1, hourCount: 10 });
   const session = await seedSession(
-    cab.storage,
+    recordingDevice.storage,
     shift.lot,
     Array.from(generateSamples(shift)),
     shift.machine.settings,
   );
-  const fileBytes = await cab.readSampleFile(session);
+  const fileBytes = await recordingDevice.readSampleFile(session);
 
-  await expectResumedTransfer(cab, 'uploadSamples', fileBytes);
-  await expectResumedTransfer(office, 'downloadSamples', fileBytes);
+  await expectResumedTransfer(recordingDevice, 'uploadSamples', fileBytes);
+  await expectResumedTransfer(monitoringDevice, 'downloadSamples', fileBytes);
 
-  const summary = await office.loadSummary(shift.lot);
-  const uploads = cab.backend.network.listRequests('uploadSamples');
-  expect(fileBytes.equals(await office.readSampleFile(session))).toBe(true);
-  expect(summary).toEqual({ ...(await cab.loadSummary(shift.lot)), sampleCount: 360_000 });
+  const summary = await monitoringDevice.loadSummary(shift.lot);
+  const uploads = recordingDevice.backend.network.listRequests('uploadSamples');
+  expect(fileBytes.equals(await monitoringDevice.readSampleFile(session))).toBe(true);
+  expect(summary).toEqual({
+    ...(await recordingDevice.loadSummary(shift.lot)),
+    sampleCount: 360_000,
+  });
   expect(sum(uploads.map(({ byteCount }) => byteCount))).toBeLessThanOrEqual(
     20 * summary.sampleCount,
   );
@@ -62,23 +65,26 @@ test('a session of 360,000 samples reaches a second device after cut transfers',
 
 test('a report of 5 MB reaches a second device after cut transfers', async () => {
   const pdf = randomBytes(5_000_000);
-  const report = await cab.createReport(seedLot(cab.storage), { pdf });
+  const report = await recordingDevice.createReport(seedLot(recordingDevice.storage), { pdf });
 
-  await expectResumedTransfer(cab, 'uploadReportFile', pdf);
-  await office.syncOnce();
-  await expectResumedTransfer(office, 'downloadReportFile', pdf, () =>
-    office.syncService.downloadReport(report),
+  await expectResumedTransfer(recordingDevice, 'uploadReportFile', pdf);
+  await monitoringDevice.syncOnce();
+  await expectResumedTransfer(monitoringDevice, 'downloadReportFile', pdf, () =>
+    monitoringDevice.syncService.downloadReport(report),
   );
 
-  expect(office.readReportFile(report, 'pdf').equals(pdf)).toBe(true);
+  expect(monitoringDevice.readReportFile(report, 'pdf').equals(pdf)).toBe(true);
 });
 
 test('the address from getUrl serves the whole file to its owner', async () => {
   const pdf = randomBytes(300_000);
-  const report = await cab.createReport(seedLot(cab.storage), { pdf });
-  await cab.syncOnce();
+  const report = await recordingDevice.createReport(seedLot(recordingDevice.storage), { pdf });
+  await recordingDevice.syncOnce();
 
-  const url = await cab.backend.reportStore.getUrl({ userId: user.id, remoteKey: report.fileUri });
+  const url = await recordingDevice.backend.reportStore.getUrl({
+    userId: user.id,
+    remoteKey: report.fileUri,
+  });
   const response = await fetch(url, {
     headers: { Authorization: `Bearer ${await fetchIdToken(user)}` },
   });
@@ -87,12 +93,15 @@ test('the address from getUrl serves the whole file to its owner', async () => {
 });
 
 test('concurrent uploads of different lengths at one offset leave a prefix of the file', async () => {
-  const { id: sessionId } = seedSessionRecord(cab.storage, seedLot(cab.storage));
-  await cab.syncOnce();
+  const { id: sessionId } = seedSessionRecord(
+    recordingDevice.storage,
+    seedLot(recordingDevice.storage),
+  );
+  await recordingDevice.syncOnce();
   const fileBytes = randomBytes(3000);
   const request = {
     idToken: await fetchIdToken(user),
-    query: { sessionId, byteOffset: 0, installationId: 'cab' },
+    query: { sessionId, byteOffset: 0, installationId: 'recorder' },
   };
 
   const responses = await Promise.all(
@@ -110,20 +119,22 @@ test('concurrent uploads of different lengths at one offset leave a prefix of th
 });
 
 test('deleting a project removes its records and files from the server', async () => {
-  const lot = seedLot(cab.storage);
-  const layer = cab.repository.getRecord('layers', lot.layerId);
+  const lot = seedLot(recordingDevice.storage);
+  const layer = recordingDevice.repository.getRecord('layers', lot.layerId);
   // More lots than one `in` filter of Firestore accepts.
   for (let lotIndex = 0; lotIndex < 31; lotIndex++) {
-    seedSessionRecord(cab.storage, seedLot(cab.storage, {}, layer), { state: 'completed' });
+    seedSessionRecord(recordingDevice.storage, seedLot(recordingDevice.storage, {}, layer), {
+      state: 'completed',
+    });
   }
-  await seedSession(cab.storage, lot, [BASE_SAMPLE]);
-  await cab.createReport(lot, { pdf: randomBytes(200_000), png: randomBytes(100) });
-  await cab.syncOnce();
+  await seedSession(recordingDevice.storage, lot, [BASE_SAMPLE]);
+  await recordingDevice.createReport(lot, { pdf: randomBytes(200_000), png: randomBytes(100) });
+  await recordingDevice.syncOnce();
   const userDocument = adminFirestore.doc(`users/${user.id}`);
   expect(await userDocument.collection('files').listDocuments()).toHaveLength(3);
 
-  cab.repository.deleteRecord('projects', lot.projectId);
-  await cab.syncOnce();
+  recordingDevice.repository.deleteRecord('projects', lot.projectId);
+  await recordingDevice.syncOnce();
 
   const { docs } = await userDocument.collection('records').get();
   expect(docs.filter(snapshot => snapshot.get('recordJson') !== null)).toHaveLength(0);

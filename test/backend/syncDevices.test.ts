@@ -1,5 +1,9 @@
+import { Query } from 'firebase-admin/firestore';
+import { adminFirestore } from '../../dev/backend/emulatorAdmin';
 import { seedLot } from '../../dev/fixtures/recordFixtures';
 import { BASE_SAMPLE, generatePasses, seedSession } from '../../dev/fixtures/sessionFixtures';
+import { createFirestoreRecordDatabase } from '../../functions/src/sync/firestoreRecordDatabase';
+import { pullEndpoint } from '../../functions/src/sync/pullEndpoint';
 import { RandomEditScenario } from '../support/RandomEditScenario';
 import { createEmulatorDevices } from './support/emulatorDevices';
 
@@ -11,7 +15,19 @@ function syncConcurrently(devices) {
   return Promise.all(devices.map(device => device.syncOnce()));
 }
 
+/** `DocumentReference.get` also reads through `getAll`. */
+async function countDocumentReads(runOperation) {
+  const spies = [jest.spyOn(adminFirestore, 'getAll'), jest.spyOn(Query.prototype, 'get')];
+  await runOperation();
+  const results = await Promise.all(
+    spies.flatMap(spy => spy.mock.results.map(({ value }) => value)),
+  );
+  return results.flatMap(result => result.docs ?? result).length;
+}
+
 jest.setTimeout(TEST_TIMEOUT_MS);
+
+afterEach(() => jest.restoreAllMocks());
 
 test('two devices end with equal data and no silent loss after 200 random edits with faults', async () => {
   const [phone, tablet] = await createEmulatorDevices(2);
@@ -57,5 +73,34 @@ test('an idle sync of an account of several pages is one request without records
   await device.syncOnce();
 
   const responses = await Promise.all(postJson.mock.results.map(({ value }) => value));
-  expect(responses).toEqual([{ remoteRecords: [], cursor: 300, hasMore: false }]);
+  expect(responses).toEqual([{ remoteRecords: [], epoch: 0, cursor: 300, hasMore: false }]);
+});
+
+test.each([1, 100])(
+  'an idle pull of an account with %i lots reads one document',
+  async lotCount => {
+    const [device] = await createEmulatorDevices(1);
+    Array.from({ length: lotCount }, () => seedLot(device.storage));
+    await device.syncOnce();
+    const database = createFirestoreRecordDatabase(adminFirestore.doc(`users/${device.userId}`));
+    const input = { epoch: 0, cursor: device.repository.replica.journal.getCursor() };
+
+    const readCount = await countDocumentReads(() =>
+      pullEndpoint.handleRequest({ database, input }),
+    );
+
+    expect(readCount).toBe(1);
+  },
+);
+
+test('a device uploads its data again after Firestore has lost it', async () => {
+  const [phone, tablet] = await createEmulatorDevices(2);
+  const session = await seedSession(phone.storage, seedLot(phone.storage), [BASE_SAMPLE]);
+  await phone.syncOnce();
+  await adminFirestore.recursiveDelete(adminFirestore.doc(`users/${phone.userId}`));
+
+  await phone.syncOnce();
+  await tablet.syncOnce();
+
+  expect(await tablet.readSampleFile(session)).toEqual(await phone.readSampleFile(session));
 });

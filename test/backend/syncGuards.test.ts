@@ -8,6 +8,7 @@ import { createEmulatorDevices } from './support/emulatorDevices';
 import { callEndpoint, fetchIdToken } from './support/testUsers';
 
 const PDF_BYTES = Uint8Array.of(1, 2, 3);
+const FEED_START = { epoch: 0, cursor: 0 };
 const JSON_ROUTES = ['pushRecords', 'pullRecords', 'removeReportFile'];
 const UPLOAD_ROUTES = ['uploadSamples', 'uploadReportFile'];
 const DOWNLOAD_ROUTES = ['downloadSamples', 'downloadReportFile'];
@@ -31,7 +32,13 @@ function createPushRequest(operationOverrides, operationCount = 1) {
     record: project,
     ...operationOverrides,
   };
-  return { body: { installationId: 'phone', operations: Array(operationCount).fill(operation) } };
+  return {
+    body: {
+      ...FEED_START,
+      installationId: 'phone',
+      operations: Array(operationCount).fill(operation),
+    },
+  };
 }
 
 function callRoute(route, overrides = {}) {
@@ -70,7 +77,7 @@ beforeAll(async () => {
   project = device.repository.getRecord('projects', lot.projectId);
   validRequests = {
     pushRecords: createPushRequest({ baseRevision: 0 }),
-    pullRecords: { body: { cursor: 0 } },
+    pullRecords: { body: FEED_START },
     uploadSamples: {
       query: { sessionId, byteOffset: 0, installationId: 'phone' },
       body: deflateSync(PDF_BYTES),

@@ -20,25 +20,27 @@ function listCellColors() {
 }
 
 test('an open lot shows the new passes of a locked phone within 30 s', async () => {
-  const cab = new FakeApp();
-  const office = new FakeApp({ server: cab.services.backend.server });
-  const lot = seedLot(cab.storage, { targetPasses: 2 });
-  const writer = cab.storage.sampleStore.openWriter(seedSessionRecord(cab.storage, lot).id);
+  const recordingApp = new FakeApp();
+  const monitoringApp = new FakeApp({ server: recordingApp.services.backend.server });
+  const lot = seedLot(recordingApp.storage, { targetPasses: 2 });
+  const writer = recordingApp.storage.sampleStore.openWriter(
+    seedSessionRecord(recordingApp.storage, lot).id,
+  );
   const samples = generatePasses(lot, [{}, {}]);
   samples.splice(0, samples.length / 2).forEach(writer.appendSample);
   await writer.flushSamples();
-  cab.services.device.setForeground(false);
-  await syncApp(cab);
-  await syncApp(office);
-  await renderApp(office);
+  recordingApp.services.device.setForeground(false);
+  await syncApp(recordingApp);
+  await syncApp(monitoringApp);
+  await renderApp(monitoringApp);
   await openRoute('LotResult', { lotId: lot.id });
   await layoutMap();
   expect(listCellColors()).toEqual([MAP_COLORS.below]);
 
   samples.forEach(writer.appendSample);
   await writer.flushSamples();
-  await applyChange(() => advanceApps([office, cab], 28));
-  await applyChange(() => advanceApps([office, cab], 1));
+  await applyChange(() => advanceApps([monitoringApp, recordingApp], 28));
+  await applyChange(() => advanceApps([monitoringApp, recordingApp], 1));
 
   expect(listCellColors()).toEqual([MAP_COLORS.onTarget]);
 });

@@ -10,7 +10,7 @@ import { createSyncService } from '../../src/networking/sync/syncService';
 import { createAccountStorage } from '../../src/storage/accountStorage';
 import { generateId } from '../../src/storage/generateId';
 
-/** The storage and the sync service of one phone. Its triggers are off until `syncService.start`. */
+/** The storage and the sync service of one phone. Its triggers are off until `syncService.startSync`. */
 export class SyncDevice {
   constructor({ platform, backend, userId }) {
     Object.assign(this, { platform, backend, userId });
@@ -34,7 +34,7 @@ export class SyncDevice {
   }
 
   async stopProcess() {
-    this.syncService.stop();
+    this.syncService.stopSync();
     await this.storage.stopBackgroundWork();
     await this.syncService.waitUntilIdle();
   }
@@ -102,6 +102,7 @@ export class SyncDevice {
       inputDigest: 'digest',
       verdict: null,
       lotCompliancePct: null,
+      requiredCompliancePct: lot.requiredCompliancePct,
       fileUri: getReportFileKey(id, 'pdf'),
       remoteKey: null,
       uploadState: 'pending',

@@ -59,6 +59,16 @@ export function createFirestoreRecordDatabase(userDocument: DocumentReference): 
   }
 
   return {
+    async getFeedEnd() {
+      const headSnapshot = await headDocument.get();
+      return {
+        epoch: headSnapshot.get('epoch') ?? 0,
+        cursor: headSnapshot.get('lastSequence') ?? 0,
+      };
+    },
+    async setEpoch(epoch) {
+      await headDocument.set({ epoch }, { merge: true });
+    },
     async getRecords(keys) {
       const documents = keys.map(key => records.doc(key));
       return documents.length === 0 ? [] : readRecords(await firestore.getAll(...documents));

@@ -9,6 +9,7 @@ import { getParentKey, type RecordKey } from '../../../src/domain/recordKey';
 import { findRefusal } from './findRefusal';
 import { removeObsoleteFiles } from './recordFiles';
 import { createRecordTransaction, type RecordTransaction } from './recordTransaction';
+import { resolveEpoch } from './resolveEpoch';
 import { convertToRemoteRecord, isLiveRecord } from './storedRecords';
 import type { StoredRecord, SyncEndpoint, SyncRequest } from './types';
 
@@ -68,7 +69,10 @@ async function applyOperation(
 
 async function pushRecords(request: SyncRequest<PushRequest>): Promise<PushResponse> {
   const { database, userId } = request;
-  const { installationId, operations } = request.input;
+  const { epoch, installationId, operations } = request.input;
+  if (epoch !== (await resolveEpoch(database, request.input))) {
+    return { results: operations.map(() => ({ status: 'conflict' })) };
+  }
   const refusals = operations.map(operation => findRefusal(operation, userId));
   const validOperations = operations.filter((_, index) => refusals[index] === null);
 

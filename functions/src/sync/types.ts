@@ -1,5 +1,5 @@
 import type { Schema } from 'yup';
-import type { RemoteRecord } from '../../../src/domain/api/syncRequests';
+import type { FeedPosition, RemoteRecord } from '../../../src/domain/api/syncRequests';
 
 export interface StoredRecord extends Omit<RemoteRecord, 'record'> {
   /** JSON keeps the field order and needs no index entry per field. Null in a tombstone. */
@@ -22,6 +22,9 @@ export interface Commit {
 
 /** The records of one user. Keys are formatted `RecordKey`s. */
 export interface RecordDatabase {
+  /** The position after the latest commit. */
+  getFeedEnd(): Promise<FeedPosition>;
+  setEpoch(epoch: number): Promise<void>;
   /** Omits the keys that have no record. */
   getRecords(keys: string[]): Promise<StoredRecord[]>;
   listChildRecords(parentKeys: string[]): Promise<StoredRecord[]>;

@@ -1,4 +1,4 @@
-import { seedLot, SITE_ORIGIN } from '../../../dev/fixtures/recordFixtures';
+import { COMPACTOR_SETTINGS, seedLot, SITE_ORIGIN } from '../../../dev/fixtures/recordFixtures';
 import { openTestStorage } from '../../../dev/fixtures/storageFixtures';
 import { createI18n } from '../../i18n/createI18n';
 import { createFormatter } from '../../i18n/formatter';
@@ -10,6 +10,7 @@ const UNDESCRIBED_FIELD_NAMES = [
   'updatedAt',
   'ownerId',
   'projectId',
+  'dataSource',
   'verificationRules',
 ];
 
@@ -27,6 +28,7 @@ test.each([
   ['project', repository.getRecord('projects', lot.projectId)],
   ['layer', layer],
   ['lot', lot],
+  ['machine', COMPACTOR_SETTINGS],
   ['spot test', { location: SITE_ORIGIN, referenceValue: 80, rollerValue: 40 }],
   ['training run', { softSpotLocations: [], estimatedPassCount: 3, isEstimatedReady: null }],
   ['session exclusion', { reason: 'Wrong lot' }],

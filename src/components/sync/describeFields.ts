@@ -3,6 +3,7 @@ import type {
   AnyRecord,
   Layer,
   Lot,
+  Machine,
   Project,
   SpotTest,
   TrainingRun,
@@ -110,6 +111,16 @@ function getLotFormats(lot: Lot, context: DescriptionContext): FieldFormats<Lot>
   };
 }
 
+function getMachineFormats({ type }: Machine, { t }: Localization): FieldFormats<Machine> {
+  return {
+    name: { label: t('connection.settings.name') },
+    type: { label: t('connection.settings.type'), text: t(`common.machineType.${type}`) },
+    drumWidthM: { label: t('connection.settings.drumWidth'), quantity: 'width' },
+    antennaOffsetM: { label: t('connection.settings.antennaOffset'), quantity: 'width' },
+    stiffnessUnit: { label: t('connection.settings.stiffnessUnit') },
+  };
+}
+
 function getSpotTestFormats(
   { location }: SpotTest,
   localization: Localization,
@@ -179,6 +190,9 @@ export function describeFields(record: AnyRecord, context: DescriptionContext): 
       ...applyFormats(record, getLotFormats(record, context)),
       ...applyFormats(rules, getRuleFormats(rules, context)),
     ];
+  }
+  if ('drumWidthM' in record) {
+    return applyFormats(record, getMachineFormats(record, context));
   }
   if ('rollerValue' in record) {
     return applyFormats(record, getSpotTestFormats(record, context));

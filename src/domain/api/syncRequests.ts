@@ -45,12 +45,17 @@ const operationSchema = object({
   .required()
   .noUnknown();
 
-export const pushRequestSchema = object({
-  installationId: idSchema,
-  operations: array(operationSchema).required().max(MAX_BATCH_RECORD_COUNT),
+/** A position in the change feed of an account. */
+export const feedPositionSchema = object({
+  /** Increases after a restore of the database. Cursors and revisions are valid in one epoch. */
+  epoch: countSchema,
+  cursor: countSchema,
 }).noUnknown();
 
-export const pullRequestSchema = object({ cursor: countSchema }).noUnknown();
+export const pushRequestSchema = feedPositionSchema.shape({
+  installationId: idSchema,
+  operations: array(operationSchema).required().max(MAX_BATCH_RECORD_COUNT),
+});
 
 export const sampleDownloadSchema = object({ sessionId: idSchema, byteOffset: countSchema });
 export const sampleUploadSchema = sampleDownloadSchema.shape({ installationId: idSchema });
@@ -73,7 +78,7 @@ export const reportUploadSchema = reportFileSchema.shape({
 
 export type SyncOperation = InferType<typeof operationSchema>;
 export type PushRequest = InferType<typeof pushRequestSchema>;
-export type PullRequest = InferType<typeof pullRequestSchema>;
+export type FeedPosition = InferType<typeof feedPositionSchema>;
 export type SampleDownload = InferType<typeof sampleDownloadSchema>;
 export type SampleUpload = InferType<typeof sampleUploadSchema>;
 export type ReportFileRequest = InferType<typeof reportFileSchema>;
@@ -98,7 +103,7 @@ export interface Refusal {
 }
 
 /**
- * - `conflict`: the record changed or its parent was deleted. The next pull has the cause.
+ * - `conflict`: the record or the epoch changed, or the parent was deleted. The next pull has the cause.
  * - `descendantConflict`: the deletion would destroy a change that the device has not seen.
  */
 export type OperationResult =
@@ -111,9 +116,8 @@ export interface PushResponse {
   results: OperationResult[];
 }
 
-export interface PullResponse {
+export interface PullResponse extends FeedPosition {
   remoteRecords: RemoteRecord[];
-  cursor: number;
   hasMore: boolean;
 }
 

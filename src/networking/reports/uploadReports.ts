@@ -47,6 +47,15 @@ function getConfirmedRevision(replica: RecordReplica, key: RecordKey): number | 
     : undefined;
 }
 
+/** The server can have the complete file while the state `pending` is only queued. */
+function isOnlyFileSource(replica: RecordReplica, key: RecordKey): boolean {
+  return (
+    replica.tree.tables.reports.getRecord(key.id)?.uploadState === 'pending' &&
+    isLocalOrigin(replica, key) &&
+    (!isOnServer(replica, key) || getConfirmedRevision(replica, key) !== undefined)
+  );
+}
+
 async function markAsFailed(
   context: SyncContext,
   key: RecordKey,
@@ -89,7 +98,7 @@ async function uploadReport(context: SyncContext, key: RecordKey): Promise<void>
   context.throwIfStopped();
   if (failure === null) {
     await uploadFiles(context, key, pdfFile);
-  } else if (context.replica.tree.getRecord(key) && isLocalOrigin(context.replica, key)) {
+  } else if (isOnlyFileSource(context.replica, key)) {
     await markAsFailed(context, key, failure);
   }
 }

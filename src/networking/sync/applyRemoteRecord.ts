@@ -63,7 +63,7 @@ function reconcileVersions(
 ): void {
   const { replica, storage } = context;
   const isDeletion = change.kind === 'deletion';
-  // Machines and reports change without the user, which must not hold up their deletion.
+  // Machines and reports change without the user, which must not block their deletion.
   const isRemoteChangeAutomatic = ['machines', 'reports'].includes(change.collection);
   if (isSupersededVersion(change, remote) || (isDeletion && isRemoteChangeAutomatic)) {
     replica.queueChange(change, { ...getRebaseOverrides(remote), kind: change.kind });

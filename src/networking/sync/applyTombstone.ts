@@ -1,10 +1,14 @@
 import type { RemoteRecord } from '../../domain/api/syncRequests';
 import type { RecordKey } from '../../domain/recordKey';
-import type { AnyRecord } from '../../domain/records';
 import type { RecordReplica } from '../../storage/records/recordReplica';
 import type { KeyedRecord } from '../../storage/records/recordTree';
 import type { QueuedChange } from '../../storage/records/syncJournal';
-import { getRebaseOverrides, isChangeApplied, isSupersededVersion } from './queuedChanges';
+import {
+  getRebaseOverrides,
+  isChangeApplied,
+  isSupersededVersion,
+  resetUploadState,
+} from './queuedChanges';
 import { isLocalOrigin, saveServerState } from './serverState';
 
 function hasUnsyncedWork(replica: RecordReplica, key: RecordKey): boolean {
@@ -15,11 +19,6 @@ function hasUnsyncedWork(replica: RecordReplica, key: RecordKey): boolean {
   }
   const isUploadStateChange = key.collection === 'reports' && change.baseRecord !== null;
   return !isUploadStateChange;
-}
-
-/** The server removed the files of a deleted report. */
-function resetUploadState(record: AnyRecord): AnyRecord {
-  return 'uploadState' in record ? { ...record, remoteKey: null, uploadState: 'pending' } : record;
 }
 
 /** Makes the deletion one conflict at the root, and queues the descendants behind it. */

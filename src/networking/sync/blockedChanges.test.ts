@@ -9,8 +9,8 @@ import { getProjectSyncState } from './syncStatus';
 
 const CELLS_PER_STRIP = 120;
 
-let office;
-let cab;
+let monitoringDevice;
+let recordingDevice;
 let lot;
 let projectKey;
 
@@ -20,74 +20,74 @@ function recordStrip(device, stripIndex) {
 
 async function resolveAndSync(device, keptSide) {
   device.syncService.resolveConflict(device.status.conflicts[0], keptSide);
-  await syncInOrder(device, office, cab);
+  await syncInOrder(device, monitoringDevice, recordingDevice);
 }
 
 function getServerData() {
-  return office.backend.server.getUserData(office.userId);
+  return monitoringDevice.backend.server.getUserData(monitoringDevice.userId);
 }
 
 beforeEach(async () => {
-  [office, cab] = createSyncDevices(2);
-  lot = seedLot(office.storage);
+  [monitoringDevice, recordingDevice] = createSyncDevices(2);
+  lot = seedLot(monitoringDevice.storage);
   projectKey = { collection: 'projects', id: lot.projectId };
-  await recordStrip(office, 0);
-  await syncInOrder(office, cab);
+  await recordStrip(monitoringDevice, 0);
+  await syncInOrder(monitoringDevice, recordingDevice);
 });
 
 describe('concurrent edits', () => {
-  async function editOnBoth(officeName, cabName) {
-    office.repository.updateRecord('lots', lot.id, { name: officeName });
-    cab.repository.updateRecord('lots', lot.id, { name: cabName });
-    await syncInOrder(office, cab);
+  async function editOnBoth(remoteName, localName) {
+    monitoringDevice.repository.updateRecord('lots', lot.id, { name: remoteName });
+    recordingDevice.repository.updateRecord('lots', lot.id, { name: localName });
+    await syncInOrder(monitoringDevice, recordingDevice);
   }
 
   it('set the sync state of the project to conflict, also after a restart', async () => {
-    await editOnBoth('Office', 'Cab');
+    await editOnBoth('Remote name', 'Local name');
 
-    await cab.restartProcess();
+    await recordingDevice.restartProcess();
 
-    expect(getProjectSyncState(cab.status, lot.projectId)).toBe('conflict');
+    expect(getProjectSyncState(recordingDevice.status, lot.projectId)).toBe('conflict');
   });
 
   it('stay a conflict when the user chooses against an outdated version', async () => {
-    await editOnBoth('Office', 'Cab');
-    const [shownChange] = cab.status.conflicts;
-    await editOnBoth('Office, corrected', 'Cab');
+    await editOnBoth('Remote name', 'Local name');
+    const [shownChange] = recordingDevice.status.conflicts;
+    await editOnBoth('Remote name, corrected', 'Local name');
 
-    cab.syncService.resolveConflict(shownChange, 'local');
-    await cab.syncOnce();
+    recordingDevice.syncService.resolveConflict(shownChange, 'local');
+    await recordingDevice.syncOnce();
 
-    expect(cab.status.conflicts).toMatchObject([
-      { conflict: { record: { name: 'Office, corrected' } } },
+    expect(recordingDevice.status.conflicts).toMatchObject([
+      { conflict: { record: { name: 'Remote name, corrected' } } },
     ]);
   });
 
   it('are no conflict when they are equal', async () => {
     await editOnBoth('East', 'East');
 
-    expect(cab.status.pendingCount).toBe(0);
+    expect(recordingDevice.status.pendingCount).toBe(0);
   });
 
   it.each([
-    ['local', 'Cab'],
-    ['remote', 'Office'],
+    ['local', 'Local name'],
+    ['remote', 'Remote name'],
   ])('end with the %s version on both devices', async (keptSide, expectedName) => {
-    await editOnBoth('Office', 'Cab');
+    await editOnBoth('Remote name', 'Local name');
 
-    await resolveAndSync(cab, keptSide);
+    await resolveAndSync(recordingDevice, keptSide);
 
-    expect(cab.repository.getRecord('lots', lot.id).name).toBe(expectedName);
-    expect(office.getRecordsById()).toEqual(cab.getRecordsById());
+    expect(recordingDevice.repository.getRecord('lots', lot.id).name).toBe(expectedName);
+    expect(monitoringDevice.getRecordsById()).toEqual(recordingDevice.getRecordsById());
   });
 });
 
 describe('an undisputed deletion of a project', () => {
   beforeEach(async () => {
-    await cab.createReport(lot, { pdf: Uint8Array.of(1), png: Uint8Array.of(2) });
-    await syncInOrder(cab, cab, office);
-    office.repository.deleteRecord('projects', lot.projectId);
-    await syncInOrder(office, cab);
+    await recordingDevice.createReport(lot, { pdf: Uint8Array.of(1), png: Uint8Array.of(2) });
+    await syncInOrder(recordingDevice, recordingDevice, monitoringDevice);
+    monitoringDevice.repository.deleteRecord('projects', lot.projectId);
+    await syncInOrder(monitoringDevice, recordingDevice);
   });
 
   it('leaves only tombstones on the server', () => {
@@ -100,127 +100,127 @@ describe('an undisputed deletion of a project', () => {
   });
 
   it('removes the records and files from the other device', () => {
-    expect(cab.getRecordsById()).toEqual({});
-    expect(cab.platform.fileSystem.listFilePaths()).toEqual([]);
+    expect(recordingDevice.getRecordsById()).toEqual({});
+    expect(recordingDevice.platform.fileSystem.listFilePaths()).toEqual([]);
   });
 });
 
 test('the next push completes a file removal that failed', async () => {
   const { fileStore } = getServerData();
   jest.spyOn(fileStore, 'removeFile').mockRejectedValueOnce(new Error('deadline exceeded'));
-  office.repository.deleteRecord('projects', lot.projectId);
+  monitoringDevice.repository.deleteRecord('projects', lot.projectId);
 
-  await syncInOrder(office, office);
+  await syncInOrder(monitoringDevice, monitoringDevice);
 
   expect(fileStore.listFileIds()).toEqual([]);
 });
 
 describe('a deletion on another device', () => {
-  async function deleteInOffice() {
-    office.repository.deleteRecord('projects', lot.projectId);
-    await syncInOrder(office, cab);
+  async function deleteProjectRemotely() {
+    monitoringDevice.repository.deleteRecord('projects', lot.projectId);
+    await syncInOrder(monitoringDevice, recordingDevice);
   }
 
   it('is one conflict at its root when a descendant was edited', async () => {
-    cab.repository.updateRecord('lots', lot.id, { name: 'Cab' });
+    recordingDevice.repository.updateRecord('lots', lot.id, { name: 'Local name' });
 
-    await deleteInOffice();
+    await deleteProjectRemotely();
 
-    expect(cab.status.conflicts).toMatchObject([projectKey]);
+    expect(recordingDevice.status.conflicts).toMatchObject([projectKey]);
   });
 
   it('is a conflict when a session is synced but its samples are not', async () => {
-    await recordStrip(cab, 1);
-    cab.injectFault('uploadSamples', 'lostRequest');
-    await syncInOrder(cab, office);
+    await recordStrip(recordingDevice, 1);
+    recordingDevice.injectFault('uploadSamples', 'lostRequest');
+    await syncInOrder(recordingDevice, monitoringDevice);
 
-    await deleteInOffice();
+    await deleteProjectRemotely();
 
-    expect(cab.status.conflicts).toMatchObject([projectKey]);
+    expect(recordingDevice.status.conflicts).toMatchObject([projectKey]);
   });
 
   it('is undone with all recordings when the user keeps the project', async () => {
-    await recordStrip(cab, 1);
-    await deleteInOffice();
+    await recordStrip(recordingDevice, 1);
+    await deleteProjectRemotely();
 
-    await resolveAndSync(cab, 'local');
+    await resolveAndSync(recordingDevice, 'local');
 
-    expect((await office.loadSummary(lot)).coveredCellCount).toBe(2 * CELLS_PER_STRIP);
+    expect((await monitoringDevice.loadSummary(lot)).coveredCellCount).toBe(2 * CELLS_PER_STRIP);
   });
 
   it('uploads a report again when the user keeps the project', async () => {
-    const report = await cab.createReport(lot, { pdf: Uint8Array.of(7) });
-    await syncInOrder(cab, cab, office);
-    await recordStrip(cab, 1);
-    await deleteInOffice();
+    const report = await recordingDevice.createReport(lot, { pdf: Uint8Array.of(7) });
+    await syncInOrder(recordingDevice, recordingDevice, monitoringDevice);
+    await recordStrip(recordingDevice, 1);
+    await deleteProjectRemotely();
 
-    await resolveAndSync(cab, 'local');
-    await office.syncService.downloadReport(report);
+    await resolveAndSync(recordingDevice, 'local');
+    await monitoringDevice.syncService.downloadReport(report);
 
-    expect(office.readReportFile(report, 'pdf')).toEqual(Buffer.of(7));
+    expect(monitoringDevice.readReportFile(report, 'pdf')).toEqual(Buffer.of(7));
   });
 
   it('removes the unsynced recording when the user accepts it', async () => {
-    await recordStrip(cab, 1);
-    await deleteInOffice();
+    await recordStrip(recordingDevice, 1);
+    await deleteProjectRemotely();
 
-    await resolveAndSync(cab, 'remote');
+    await resolveAndSync(recordingDevice, 'remote');
 
-    expect(cab.getRecordsById()).toEqual({});
-    expect(cab.status.pendingCount).toBe(0);
+    expect(recordingDevice.getRecordsById()).toEqual({});
+    expect(recordingDevice.status.pendingCount).toBe(0);
   });
 
   it('cannot be accepted during a recording', async () => {
-    seedSessionRecord(cab.storage, lot);
-    await deleteInOffice();
+    seedSessionRecord(recordingDevice.storage, lot);
+    await deleteProjectRemotely();
 
-    expect(() => cab.syncService.resolveConflict(cab.status.conflicts[0], 'remote')).toThrow(
-      'not completed',
-    );
+    expect(() =>
+      recordingDevice.syncService.resolveConflict(recordingDevice.status.conflicts[0], 'remote'),
+    ).toThrow('not completed');
   });
 });
 
 describe('a deletion of a recording that this device has not seen', () => {
   beforeEach(async () => {
-    await recordStrip(cab, 1);
-    office.repository.deleteRecord('projects', lot.projectId);
-    await syncInOrder(cab, office, cab);
+    await recordStrip(recordingDevice, 1);
+    monitoringDevice.repository.deleteRecord('projects', lot.projectId);
+    await syncInOrder(recordingDevice, monitoringDevice, recordingDevice);
   });
 
   it('is a conflict that deletes nothing elsewhere', () => {
-    expect(office.status.conflicts).toMatchObject([projectKey]);
-    expect(cab.repository.listRecords('sessions')).toHaveLength(2);
+    expect(monitoringDevice.status.conflicts).toMatchObject([projectKey]);
+    expect(recordingDevice.repository.listRecords('sessions')).toHaveLength(2);
   });
 
   it('is undone with all recordings when the user keeps the remote version', async () => {
-    await resolveAndSync(office, 'remote');
+    await resolveAndSync(monitoringDevice, 'remote');
 
-    expect((await office.loadSummary(lot)).coveredCellCount).toBe(2 * CELLS_PER_STRIP);
+    expect((await monitoringDevice.loadSummary(lot)).coveredCellCount).toBe(2 * CELLS_PER_STRIP);
   });
 
   it('is applied when the user confirms it', async () => {
-    await resolveAndSync(office, 'local');
+    await resolveAndSync(monitoringDevice, 'local');
 
-    expect(cab.getRecordsById()).toEqual({});
+    expect(recordingDevice.getRecordsById()).toEqual({});
   });
 });
 
 describe('a change of the mode of a lot that another device has recorded', () => {
   beforeEach(async () => {
-    lot = seedLot(office.storage);
-    await syncInOrder(office, cab);
-    await recordStrip(cab, 0);
-    office.repository.updateRecord('lots', lot.id, LANE_LOT_OVERRIDES);
-    await syncInOrder(office, cab);
+    lot = seedLot(monitoringDevice.storage);
+    await syncInOrder(monitoringDevice, recordingDevice);
+    await recordStrip(recordingDevice, 0);
+    monitoringDevice.repository.updateRecord('lots', lot.id, LANE_LOT_OVERRIDES);
+    await syncInOrder(monitoringDevice, recordingDevice);
   });
 
   it.each([
     ['local', 'area'],
     ['remote', 'lane'],
   ])('is a conflict whose %s version ends with the mode %s', async (keptSide, expectedMode) => {
-    await resolveAndSync(cab, keptSide);
+    await resolveAndSync(recordingDevice, keptSide);
 
-    expect(cab.repository.getRecord('lots', lot.id).mode).toBe(expectedMode);
-    expect(office.getRecordsById()).toEqual(cab.getRecordsById());
+    expect(recordingDevice.repository.getRecord('lots', lot.id).mode).toBe(expectedMode);
+    expect(monitoringDevice.getRecordsById()).toEqual(recordingDevice.getRecordsById());
   });
 });

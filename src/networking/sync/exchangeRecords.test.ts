@@ -119,7 +119,12 @@ describe('exchange', () => {
     const remoteRecords = [
       { collection: 'projects', id: record.id, revision: 1, record, operationIds: [] },
     ];
-    tablet.backend.network.postJson = async () => ({ remoteRecords, cursor: 1, hasMore: false });
+    tablet.backend.network.postJson = async () => ({
+      remoteRecords,
+      epoch: 0,
+      cursor: 1,
+      hasMore: false,
+    });
 
     await tablet.syncOnce();
 

@@ -15,8 +15,8 @@ function isConnectionError(error: unknown): boolean {
 }
 
 /**
- * Transfers the files in order. A failure that concerns one file is thrown after the others had
- * their turn. A file whose record the server deleted is skipped: the next pull has the tombstone.
+ * Transfers the files in order. A failure that concerns one file is thrown after the others were
+ * attempted. A file whose record the server deleted is skipped: the next pull has the tombstone.
  */
 export async function transferFiles<T>(
   files: readonly T[],

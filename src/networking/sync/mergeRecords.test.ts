@@ -5,12 +5,12 @@ import { createSyncDevices, syncInOrder } from '../../../test/support/SyncDevice
 const MORNING = '2027-05-12T07:00:00.000Z';
 const EVENING = '2027-05-12T17:00:00.000Z';
 
-let office;
-let cab;
+let monitoringDevice;
+let recordingDevice;
 
 beforeEach(() => {
-  [office, cab] = createSyncDevices(2);
-  cab.platform.clock.skipTime(1000);
+  [monitoringDevice, recordingDevice] = createSyncDevices(2);
+  recordingDevice.platform.clock.skipTime(1000);
 });
 
 describe('a machine', () => {
@@ -19,24 +19,48 @@ describe('a machine', () => {
     device.repository.createRecord('machines', fields, 'R-1');
   }
 
-  it('that two devices create takes the later version', async () => {
-    createMachine(office, { name: 'Earlier' });
-    createMachine(cab, { name: 'Later' });
+  it('that two devices create with equal settings has no conflict', async () => {
+    createMachine(monitoringDevice);
+    createMachine(recordingDevice, { lastConnectedAt: EVENING });
 
-    await syncInOrder(office, cab, office);
+    await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-    expect(office.repository.getRecord('machines', 'R-1').name).toBe('Later');
+    expect(monitoringDevice.repository.getRecord('machines', 'R-1').lastConnectedAt).toBe(EVENING);
+  });
+
+  it('that two devices create with different settings is a conflict', async () => {
+    createMachine(monitoringDevice, { drumWidthM: 1.7 });
+    createMachine(recordingDevice);
+
+    await syncInOrder(monitoringDevice, recordingDevice);
+
+    expect(recordingDevice.status.conflicts).toMatchObject([
+      { conflict: { record: { drumWidthM: 1.7 } } },
+    ]);
+  });
+
+  it('is a conflict when two devices change the same setting', async () => {
+    createMachine(monitoringDevice);
+    await syncInOrder(monitoringDevice, recordingDevice);
+    monitoringDevice.repository.updateRecord('machines', 'R-1', { drumWidthM: 1.7 });
+    recordingDevice.repository.updateRecord('machines', 'R-1', { drumWidthM: 1.9 });
+
+    await syncInOrder(monitoringDevice, recordingDevice);
+
+    expect(recordingDevice.status.conflicts).toMatchObject([
+      { record: { drumWidthM: 1.9 }, conflict: { record: { drumWidthM: 1.7 } } },
+    ]);
   });
 
   it('keeps an edited setting when another device connects later', async () => {
-    createMachine(office);
-    await syncInOrder(office, cab);
-    office.repository.updateRecord('machines', 'R-1', { drumWidthM: 2.1 });
-    cab.repository.updateRecord('machines', 'R-1', { lastConnectedAt: EVENING });
+    createMachine(monitoringDevice);
+    await syncInOrder(monitoringDevice, recordingDevice);
+    monitoringDevice.repository.updateRecord('machines', 'R-1', { drumWidthM: 2.1 });
+    recordingDevice.repository.updateRecord('machines', 'R-1', { lastConnectedAt: EVENING });
 
-    await syncInOrder(office, cab, office);
+    await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-    expect(office.repository.getRecord('machines', 'R-1')).toMatchObject({
+    expect(monitoringDevice.repository.getRecord('machines', 'R-1')).toMatchObject({
       drumWidthM: 2.1,
       lastConnectedAt: EVENING,
     });
@@ -48,56 +72,64 @@ describe('a session that another device ends', () => {
   let session;
 
   beforeEach(async () => {
-    lot = seedLot(cab.storage);
-    session = seedSessionRecord(cab.storage, lot);
-    await syncInOrder(cab, office);
-    office.repository.updateRecord('sessions', session.id, {
+    lot = seedLot(recordingDevice.storage);
+    session = seedSessionRecord(recordingDevice.storage, lot);
+    await syncInOrder(recordingDevice, monitoringDevice);
+    monitoringDevice.repository.updateRecord('sessions', session.id, {
       state: 'completed',
       endedAt: MORNING,
     });
   });
 
   it('continues while its device is recording', async () => {
-    await syncInOrder(office, cab, office);
+    await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-    expect(office.repository.getRecord('sessions', session.id).state).toBe('recording');
+    expect(monitoringDevice.repository.getRecord('sessions', session.id).state).toBe('recording');
   });
 
   it('ends when its device has paused it', async () => {
-    cab.repository.updateRecord('sessions', session.id, { state: 'paused', sampleCount: 40 });
+    recordingDevice.repository.updateRecord('sessions', session.id, {
+      state: 'paused',
+      sampleCount: 40,
+    });
 
-    await syncInOrder(office, cab);
+    await syncInOrder(monitoringDevice, recordingDevice);
 
-    expect(cab.repository.getRecord('sessions', session.id)).toMatchObject({
+    expect(recordingDevice.repository.getRecord('sessions', session.id)).toMatchObject({
       state: 'completed',
       sampleCount: 40,
     });
   });
 
   it('takes the end time from its device', async () => {
-    cab.repository.updateRecord('sessions', session.id, { state: 'completed', endedAt: EVENING });
+    recordingDevice.repository.updateRecord('sessions', session.id, {
+      state: 'completed',
+      endedAt: EVENING,
+    });
 
-    await syncInOrder(office, cab, office);
+    await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-    expect(office.repository.getRecord('sessions', session.id).endedAt).toBe(EVENING);
+    expect(monitoringDevice.repository.getRecord('sessions', session.id).endedAt).toBe(EVENING);
   });
 
   it('still receives late samples', async () => {
-    await cab.appendSamples(session, generatePasses(lot, [{}]));
-    cab.repository.updateRecord('sessions', session.id, { state: 'paused' });
+    await recordingDevice.appendSamples(session, generatePasses(lot, [{}]));
+    recordingDevice.repository.updateRecord('sessions', session.id, { state: 'paused' });
 
-    await syncInOrder(office, cab, office);
+    await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-    expect((await office.loadSummary(lot)).coveredCellCount).toBe(120);
+    expect((await monitoringDevice.loadSummary(lot)).coveredCellCount).toBe(120);
   });
 });
 
 test('the upload of a report does not conflict with its deletion', async () => {
-  const report = await cab.createReport(seedLot(cab.storage), { pdf: Uint8Array.of(1) });
-  await syncInOrder(cab, office);
-  office.repository.deleteRecord('reports', report.id);
+  const report = await recordingDevice.createReport(seedLot(recordingDevice.storage), {
+    pdf: Uint8Array.of(1),
+  });
+  await syncInOrder(recordingDevice, monitoringDevice);
+  monitoringDevice.repository.deleteRecord('reports', report.id);
 
-  await syncInOrder(cab, office, cab);
+  await syncInOrder(recordingDevice, monitoringDevice, recordingDevice);
 
-  expect(cab.repository.listRecords('reports')).toEqual([]);
+  expect(recordingDevice.repository.listRecords('reports')).toEqual([]);
 });

@@ -2,6 +2,13 @@ import type { AnyRecord, Machine, Report, Session } from '../../domain/records';
 import type { QueuedChange } from '../../storage/records/syncJournal';
 
 const TIMESTAMP_FIELD_NAMES = ['createdAt', 'updatedAt'];
+const EDITABLE_MACHINE_FIELD_NAMES = [
+  'name',
+  'type',
+  'drumWidthM',
+  'antennaOffsetM',
+  'stiffnessUnit',
+] as const;
 
 /** The fields of `record` that differ from `baseRecord`, without its metadata timestamps. */
 function getChangedFields<T extends AnyRecord>(record: T, baseRecord: T | null): Partial<T> {
@@ -18,8 +25,18 @@ export function hasEqualFields(first: AnyRecord, second: AnyRecord): boolean {
   return Object.keys(getChangedFields(first, second)).length === 0;
 }
 
+function hasConflictingSettings(local: Machine, remote: Machine, base: Machine | null): boolean {
+  return EDITABLE_MACHINE_FIELD_NAMES.some(
+    name =>
+      local[name] !== remote[name] && local[name] !== base?.[name] && remote[name] !== base?.[name],
+  );
+}
+
 /** Merges by field, so that a connection on one device cannot revert a setting from another. */
-function mergeMachines(local: Machine, remote: Machine, base: Machine | null): Machine {
+function mergeMachines(local: Machine, remote: Machine, base: Machine | null): Machine | null {
+  if (hasConflictingSettings(local, remote, base)) {
+    return null;
+  }
   const [older, newer] = local.updatedAt > remote.updatedAt ? [remote, local] : [local, remote];
   return { ...older, ...getChangedFields(newer, base), updatedAt: newer.updatedAt };
 }

@@ -3,6 +3,7 @@ import { COLLECTION_NAMES } from '../../domain/collections';
 import { isRecordId } from '../../domain/fieldSchemas';
 import { createTimeSlicer } from '../../platform/timeSlicer';
 import { applyRemoteRecord, mustDeferRecord } from './applyRemoteRecord';
+import { requeueRecords } from './requeueRecords';
 import type { SyncContext } from './types';
 
 /** Ids become file names. A collection is unknown when a newer version of the app added it. */
@@ -31,7 +32,11 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const saveCursor = journal.beginCursorUpdate();
-    const page = await context.api.pullRecords(journal.getCursor());
+    const page = await context.api.pullRecords();
+    if (page.epoch !== journal.getEpoch()) {
+      await requeueRecords(context);
+      journal.setEpoch(page.epoch);
+    }
     await applyPage(context, page.remoteRecords);
     saveCursor(page.cursor);
     context.onProgress();

@@ -36,7 +36,7 @@ function hasUnconfirmedMove({ journal }: RecordReplica, deletion: QueuedChange):
     );
 }
 
-/** Parents precede their children. A deletion goes alone: it can write thousands of tombstones. */
+/** Parents precede their children. A deletion is its own batch: it can write thousands of tombstones. */
 export function selectBatch(replica: RecordReplica, sentOperationIds: Set<string>): QueuedChange[] {
   const changes = listPushableChanges(replica).filter(
     ({ operationId }) => !sentOperationIds.has(operationId),

@@ -1,4 +1,5 @@
 import type { RemoteRecord } from '../../domain/api/syncRequests';
+import type { AnyRecord } from '../../domain/records';
 import type { QueuedChange } from '../../storage/records/syncJournal';
 
 export function isChangeApplied(change: QueuedChange, remote: RemoteRecord): boolean {
@@ -19,4 +20,9 @@ export function getRebaseOverrides(remote: RemoteRecord): Partial<QueuedChange> 
 
 export function isChangeBlocked({ conflict, refusal }: QueuedChange): boolean {
   return conflict !== null || refusal !== null;
+}
+
+/** For a record that is queued again because the server lost it, together with its files. */
+export function resetUploadState(record: AnyRecord): AnyRecord {
+  return 'uploadState' in record ? { ...record, remoteKey: null, uploadState: 'pending' } : record;
 }

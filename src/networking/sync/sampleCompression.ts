@@ -13,7 +13,7 @@ async function transformInSlices(
   const chunks: Uint8Array[] = [];
   stream.ondata = chunk => chunks.push(chunk);
   for (let startIndex = 0; startIndex < input.length; startIndex += SLICE_BYTE_COUNT) {
-    // One slice per turn, because the merge of downloaded samples uses the same turns.
+    // One slice per event loop iteration, which it shares with the merge of downloaded samples.
     await clock.yieldThread();
     const endIndex = startIndex + SLICE_BYTE_COUNT;
     const isLastSlice = endIndex >= input.length;

@@ -1,6 +1,7 @@
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 import {
   getSyncEndpointName,
+  type FeedPosition,
   type PullResponse,
   type PushResponse,
   type SyncOperation,
@@ -17,7 +18,7 @@ const CALL_OPTIONS = { networkMode: 'always', retry: false, gcTime: 0 } as const
 /** The backend calls of one account. Sample bytes are deflated. */
 export interface SyncApi {
   pushRecords(operations: SyncOperation[]): Promise<PushResponse>;
-  pullRecords(cursor: number): Promise<PullResponse>;
+  pullRecords(): Promise<PullResponse>;
   uploadSamples(sessionId: string, byteOffset: number, bytes: Uint8Array): Promise<UploadResponse>;
   downloadSamples(sessionId: string, byteOffset: number): Promise<Uint8Array>;
   uploadReportFile(remoteKey: string, file: ReadableFile): Promise<void>;
@@ -57,20 +58,25 @@ export function createSyncApi({
     return observer.mutate().finally(observer.reset).finally(throwIfStopped);
   }
 
+  function getFeedPosition(): FeedPosition {
+    const { journal } = storage.repository.replica;
+    return { epoch: journal.getEpoch(), cursor: journal.getCursor() };
+  }
+
   const partRequest = { userId, timeoutMs: PART_TIMEOUT_MS };
   return {
     pushRecords: operations =>
       runMutation(() =>
         apiClient.postJson(
           { endpointName: getSyncEndpointName('pushRecords'), userId },
-          { installationId, operations },
+          { ...getFeedPosition(), installationId, operations },
         ),
       ),
-    pullRecords: cursor =>
-      runQuery(['records', cursor], () =>
+    pullRecords: () =>
+      runQuery(['records', getFeedPosition()], () =>
         apiClient.postJson(
           { endpointName: getSyncEndpointName('pullRecords'), userId },
-          { cursor },
+          getFeedPosition(),
         ),
       ),
     uploadSamples(sessionId, byteOffset, bytes) {

@@ -11,7 +11,7 @@ export interface SyncLoop {
   getPendingRun(): Promise<void> | null;
   /** The error of the latest run; null after a success. */
   getError(): unknown;
-  stop(): void;
+  stopLoop(): void;
 }
 
 interface SyncLoopOptions {
@@ -21,7 +21,7 @@ interface SyncLoopOptions {
   onStateChange(): void;
 }
 
-/** The jitter keeps devices that lost the server together from returning together. */
+/** The jitter prevents simultaneous retries of all devices after a server outage. */
 function calculateBackoffMs(failureCount: number): number {
   const limitMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
   return (limitMs * (1 + Math.random())) / 2;
@@ -75,7 +75,7 @@ export function createSyncLoop({
     runNow,
     getPendingRun: () => nextRun ?? currentRun,
     getError: () => latestError,
-    stop() {
+    stopLoop() {
       isStopped = true;
       cancelTimer?.();
     },

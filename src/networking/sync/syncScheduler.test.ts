@@ -19,7 +19,7 @@ async function createRemoteProject() {
 
 beforeEach(async () => {
   [phone, tablet] = createSyncDevices(2);
-  phone.syncService.start();
+  phone.syncService.startSync();
   await phone.syncService.waitUntilIdle();
 });
 
@@ -98,7 +98,7 @@ test('retries after a request that never settles', async () => {
 test('writes nothing after stop, even when a reply is under way', async () => {
   await createRemoteProject();
   phone.backend.network.selectFault = () => {
-    phone.syncService.stop();
+    phone.syncService.stopSync();
     phone.storage.keyValueStore.removeAllKeys();
     return null;
   };

@@ -16,7 +16,7 @@ const LOCAL_CHANGE_DELAY_MS = 1000;
 
 export interface SyncScheduler extends Pick<
   SyncService,
-  'start' | 'stop' | 'syncNow' | 'waitUntilIdle'
+  'startSync' | 'stopSync' | 'syncNow' | 'waitUntilIdle'
 > {
   /** A periodic poll counts as `syncing` only when `hasWork` is true. */
   getPhase(hasWork: boolean): SyncPhase;
@@ -95,7 +95,7 @@ export function createSyncScheduler(
   return {
     syncNow,
     waitUntilIdle,
-    start() {
+    startSync() {
       subscriptions = [
         replica.watchQueuedChanges(syncAfterDelay),
         // A loss of connectivity also triggers an attempt: only its failure means offline.
@@ -109,10 +109,10 @@ export function createSyncScheduler(
       ];
       syncNow();
     },
-    stop() {
+    stopSync() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       cancelDelayedSync?.();
-      loops.forEach(loop => loop.stop());
+      loops.forEach(loop => loop.stopLoop());
     },
     getPhase(hasWork) {
       const failedLoop = loops.find(loop => loop.getError() !== null);

@@ -74,10 +74,10 @@ export function createSyncService({
 
   return {
     statusStore,
-    start: scheduler.start,
-    stop() {
+    startSync: scheduler.startSync,
+    stopSync() {
       isStopped = true;
-      scheduler.stop();
+      scheduler.stopSync();
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
     syncNow: scheduler.syncNow,

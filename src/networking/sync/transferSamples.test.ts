@@ -9,32 +9,32 @@ import { createSyncDevices, syncInOrder } from '../../../test/support/SyncDevice
 
 const MINUTE_MS = 60_000;
 
-let cab;
-let office;
+let recordingDevice;
+let monitoringDevice;
 let lot;
 let session;
 
 async function expectEqualSampleFiles() {
-  const expectedBytes = await cab.readSampleFile(session);
-  expect(expectedBytes.equals(await office.readSampleFile(session))).toBe(true);
+  const expectedBytes = await recordingDevice.readSampleFile(session);
+  expect(expectedBytes.equals(await monitoringDevice.readSampleFile(session))).toBe(true);
 }
 
 beforeEach(async () => {
-  [cab, office] = createSyncDevices(2);
-  lot = seedLot(cab.storage);
-  session = seedSessionRecord(cab.storage, lot);
-  await syncInOrder(cab, office);
-  await cab.appendSamples(session, generatePasses(lot, [{ stiffness: 40 }]));
+  [recordingDevice, monitoringDevice] = createSyncDevices(2);
+  lot = seedLot(recordingDevice.storage);
+  session = seedSessionRecord(recordingDevice.storage, lot);
+  await syncInOrder(recordingDevice, monitoringDevice);
+  await recordingDevice.appendSamples(session, generatePasses(lot, [{ stiffness: 40 }]));
 });
 
 test('uploads only the new bytes of a running session', async () => {
-  await cab.syncOnce();
-  const uploadedByteCount = (await cab.readSampleFile(session)).length;
-  await cab.appendSamples(session, [BASE_SAMPLE]);
+  await recordingDevice.syncOnce();
+  const uploadedByteCount = (await recordingDevice.readSampleFile(session)).length;
+  await recordingDevice.appendSamples(session, [BASE_SAMPLE]);
 
-  await syncInOrder(cab, office);
+  await syncInOrder(recordingDevice, monitoringDevice);
 
-  const byteOffsets = cab.backend.network
+  const byteOffsets = recordingDevice.backend.network
     .listRequests('uploadSamples')
     .map(({ query }) => query.byteOffset);
   expect(byteOffsets).toEqual([0, uploadedByteCount]);
@@ -42,70 +42,76 @@ test('uploads only the new bytes of a running session', async () => {
 });
 
 test('stores a part once when its reply was lost and the file has grown', async () => {
-  cab.injectFault('uploadSamples', 'lostReply');
-  await cab.syncOnce();
-  cab.clearFault();
-  await cab.appendSamples(session, [BASE_SAMPLE]);
+  recordingDevice.injectFault('uploadSamples', 'lostReply');
+  await recordingDevice.syncOnce();
+  recordingDevice.clearFault();
+  await recordingDevice.appendSamples(session, [BASE_SAMPLE]);
 
-  await syncInOrder(cab, office);
+  await syncInOrder(recordingDevice, monitoringDevice);
 
   await expectEqualSampleFiles();
 });
 
 test('resumes a download that a full disk cut in the middle of a part', async () => {
-  office.platform.fileSystem.freeByteCount = 101;
-  await syncInOrder(cab, office);
-  expect(office.status.phase).toBe('error');
+  monitoringDevice.platform.fileSystem.freeByteCount = 101;
+  await syncInOrder(recordingDevice, monitoringDevice);
+  expect(monitoringDevice.status.phase).toBe('error');
 
-  office.platform.fileSystem.freeByteCount = Infinity;
-  await office.syncOnce();
+  monitoringDevice.platform.fileSystem.freeByteCount = Infinity;
+  await monitoringDevice.syncOnce();
 
   await expectEqualSampleFiles();
 });
 
 test('transfers the other sessions while one keeps failing', async () => {
-  const otherSession = await seedSession(cab.storage, lot, [BASE_SAMPLE]);
-  cab.backend.network.selectFault = ({ query }) =>
+  const otherSession = await seedSession(recordingDevice.storage, lot, [BASE_SAMPLE]);
+  recordingDevice.backend.network.selectFault = ({ query }) =>
     query?.sessionId === session.id ? 'serverError' : null;
 
-  await syncInOrder(cab, office);
+  await syncInOrder(recordingDevice, monitoringDevice);
 
-  expect(await office.readSampleFile(otherSession)).toEqual(await cab.readSampleFile(otherSession));
+  expect(await monitoringDevice.readSampleFile(otherSession)).toEqual(
+    await recordingDevice.readSampleFile(otherSession),
+  );
 });
 
 test('lists a lot as downloading until its completed sessions are local', async () => {
-  cab.repository.updateRecord('sessions', session.id, { state: 'completed' });
-  office.injectFault('downloadSamples', 'lostReply');
-  await syncInOrder(cab, office);
-  expect(office.status.downloadingLotIds).toEqual([lot.id]);
+  recordingDevice.repository.updateRecord('sessions', session.id, { state: 'completed' });
+  monitoringDevice.injectFault('downloadSamples', 'lostReply');
+  await syncInOrder(recordingDevice, monitoringDevice);
+  expect(monitoringDevice.status.downloadingLotIds).toEqual([lot.id]);
 
-  office.clearFault();
-  await office.syncOnce();
+  monitoringDevice.clearFault();
+  await monitoringDevice.syncOnce();
 
-  expect(office.status.downloadingLotIds).toEqual([]);
+  expect(monitoringDevice.status.downloadingLotIds).toEqual([]);
 });
 
 test('merges the sessions of two rollers in time order', async () => {
   const startMs = BASE_SAMPLE.timestampMs + MINUTE_MS;
-  await seedSession(office.storage, lot, generatePasses(lot, [{ stiffness: 50 }], { startMs }));
-  await office.loadSummary(lot);
+  await seedSession(
+    monitoringDevice.storage,
+    lot,
+    generatePasses(lot, [{ stiffness: 50 }], { startMs }),
+  );
+  await monitoringDevice.loadSummary(lot);
 
-  await syncInOrder(office, cab, office);
+  await syncInOrder(monitoringDevice, recordingDevice, monitoringDevice);
 
-  expect((await office.loadSummary(lot)).stiffnessChangePct.mean).toBeCloseTo(25);
-  expect(await cab.loadSummary(lot)).toEqual(await office.loadSummary(lot));
+  expect((await monitoringDevice.loadSummary(lot)).stiffnessChangePct.mean).toBeCloseTo(25);
+  expect(await recordingDevice.loadSummary(lot)).toEqual(await monitoringDevice.loadSummary(lot));
 });
 
 test('leaves no part on the server when a deletion overlaps its upload', async () => {
-  const { fileStore } = cab.backend.server.getUserData(cab.userId);
+  const { fileStore } = recordingDevice.backend.server.getUserData(recordingDevice.userId);
   jest.spyOn(fileStore, 'putPart').mockImplementationOnce(async (fileId, part) => {
-    office.repository.updateRecord('sessions', session.id, { state: 'completed' });
-    office.repository.deleteRecord('lots', lot.id);
-    await office.syncOnce();
+    monitoringDevice.repository.updateRecord('sessions', session.id, { state: 'completed' });
+    monitoringDevice.repository.deleteRecord('lots', lot.id);
+    await monitoringDevice.syncOnce();
     await fileStore.putPart(fileId, part);
   });
 
-  await cab.syncOnce();
+  await recordingDevice.syncOnce();
 
   expect(fileStore.putPart).toHaveBeenCalled();
   expect(fileStore.listFileIds()).toEqual([]);

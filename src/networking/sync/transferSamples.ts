@@ -7,7 +7,7 @@ import { deflateBytes, inflateBytes } from './sampleCompression';
 import { isOnServer } from './serverState';
 import type { SyncContext } from './types';
 
-/** After this time a backlog gives way to the sessions that are being recorded. */
+/** After this time the sessions are sorted again, so a backlog cannot starve an active session. */
 const ROUND_DURATION_MS = 10_000;
 
 async function uploadPart(context: SyncContext, transfer: SampleTransfer): Promise<void> {
@@ -45,7 +45,7 @@ async function downloadPart(
   }
 }
 
-/** The file is append-only, so the longer copy extends the shorter. Resolves to whether to go on. */
+/** The file is append-only, so the longer copy extends the shorter. Resolves to true to continue. */
 async function transferPart(context: SyncContext, sessionId: string): Promise<boolean> {
   const { replica, storage } = context;
   const session = storage.repository.getRecord('sessions', sessionId);
@@ -89,7 +89,7 @@ function compareByPriority(first: Session, second: Session): number {
   return stateOrder || (first.startedAt < second.startedAt ? 1 : -1);
 }
 
-/** Resolves to false when the round ended before every session had its turn. */
+/** Resolves to false when the round ended at its deadline, with transfers left. */
 async function runTransferRound(context: SyncContext): Promise<boolean> {
   const deadlineMs = context.clock.getMonotonicMs() + ROUND_DURATION_MS;
   const isWithinRound = (): boolean => context.clock.getMonotonicMs() < deadlineMs;

@@ -32,9 +32,9 @@ export interface SyncStatus {
 
 export interface SyncService {
   statusStore: StoreApi<SyncStatus>;
-  start(): void;
+  startSync(): void;
   /** Final: no request and no write follows it. */
-  stop(): void;
+  stopSync(): void;
   /** Resolves after an attempt to exchange the records. Files continue in the background. */
   syncNow(): Promise<void>;
   /** Resolves when no exchange of records or files is running. */

@@ -7,6 +7,7 @@ import type { KeyedRecord } from './recordTree';
 
 const KEY_PREFIX = 'sync/v1/';
 const CURSOR_KEY = `${KEY_PREFIX}cursor`;
+const EPOCH_KEY = `${KEY_PREFIX}epoch`;
 const LAST_SYNCED_AT_KEY = `${KEY_PREFIX}lastSyncedAt`;
 
 /**
@@ -56,6 +57,9 @@ export interface SyncJournal {
   reportFailures: PersistentMap<ReportFailure>;
   getLastSyncedAt(): string | null;
   setLastSyncedAt(timestamp: string): void;
+  /** The epoch of the server to which the cursor and all revisions belong. */
+  getEpoch(): number;
+  setEpoch(epoch: number): void;
   getCursor(): number;
   /** The returned function stores a cursor, unless `resetCursor` was called in between. */
   beginCursorUpdate(): (cursor: number) => void;
@@ -78,6 +82,8 @@ export function loadSyncJournal(store: KeyValueStore, storedKeys: string[]): Syn
     reportFailures: loadMap('reportFailures'),
     getLastSyncedAt: () => store.getString(LAST_SYNCED_AT_KEY) ?? null,
     setLastSyncedAt: timestamp => store.setString(LAST_SYNCED_AT_KEY, timestamp),
+    getEpoch: () => Number(store.getString(EPOCH_KEY) ?? 0),
+    setEpoch: epoch => store.setString(EPOCH_KEY, String(epoch)),
     getCursor: () => Number(store.getString(CURSOR_KEY) ?? 0),
     beginCursorUpdate() {
       const initialResetCount = resetCount;

@@ -1,3 +1,4 @@
+import http from 'node:http';
 import { createVerifiedUser } from '../../../dev/backend/emulatorAdmin';
 import { createEmulatorBackend } from '../../../dev/backend/emulatorBackend';
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
@@ -5,6 +6,10 @@ import { FakeNetwork } from '../../../dev/fakes/FakeNetwork';
 import { createFakeStoragePlatform } from '../../../dev/fixtures/storageFixtures';
 import { createFunctionsReportStore } from '../../../src/networking/reports/functionsReportStore';
 import { SyncDevice } from '../../support/SyncDevice';
+
+// Generating samples blocks the event loop for longer than the emulators keep an idle socket open,
+// so a pooled socket would fail its next request.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 /** Its fake clock fires no poll, retry or timeout, so the load of the machine changes no result. */
 async function createEmulatorDevice({ id, email, password }) {
