@@ -111,6 +111,7 @@ export const RECORD_FIELD_SCHEMAS: { [C in CollectionName]: ObjectSchema<RecordF
     inputDigest: createTextSchema(TEXT_LIMITS.description),
     verdict: createEnumSchema(['met', 'notMet']).nullable(),
     lotCompliancePct: createNumberSchema({ min: 0, max: 100 }).nullable(),
+    requiredCompliancePct: createNumberSchema(NUMBER_LIMITS.requiredCompliancePct),
     fileUri: createFormatSchema(isReportFileKey),
     remoteKey: createFormatSchema(isReportFileKey).nullable(),
     uploadState: createEnumSchema(['pending', 'uploaded', 'failed']),

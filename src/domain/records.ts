@@ -145,6 +145,8 @@ export interface Report extends RecordMetadata {
   inputDigest: string;
   verdict: Verdict | null;
   lotCompliancePct: number | null;
+  /** Copy of the value of the lot at `createdAt`. */
+  requiredCompliancePct: number;
   /** Path of the PDF, relative to the account directory. */
   fileUri: string;
   remoteKey: string | null;

@@ -27,6 +27,7 @@ function createReportFields(
     inputDigest: calculateReportDigest(inputs),
     verdict: verifyLot(inputs).verdict,
     lotCompliancePct: inputs.summary.lotCompliancePct,
+    requiredCompliancePct: inputs.lot.requiredCompliancePct,
     fileUri: getReportFileKey(reportId, 'pdf'),
     remoteKey: null,
     uploadState: 'pending',

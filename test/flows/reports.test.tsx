@@ -97,6 +97,19 @@ test('a report is outdated but unchanged after its targets change', async () => 
   expect(sharedFiles[1]).toEqual(sharedFiles[0]);
 });
 
+test('a listed report keeps the precision of its own compliance requirement', async () => {
+  const { app, lot } = await openCompliantLot('Report');
+  await createReport();
+  const expectedText = screen.getByText(/^\d+\s%$/).props.children;
+
+  await applyChange(() =>
+    app.storage.repository.updateRecord('lots', lot.id, { requiredCompliancePct: 99.95 }),
+  );
+  await advanceTime(1000);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('deleting a report removes its files', async () => {
   const { app } = await openCompliantLot('Report');
   await createReport();

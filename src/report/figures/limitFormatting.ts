@@ -39,8 +39,12 @@ export function formatPercentLimit(limitPct: number, formatter: Formatter): stri
 }
 
 /** Rounds down to the precision of `requiredCompliancePct`. */
-export function formatShare(sharePct: number | null, lot: Lot, formatter: Formatter): string {
-  return formatter.formatPercent(sharePct, countDecimals(lot.requiredCompliancePct));
+export function formatShare(
+  sharePct: number | null,
+  { requiredCompliancePct }: Pick<Lot, 'requiredCompliancePct'>,
+  formatter: Formatter,
+): string {
+  return formatter.formatPercent(sharePct, countDecimals(requiredCompliancePct));
 }
 
 export function formatStiffnessValue(

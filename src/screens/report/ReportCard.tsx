@@ -60,7 +60,6 @@ function ReportHeading({ report }: ReportProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const { tw } = useTheme();
-  const lot = useRecord('lots', report.lotId);
   return (
     <View style={tw`flex-row items-center gap-3`}>
       <ReportThumbnail report={report} />
@@ -78,7 +77,9 @@ function ReportHeading({ report }: ReportProps): ReactElement {
         </View>
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
           <StatusChip {...getVerdictLabel(report.verdict, localization)} />
-          <AppText variant="label">{formatShare(report.lotCompliancePct, lot, formatter)}</AppText>
+          <AppText variant="label">
+            {formatShare(report.lotCompliancePct, report, formatter)}
+          </AppText>
         </View>
       </View>
     </View>
