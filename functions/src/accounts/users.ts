@@ -25,13 +25,14 @@ async function createOrGetUser(email: string): Promise<ProvisionedUser> {
 
 /**
  * Anyone can register an address with a password through Firebase's public sign-up API. That
- * password and its sessions must be revoked before the account becomes verified.
+ * password and its sessions must be revoked before the account becomes verified. The account is
+ * disabled meanwhile, so that a session cannot set another password before its revocation.
  */
-async function claimUnverifiedUser(userId: string): Promise<void> {
-  await auth.updateUser(userId, { password: randomBytes(48).toString('base64') });
+async function claimUnverifiedUser({ uid: userId, disabled }: UserRecord): Promise<void> {
+  await auth.updateUser(userId, { disabled: true, password: randomBytes(48).toString('base64') });
   await waitMs(REVOCATION_RESOLUTION_MS);
   await auth.revokeRefreshTokens(userId);
-  await auth.updateUser(userId, { emailVerified: true });
+  await auth.updateUser(userId, { disabled, emailVerified: true });
 }
 
 function createMissingProfile(userId: string, email: string): Promise<void> {
@@ -47,7 +48,7 @@ function createMissingProfile(userId: string, email: string): Promise<void> {
 export async function provisionUser(email: string): Promise<ProvisionedUser> {
   const { user, isNewUser } = await createOrGetUser(email);
   if (!user.emailVerified) {
-    await claimUnverifiedUser(user.uid);
+    await claimUnverifiedUser(user);
   }
   await createMissingProfile(user.uid, email);
   return { user, isNewUser };
