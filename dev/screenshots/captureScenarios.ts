@@ -39,7 +39,8 @@ export async function captureScenarios(
     let scenarioName = '(page load)';
     page.on('pageerror', error => problems.push(`${scenarioName}: ${error.message}`));
     page.on('console', message => {
-      if (message.type() === 'error') {
+      // twrnc only warns about a class that does not exist, and is silent under Jest.
+      if (message.type() === 'error' || message.text().includes('unknown or invalid utility')) {
         problems.push(`${scenarioName}: ${message.text()}`);
       }
     });
