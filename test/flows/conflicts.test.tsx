@@ -5,7 +5,7 @@ import {
   seedConcurrentEdits,
   syncApp,
 } from '../../dev/fixtures/conflictFixtures';
-import { seedLot } from '../../dev/fixtures/recordFixtures';
+import { COMPACTOR_SETTINGS, seedLot } from '../../dev/fixtures/recordFixtures';
 import { BASE_SAMPLE, seedSession, seedSessionRecord } from '../../dev/fixtures/sessionFixtures';
 import {
   applyChange,
@@ -30,11 +30,11 @@ function recordSession(storage) {
   return seedSession(storage, lot, [BASE_SAMPLE]);
 }
 
-async function openConflict(edits) {
+async function openConflict(edits, record = lot) {
   await seedConcurrentEdits(app, edits);
   await renderApp(app);
   await pressControl('Review');
-  await pressControl(lot.name);
+  await pressControl(record.name);
 }
 
 async function pressInOrder(...controlNames) {
@@ -125,4 +125,16 @@ test('a lot deleted here returns with the recording of the other device', async 
   await pressInOrder('Other device', 'Keep this version');
 
   expect(app.storage.repository.listChildRecords('sessions', lot.id)).toHaveLength(1);
+});
+
+test('two edits of a drum width show both values', async () => {
+  const fields = { ...COMPACTOR_SETTINGS, lastConnectedAt: lot.createdAt };
+  const machine = app.storage.repository.createRecord('machines', fields);
+  const setDrumWidth = drumWidthM => storage =>
+    storage.repository.updateRecord('machines', machine.id, { drumWidthM });
+
+  await openConflict({ local: setDrumWidth(1.75), remote: setDrumWidth(1.95) }, machine);
+
+  expect(screen.getByLabelText(/^This device: /)).toHaveTextContent('1.75 m');
+  expect(screen.getByLabelText(/^Other device: /)).toHaveTextContent('1.95 m');
 });

@@ -45,7 +45,7 @@ function reuseIfEqual<T>(value: T, previousValue: T | undefined): T {
 
 /** Each record that has a queued change or a file that this device has to upload. */
 function listPendingRecords(replica: RecordReplica): KeyedRecord[] {
-  const { queue } = replica.journal;
+  const { queue, sampleTransfers } = replica.journal;
   const fileOwners = [
     ...listTransferSessions(replica).map<KeyedRecord>(record => ({
       collection: 'sessions',
@@ -60,7 +60,12 @@ function listPendingRecords(replica: RecordReplica): KeyedRecord[] {
   ];
   return [
     ...queue.listValues(),
-    ...fileOwners.filter(key => isLocalOrigin(replica, key) && !queue.getValue(key)),
+    ...fileOwners.filter(
+      key =>
+        isLocalOrigin(replica, key) &&
+        !queue.getValue(key) &&
+        !sampleTransfers.getValue(key)?.isSuspended,
+    ),
   ];
 }
 

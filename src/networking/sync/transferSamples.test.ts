@@ -116,3 +116,23 @@ test('leaves no part on the server when a deletion overlaps its upload', async (
   expect(fileStore.putPart).toHaveBeenCalled();
   expect(fileStore.listFileIds()).toEqual([]);
 });
+
+describe('a paused session', () => {
+  beforeEach(() => {
+    recordingDevice.repository.updateRecord('sessions', session.id, { state: 'paused' });
+  });
+
+  test('is pending while it has unsent samples', async () => {
+    recordingDevice.injectFault('uploadSamples', 'lostRequest');
+
+    await recordingDevice.syncOnce();
+
+    expect(recordingDevice.status.pendingRecordingCount).toBe(1);
+  });
+
+  test('is not pending once its samples are uploaded', async () => {
+    await recordingDevice.syncOnce();
+
+    expect(recordingDevice.status.pendingCount).toBe(0);
+  });
+});

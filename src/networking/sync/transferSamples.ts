@@ -45,6 +45,21 @@ async function downloadPart(
   }
 }
 
+function finishTransfer(
+  { journal }: RecordReplica,
+  transfer: SampleTransfer,
+  { state }: Session,
+): void {
+  if (journal.sampleTransfers.getValue(transfer) !== transfer) {
+    return;
+  }
+  if (state === 'completed') {
+    journal.sampleTransfers.removeValue(transfer);
+  } else if (state === 'paused' && !transfer.isSuspended) {
+    journal.sampleTransfers.setValue(transfer, { ...transfer, isSuspended: true });
+  }
+}
+
 /** The file is append-only, so the longer copy extends the shorter. Resolves to true to continue. */
 async function transferPart(context: SyncContext, sessionId: string): Promise<boolean> {
   const { replica, storage } = context;
@@ -63,16 +78,14 @@ async function transferPart(context: SyncContext, sessionId: string): Promise<bo
   const unsentByteCount = localByteCount - transfer.remoteByteCount;
   if (unsentByteCount > 0) {
     await uploadPart(context, transfer);
-    return isCompleted || unsentByteCount > MAX_PART_BYTE_COUNT;
+    return session.state !== 'recording' || unsentByteCount > MAX_PART_BYTE_COUNT;
   }
   const hasLocalWriter = !isCompleted && session.installationId === storage.installationId;
   if (unsentByteCount < 0 && !hasLocalWriter) {
     await downloadPart(context, transfer, localByteCount);
     return true;
   }
-  if (isCompleted && replica.journal.sampleTransfers.getValue(transfer) === transfer) {
-    replica.journal.sampleTransfers.removeValue(transfer);
-  }
+  finishTransfer(replica, transfer, session);
   return false;
 }
 

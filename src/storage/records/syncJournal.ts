@@ -43,6 +43,8 @@ interface ServerState {
 /** A session whose local and uploaded sample files can differ in length. */
 export interface SampleTransfer extends RecordKey {
   remoteByteCount: number;
+  /** True once both files of a paused session are equal, until the next pull of the session. */
+  isSuspended?: boolean;
 }
 
 export type ReportFailure = 'fileMissing' | 'fileTooLarge';
