@@ -5,19 +5,25 @@ import { advanceTime, applyChange, openRoute, pressControl, renderApp } from '..
 import { createReport, openCompliantLot } from '../support/reportActions';
 import { readPageTexts } from '../support/reportContent';
 
+function failRoute(app, route) {
+  app.services.backend.network.selectFault = ({ endpointName }) =>
+    endpointName === `sync/${route}` ? 'lostRequest' : null;
+}
+
 /** Creates a report on one device and opens it on another. Calls of `failingRoute` fail on both. */
 async function openOnSecondDevice(failingRoute) {
-  const first = await openCompliantLot('Report');
+  const firstApp = new FakeApp();
+  failRoute(firstApp, failingRoute);
+  const first = await openCompliantLot('Report', firstApp);
   await createReport();
   screen.unmount();
-  const app = new FakeApp({ server: first.app.services.backend.server });
-  for (const device of [first.app, app]) {
-    device.services.backend.network.selectFault = ({ endpointName }) =>
-      endpointName === `sync/${failingRoute}` ? 'lostRequest' : null;
+  const app = new FakeApp({ server: firstApp.services.backend.server });
+  failRoute(app, failingRoute);
+  for (const device of [firstApp, app]) {
     await syncApp(device);
     await syncApp(device);
   }
-  first.app.killProcess();
+  firstApp.killProcess();
   await renderApp(app);
   await openRoute('Report', { lotId: first.lot.id });
   await pressControl('Reports (1)');
@@ -68,18 +74,27 @@ test('sharing a report that is not uploaded yet says so', async () => {
   expect(screen.getByText(/has not uploaded it yet/)).toBeOnTheScreen();
 });
 
-test('missing samples are named and do not mark the report as outdated', async () => {
-  await openOnSecondDevice('downloadSamples');
-  await advanceTime(1000);
+describe.each(['uploadSamples', 'downloadSamples'])('while %s fails', failingRoute => {
+  test('missing samples are named and do not mark the report as outdated', async () => {
+    await openOnSecondDevice(failingRoute);
+    await advanceTime(1000);
 
-  expect(screen.getByText(/have not arrived yet/)).toBeOnTheScreen();
-  expect(screen.queryByText('Outdated')).toBeNull();
+    expect(screen.getByText(/have not arrived yet/)).toBeOnTheScreen();
+    expect(screen.queryByText('Outdated')).toBeNull();
+  });
+
+  test('a report that lacks samples says so on its first page', async () => {
+    const { app } = await openOnSecondDevice(failingRoute);
+
+    await createReport();
+
+    expect(readPageTexts(app.services.pdfPrinter.printedHtml[0])[0]).toContain('Incomplete:');
+  });
 });
 
-test('a report that lacks samples says so on its first page', async () => {
-  const { app } = await openOnSecondDevice('downloadSamples');
+test('no samples are named as missing after a complete transfer', async () => {
+  await openOnSecondDevice();
+  await advanceTime(1000);
 
-  await createReport();
-
-  expect(readPageTexts(app.services.pdfPrinter.printedHtml[0])[0]).toContain('Incomplete:');
+  expect(screen.queryByText(/have not arrived yet/)).toBeNull();
 });

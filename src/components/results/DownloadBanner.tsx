@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { useHasMissingSamples } from '../../hooks/useHasMissingSamples';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Banner } from '../Banner';
 
-/** Warns while the server has samples of the lot that this device lacks. */
+/** Warns while another device has samples of the lot that this device lacks. */
 export function DownloadBanner({ lotId }: { lotId: string }): ReactElement | null {
   const { t } = useLocalization();
-  const isDownloading = useSyncStatus(status => status.downloadingLotIds.includes(lotId));
-  return isDownloading ? (
+  const hasMissingSamples = useHasMissingSamples(lotId);
+  return hasMissingSamples ? (
     <Banner tone="warning" icon="cloud-arrow-down" message={t('result.downloading')} />
   ) : null;
 }

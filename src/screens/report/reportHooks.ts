@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useAccountStore } from '../../hooks/useAccountStore';
 import { useDerivedRecords } from '../../hooks/useDerivedRecords';
+import { useHasMissingSamples } from '../../hooks/useHasMissingSamples';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ReportOptions } from '../../report/buildReportHtml';
 import { calculateReportDigest } from '../../report/reportDigest';
 import { readReportInputs } from '../../report/reportInputs';
@@ -25,7 +25,7 @@ export function useReportOptions(lotId: string): Required<Pick<ReportOptions, Sh
     localization: useLocalization(),
     thresholds: useSetting('colorThresholds'),
     authorName: useAccountStore(({ account }) => account?.displayName || account?.email || ''),
-    hasMissingSamples: useSyncStatus(status => status.downloadingLotIds.includes(lotId)),
+    hasMissingSamples: useHasMissingSamples(lotId),
   };
 }
 
