@@ -8,7 +8,7 @@ beforeAll(async () => {
   smtpSink = await startSmtpSink(handleMessage);
 });
 
-afterAll(() => smtpSink.stop());
+afterAll(() => smtpSink.stopServer());
 
 test('sends no code to a server without TLS by default', async () => {
   [process.env.SMTP_URL] = smtpSink.url.split('?');
