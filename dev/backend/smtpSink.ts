@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from './emulatorConfig';
 import { saveMessage } from './mailbox';
 
-export interface SmtpSink {
+interface SmtpSink {
   url: string;
   stopServer(): Promise<void>;
 }
