@@ -82,11 +82,13 @@ module.exports = {
           { property: 'toSorted', message: HERMES_MESSAGE },
           { property: 'formatToParts', message: HERMES_MESSAGE },
           { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
-          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat'].map(property => ({
-            object: 'Intl',
-            property,
-            message: HERMES_MESSAGE,
-          })),
+          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'].map(
+            property => ({
+              object: 'Intl',
+              property,
+              message: HERMES_MESSAGE,
+            }),
+          ),
         ],
       },
     },

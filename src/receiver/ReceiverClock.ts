@@ -1,6 +1,6 @@
 import type { Clock } from '../platform/clock';
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 export const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 
 /** Some receivers change the date slightly before or after the time of day wraps. */
