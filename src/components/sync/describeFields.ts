@@ -115,9 +115,9 @@ function getMachineFormats({ type }: Machine, { t }: Localization): FieldFormats
   return {
     name: { label: t('connection.settings.name') },
     type: { label: t('connection.settings.type'), text: t(`common.machineType.${type}`) },
-    drumWidthM: { label: t('connection.settings.drumWidth'), quantity: 'width' },
-    antennaOffsetM: { label: t('connection.settings.antennaOffset'), quantity: 'width' },
-    stiffnessUnit: { label: t('connection.settings.stiffnessUnit') },
+    drumWidthM: { label: t('common.machine.drumWidth'), quantity: 'width' },
+    antennaOffsetM: { label: t('common.machine.antennaOffset'), quantity: 'width' },
+    stiffnessUnit: { label: t('common.machine.stiffnessUnit') },
   };
 }
 

@@ -27,6 +27,12 @@ export const common: typeof english = {
   },
   layerKind: { asphalt: 'Asphalt', earthwork: 'Erdbau' },
   machineType: { tandem: 'Tandemwalze', compactor: 'Walzenzug' },
+  machine: {
+    drumWidth: 'Bandagenbreite',
+    antennaOffset: 'Antennenabstand',
+    stiffnessUnit: 'Steifigkeitseinheit',
+  },
+  dataSource: { roller: 'Bordsensoren', gnssReceiver: 'GNSS-Empfänger', phone: 'Geräte-GPS' },
   recordingMode: { area: 'Fläche (GPS)', lane: 'Spuren' },
   vibrationMode: { vibration: 'Vibration', oscillation: 'Oszillation', static: 'Statisch' },
   gear: { forward: 'Vorwärts', reverse: 'Rückwärts' },

@@ -19,11 +19,6 @@ export const connection: typeof english = {
     connecting: 'Die Walze muss an und in der Nähe sein.',
     reconnecting: 'Die Walze sendet nicht mehr.',
   },
-  dataSource: {
-    roller: 'Bordsensoren',
-    gnssReceiver: 'GNSS-Empfänger',
-    phone: 'GPS dieses Geräts',
-  },
   scan: {
     title: 'Empfänger in der Nähe',
     scanning: 'Suche läuft…',
@@ -132,13 +127,10 @@ export const connection: typeof english = {
     name: 'Name der Maschine',
     namePlaceholder: 'Modell oder Gerätenummer',
     type: 'Maschinentyp',
-    drumWidth: 'Bandagenbreite',
-    antennaOffset: 'Antennenabstand',
     antennaOffsetHint:
       'Von der Antenne nach vorn zur Bandage. Negativ, wenn die Bandage dahinter liegt.',
     phoneOffsetHint:
       'Von diesem Gerät nach vorn zur Bandage. Negativ, wenn die Bandage dahinter liegt.',
-    stiffnessUnit: 'Einheit der Steifigkeit',
     stiffnessUnitHint: 'Wie in der Anzeige der Walze, etwa CMV. Leer lassen, wenn es keine gibt.',
     reported: 'Werte, die die Walze meldet, lassen sich hier nicht ändern.',
   },

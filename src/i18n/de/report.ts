@@ -61,8 +61,8 @@ export const report: typeof english = {
     pastReports: 'Bisherige Berichte',
     pastReportsTab: 'Berichte ({{reportCount}})',
     create: 'PDF erstellen und teilen',
-    creating: 'PDF wird erstellt …',
-    buildingPreview: 'Vorschau wird erstellt …',
+    creating: 'PDF wird erstellt…',
+    buildingPreview: 'Vorschau wird erstellt…',
     stillRecording: 'Die Aufzeichnung läuft noch. Enthalten ist nur die bisherige Arbeit.',
   },
   list: {
@@ -102,7 +102,7 @@ export const report: typeof english = {
     emptyTitle: 'Noch nichts zu exportieren',
     emptyMessage:
       'Zeichnen Sie dieses Los zuerst auf. Danach können Sie hier Messungen und Zellen exportieren.',
-    writing: 'Datei wird geschrieben …',
+    writing: 'Datei wird geschrieben…',
     csv: {
       title: 'Messungen',
       description:

@@ -109,10 +109,6 @@ export const result: typeof english = {
     gaps: 'Lücken',
     noGaps: 'Keine',
     damagedBlocks: 'Defekte Abschnitte',
-    drumWidth: 'Bandagenbreite',
-    antennaOffset: 'Antennenversatz',
-    stiffnessUnit: 'Steifigkeitseinheit',
     ignoredUnit: '{{unit}} (nicht verwendet)',
-    dataSource: { roller: 'Walzendaten', gnssReceiver: 'GNSS-Empfänger', phone: 'Geräte-GPS' },
   },
 };

@@ -8,9 +8,9 @@ export const sync: typeof english = {
   neverSynced: 'Noch nicht synchronisiert',
   headline: {
     synced: 'Alles synchronisiert',
-    waiting: 'Upload steht aus',
+    waiting: 'Upload ausstehend',
     attention: 'Entscheidung nötig',
-    syncing: 'Wird synchronisiert …',
+    syncing: 'Wird synchronisiert…',
     offline: 'Keine Verbindung',
     signInRequired: 'Anmeldung nötig',
     error: 'Nicht abgeschlossen',
@@ -37,7 +37,7 @@ export const sync: typeof english = {
     sessions: 'Aufzeichnung',
     sessionExclusions: 'Ausgeschlossene Aufzeichnung',
     spotTests: 'Einzelprüfung',
-    trainingRuns: 'Trainingsfahrt',
+    trainingRuns: 'Übungsfahrt',
     reports: 'Bericht',
   },
   field: {

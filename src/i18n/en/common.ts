@@ -24,6 +24,12 @@ export const common = {
   },
   layerKind: { asphalt: 'Asphalt', earthwork: 'Earthwork' },
   machineType: { tandem: 'Tandem roller', compactor: 'Soil compactor' },
+  machine: {
+    drumWidth: 'Drum width',
+    antennaOffset: 'Antenna offset',
+    stiffnessUnit: 'Stiffness unit',
+  },
+  dataSource: { roller: 'On-board sensors', gnssReceiver: 'GNSS receiver', phone: 'Device GPS' },
   recordingMode: { area: 'Area (GPS)', lane: 'Lanes' },
   vibrationMode: { vibration: 'Vibration', oscillation: 'Oscillation', static: 'Static' },
   gear: { forward: 'Forward', reverse: 'Reverse' },

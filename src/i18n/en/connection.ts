@@ -17,11 +17,6 @@ export const connection = {
     connecting: 'Keep the machine switched on and nearby.',
     reconnecting: 'The roller has stopped sending.',
   },
-  dataSource: {
-    roller: 'On-board sensors',
-    gnssReceiver: 'GNSS receiver',
-    phone: 'This device’s GPS',
-  },
   scan: {
     title: 'Receivers nearby',
     scanning: 'Searching…',
@@ -124,11 +119,8 @@ export const connection = {
     name: 'Machine name',
     namePlaceholder: 'Model or fleet number',
     type: 'Machine type',
-    drumWidth: 'Drum width',
-    antennaOffset: 'Antenna offset',
     antennaOffsetHint: 'From the antenna forward to the drum. Negative if the drum is behind it.',
     phoneOffsetHint: 'From this device forward to the drum. Negative if the drum is behind it.',
-    stiffnessUnit: 'Stiffness unit',
     stiffnessUnitHint: 'As on the roller’s display, such as CMV. Leave it empty if there is none.',
     reported: 'Values that the roller reports cannot be changed here.',
   },

@@ -101,10 +101,6 @@ export const result = {
     gaps: 'Gaps',
     noGaps: 'None',
     damagedBlocks: 'Damaged sections',
-    drumWidth: 'Drum width',
-    antennaOffset: 'Antenna offset',
-    stiffnessUnit: 'Stiffness unit',
     ignoredUnit: '{{unit}} (not used)',
-    dataSource: { roller: 'Roller data', gnssReceiver: 'GNSS receiver', phone: 'Phone GPS' },
   },
 };

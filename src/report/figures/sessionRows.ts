@@ -74,15 +74,15 @@ function createMachineFigures(
   const unit = settings.stiffnessUnit ?? MISSING_VALUE;
   return [
     {
-      label: t('result.sessions.drumWidth'),
+      label: t('common.machine.drumWidth'),
       value: formatter.formatQuantity('width', settings.drumWidthM),
     },
     {
-      label: t('result.sessions.antennaOffset'),
+      label: t('common.machine.antennaOffset'),
       value: formatter.formatQuantity('width', settings.antennaOffsetM),
     },
     {
-      label: t('result.sessions.stiffnessUnit'),
+      label: t('common.machine.stiffnessUnit'),
       value: summary?.isStiffnessIgnored ? t('result.sessions.ignoredUnit', { unit }) : unit,
     },
   ];
@@ -97,7 +97,7 @@ export function createSessionRows(results: LotResults, localization: Localizatio
       session,
       number: index + 1,
       machineName: name,
-      machineDescription: `${t(`common.machineType.${type}`)} · ${t(`result.sessions.dataSource.${dataSource}`)}`,
+      machineDescription: `${t(`common.machineType.${type}`)} · ${t(`common.dataSource.${dataSource}`)}`,
       period: formatPeriod(session, localization),
       figures: createSampleFigures(session, summary, localization),
       machineFigures: createMachineFigures(session.machineSettings, summary, localization),

@@ -27,7 +27,7 @@ export function ConnectionHero(): ReactElement {
     machine?.name ?? getDisplayName(peripheral?.name ?? null) ?? t('connection.newMachine');
   const description = [
     ...(machine ? [t(`common.machineType.${machine.type}`)] : []),
-    t(`connection.dataSource.${getDataSource(connectionState)}`),
+    t(`common.dataSource.${getDataSource(connectionState)}`),
   ].join(' · ');
   const machineValues = [
     {

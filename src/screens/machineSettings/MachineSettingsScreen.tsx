@@ -39,7 +39,7 @@ export function MachineSettingsScreen({ route }: RouteProps<'MachineSettings'>):
   return (
     <FormScreen
       title={t('connection.settings.title')}
-      subtitle={t(`connection.dataSource.${dataSource}`)}
+      subtitle={t(`common.dataSource.${dataSource}`)}
       initialValues={settings}
       validate={values => findViolations(machineSettingsSchema, parseFormValues(values))}
       onSubmit={values => connection.saveMachineSettings(parseFormValues(values))}>
@@ -68,21 +68,21 @@ export function MachineSettingsScreen({ route }: RouteProps<'MachineSettings'>):
         <NumberField
           name="drumWidthM"
           quantity="width"
-          label={t('connection.settings.drumWidth')}
+          label={t('common.machine.drumWidth')}
           readOnly={reported.drumWidthM !== null}
         />
         <NumberField
           name="antennaOffsetM"
           quantity="width"
           keypad="signed"
-          label={t('connection.settings.antennaOffset')}
+          label={t('common.machine.antennaOffset')}
           hint={t(`connection.settings.${dataSource === 'phone' ? 'phone' : 'antenna'}OffsetHint`)}
           readOnly={reported.antennaOffsetM !== null}
         />
         {dataSource === 'roller' && (
           <TextField
             name="stiffnessUnit"
-            label={t('connection.settings.stiffnessUnit')}
+            label={t('common.machine.stiffnessUnit')}
             hint={
               reported.stiffnessUnit === null
                 ? t('connection.settings.stiffnessUnitHint')

@@ -36,10 +36,10 @@ export function RollerDiagram(): ReactElement {
           strokeLinecap="round"
         />
         <Text x={126} y={122} textAnchor="middle" {...labelProps}>
-          {t('connection.settings.antennaOffset')}
+          {t('common.machine.antennaOffset')}
         </Text>
         <Text x={210} y={50} {...labelProps}>
-          {t('connection.settings.drumWidth')}
+          {t('common.machine.drumWidth')}
         </Text>
       </Svg>
     </Card>
