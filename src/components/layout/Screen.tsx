@@ -6,7 +6,7 @@ import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardFrame } from './KeyboardFrame';
 
-const NARROW_CONTENT_WIDTH = 592;
+export const NARROW_CONTENT_WIDTH = 592;
 
 /** Content that every screen shows below its header, such as the recording bar. */
 export const ScreenNoticeContext = createContext<ReactNode>(null);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import { Screen } from '../../components/layout/Screen';
+import { FlatList } from 'react-native';
+import { NARROW_CONTENT_WIDTH, Screen } from '../../components/layout/Screen';
 import { LotLoader } from '../../components/map/LotLoader';
 import { DownloadBanner } from '../../components/results/DownloadBanner';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
@@ -11,34 +11,25 @@ import { createSessionRows } from '../../report/figures/sessionRows';
 import type { RouteProps } from '../../routes/types';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { useTheme } from '../../theme/themes';
-import { useLayout } from '../../theme/useLayout';
 import { SessionCard } from './SessionCard';
-
-const MIN_TWO_COLUMN_WIDTH = 680;
 
 function SessionList({ compaction }: { compaction: LotCompaction }): ReactElement {
   const localization = useLocalization();
   const { tw } = useTheme();
   const refreshControl = useSyncRefreshControl();
   const results = useLotResults(compaction);
-  const { width, height } = useLayout();
-  // A change remounts the list and discards a typed reason, so a rotation must not cause one.
-  const columnCount = Math.min(width, height) >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
   return (
     <FlatList
-      key={columnCount}
-      numColumns={columnCount}
       data={createSessionRows(results, localization)}
       keyExtractor={row => row.session.id}
-      renderItem={({ item }) => (
-        <View style={[tw`p-1.5`, { width: `${100 / columnCount}%` }]}>
-          <SessionCard row={item} results={results} />
-        </View>
-      )}
+      renderItem={({ item }) => <SessionCard row={item} results={results} />}
       ListHeaderComponent={<DownloadBanner lotId={results.lot.id} />}
-      ListHeaderComponentStyle={tw`px-1.5`}
+
       refreshControl={refreshControl}
-      contentContainerStyle={tw`px-2.5 pb-4`}
+      contentContainerStyle={[
+        tw`w-full gap-3 self-center px-4 pb-4`,
+        { maxWidth: NARROW_CONTENT_WIDTH },
+      ]}
     />
   );
 }
