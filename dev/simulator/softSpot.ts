@@ -1,4 +1,4 @@
-import { calculateBounds, listCrossings } from '../../src/domain/geometry/polygon';
+import { calculateBounds, listCrossings, listEdges } from '../../src/domain/geometry/polygon';
 import type { Point } from '../../src/domain/geometry/types';
 import type { Lot, LotLocation } from '../../src/domain/records';
 import { createLotFrame, type LotFrame } from './lotFrame';
@@ -11,7 +11,9 @@ const RELATIVE_POSITION = 0.62;
 export function getSoftSpotCenter(lot: Lot, frame: LotFrame): Point {
   const { minY, maxY } = calculateBounds(frame.outline);
   const y = minY + RELATIVE_POSITION * (maxY - minY);
-  const [leftX, rightX] = listCrossings(frame.outline, y).sort((first, second) => first - second);
+  const [leftX, rightX] = listCrossings(listEdges(frame.outline), y).sort(
+    (first, second) => first - second,
+  );
   const middleX = (leftX + rightX) / 2;
   const { drumWidthM } = SIMULATED_ROLLERS[lot.machineType].settings;
   const [x] = listStrips(lot, frame, drumWidthM)

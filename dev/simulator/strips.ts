@@ -1,4 +1,4 @@
-import { calculateBounds, listCrossings } from '../../src/domain/geometry/polygon';
+import { calculateBounds, listCrossings, listEdges } from '../../src/domain/geometry/polygon';
 import type { Point } from '../../src/domain/geometry/types';
 import type { Lot } from '../../src/domain/records';
 import type { LotFrame } from './lotFrame';
@@ -15,7 +15,9 @@ export interface Strip {
 function createStrip(outline: Point[], x: number, widthM: number): Strip {
   const transposedOutline = outline.map(point => ({ x: point.y, y: point.x }));
   const boundaryYs = [
-    ...[x - widthM / 2, x + widthM / 2].flatMap(edgeX => listCrossings(transposedOutline, edgeX)),
+    ...[x - widthM / 2, x + widthM / 2].flatMap(edgeX =>
+      listCrossings(listEdges(transposedOutline), edgeX),
+    ),
     ...outline.filter(point => Math.abs(point.x - x) <= widthM / 2).map(point => point.y),
   ];
   return { x, minY: Math.min(...boundaryYs), maxY: Math.max(...boundaryYs) };

@@ -42,23 +42,18 @@ export function interpolateX(start: Point, end: Point, y: number): number {
 }
 
 /**
- * The x of each intersection of `polygon` with the horizontal line at `y`, unordered. An edge
+ * The x of each intersection of `edges` with the horizontal line at `y`, unordered. An edge
  * includes its lower end only, so polygons that share an edge never both contain a point.
  */
-export function listCrossings(polygon: readonly Point[], y: number): number[] {
-  const crossings: number[] = [];
-  let start = polygon[polygon.length - 1];
-  for (let index = 0; index < polygon.length; index++) {
-    const end = polygon[index];
-    const isEndAbove = end.y > y;
-    if (start.y > y !== isEndAbove) {
-      crossings.push(isEndAbove ? interpolateX(start, end, y) : interpolateX(end, start, y));
-    }
-    start = end;
-  }
-  return crossings;
+export function listCrossings(edges: readonly Edge[], y: number): number[] {
+  return edges
+    .filter(({ start, end }) => start.y > y !== end.y > y)
+    .map(({ start, end }) =>
+      end.y > y ? interpolateX(start, end, y) : interpolateX(end, start, y),
+    );
 }
 
-export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
-  return listCrossings(polygon, point.y).filter(x => x <= point.x).length % 2 === 1;
+/** `edges` must include each edge of a polygon that spans `point.y`. */
+export function isPointInPolygon(point: Point, edges: readonly Edge[]): boolean {
+  return listCrossings(edges, point.y).filter(x => x <= point.x).length % 2 === 1;
 }

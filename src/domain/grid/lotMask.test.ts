@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { EARTHWORK_LOT_FIELDS, getSitePosition } from '../../../dev/fixtures/recordFixtures';
-import { isPointInPolygon } from '../geometry/polygon';
+import { isPointInPolygon, listEdges } from '../geometry/polygon';
 import { getCellCenter } from './cellLookup';
 import { createLotContext } from './lotContext';
 
@@ -33,7 +33,7 @@ it('contains the cells whose centre is in the boundary', () => {
   assertForStarShapedLots(({ geometry, mask }) => {
     expect(listMaskCells(mask)).toEqual(
       CELL_POSITIONS.filter(cell =>
-        isPointInPolygon(getCellCenter(geometry, cell), geometry.outline),
+        isPointInPolygon(getCellCenter(geometry, cell), listEdges(geometry.outline)),
       ),
     );
   });
@@ -49,7 +49,7 @@ it('contains the points that are in the boundary', () => {
   const points = CELL_POSITIONS.map(({ column, row }) => ({ x: column * 0.47, y: row * 0.29 }));
   assertForStarShapedLots(({ geometry, mask }) => {
     expect(points.filter(mask.containsPoint)).toEqual(
-      points.filter(point => isPointInPolygon(point, geometry.outline)),
+      points.filter(point => isPointInPolygon(point, listEdges(geometry.outline))),
     );
   });
 });

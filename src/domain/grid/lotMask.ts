@@ -19,6 +19,8 @@ export interface LotMask {
 }
 
 interface MaskRow {
+  /** The edges that reach the row. */
+  edges: Edge[];
   /** Ascending. Each pair is the first column of a range inside the lot and the one after it. */
   rangeColumns: number[];
   /** Columns of the cells that the outline passes through. */
@@ -39,6 +41,14 @@ function countCells(edges: Edge[]): number {
   return Math.abs(signedCount);
 }
 
+function listRowEdges(edges: Edge[], row: number): Edge[] {
+  const minY = row * CELL_SIZE_M;
+  const maxY = minY + CELL_SIZE_M;
+  return edges.filter(
+    ({ start, end }) => (start.y >= minY || end.y >= minY) && (start.y <= maxY || end.y <= maxY),
+  );
+}
+
 function findOutlineColumns(edges: Edge[], row: number): Set<number> {
   const columns = new Set<number>();
   const minY = row * CELL_SIZE_M;
@@ -47,17 +57,13 @@ function findOutlineColumns(edges: Edge[], row: number): Set<number> {
     const clippedY = Math.min(Math.max(y, minY), maxY);
     return Math.floor((clippedY === y ? x : interpolateX(start, end, clippedY)) / CELL_SIZE_M);
   }
-  edges
-    .filter(
-      ({ start, end }) => (start.y >= minY || end.y >= minY) && (start.y <= maxY || end.y <= maxY),
-    )
-    .forEach(edge => {
-      const endColumns = [getClippedColumn(edge, edge.start), getClippedColumn(edge, edge.end)];
-      const lastColumn = Math.max(...endColumns);
-      for (let column = Math.min(...endColumns); column <= lastColumn; column++) {
-        columns.add(column);
-      }
-    });
+  edges.forEach(edge => {
+    const endColumns = [getClippedColumn(edge, edge.start), getClippedColumn(edge, edge.end)];
+    const lastColumn = Math.max(...endColumns);
+    for (let column = Math.min(...endColumns); column <= lastColumn; column++) {
+      columns.add(column);
+    }
+  });
   return columns;
 }
 
@@ -66,10 +72,15 @@ function createAreaMask(outline: Point[]): LotMask {
   const maskRows = new Map<number, MaskRow>();
 
   function createRow(row: number): MaskRow {
-    const rangeColumns = listCrossings(outline, (row + 0.5) * CELL_SIZE_M)
+    const rowEdges = listRowEdges(edges, row);
+    const rangeColumns = listCrossings(rowEdges, (row + 0.5) * CELL_SIZE_M)
       .map(x => getFirstCellIndex(x, CELL_SIZE_M))
       .sort((first, second) => first - second);
-    const maskRow = { rangeColumns, outlineColumns: findOutlineColumns(edges, row) };
+    const maskRow = {
+      edges: rowEdges,
+      rangeColumns,
+      outlineColumns: findOutlineColumns(rowEdges, row),
+    };
     maskRows.set(row, maskRow);
     return maskRow;
   }
@@ -90,7 +101,7 @@ function createAreaMask(outline: Point[]): LotMask {
       const row = Math.floor(point.y / CELL_SIZE_M);
       const maskRow = maskRows.get(row) ?? createRow(row);
       return maskRow.outlineColumns.has(column)
-        ? isPointInPolygon(point, outline)
+        ? isPointInPolygon(point, maskRow.edges)
         : containsColumn(maskRow, column);
     },
   };

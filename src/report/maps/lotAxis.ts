@@ -42,9 +42,10 @@ function interpolatePoint(start: Point, end: Point, ratio: number): Point {
 /** `polygon` extends along y. The ends are extrapolated, because a section there is one corner. */
 function traceCenterLine(polygon: readonly Point[]): Point[] {
   const { minY, maxY } = calculateBounds(polygon);
+  const edges = listEdges(polygon);
   const points = Array.from({ length: SEGMENT_COUNT - 1 }, (_, index) => {
     const y = minY + ((maxY - minY) * (index + 1)) / SEGMENT_COUNT;
-    const crossings = listCrossings(polygon, y);
+    const crossings = listCrossings(edges, y);
     return { x: (Math.min(...crossings) + Math.max(...crossings)) / 2, y };
   });
   const [secondLastPoint, lastPoint] = points.slice(-2);
@@ -70,6 +71,7 @@ function calculateAxisRotation(outline: readonly Point[]): number {
 export function createLotAxis(outline: readonly Point[]): LotAxis {
   const rotationRad = calculateAxisRotation(outline);
   const polygon = outline.map(point => rotatePoint(point, rotationRad));
+  const edges = listEdges(polygon);
   const centerLine = traceCenterLine(polygon);
   const distancesM = [0];
   for (let index = 1; index < centerLine.length; index++) {
@@ -92,7 +94,7 @@ export function createLotAxis(outline: readonly Point[]): LotAxis {
     locatePoint: distanceM => rotatePoint(locateRotatedPoint(distanceM), -rotationRad),
     listPartCorners(startM, endM) {
       const ends = [startM, endM].map(locateRotatedPoint);
-      const cutPoints = ends.flatMap(({ y }) => listCrossings(polygon, y).map(x => ({ x, y })));
+      const cutPoints = ends.flatMap(({ y }) => listCrossings(edges, y).map(x => ({ x, y })));
       const minY = startM > 0 ? ends[0].y : -Infinity;
       const maxY = endM < distancesM[SEGMENT_COUNT] ? ends[1].y : Infinity;
       const corners = polygon.filter(({ y }) => y >= minY && y <= maxY);

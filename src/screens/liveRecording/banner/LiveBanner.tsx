@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MapButton } from '../../../components/map/MapButton';
-import { isPointInPolygon } from '../../../domain/geometry/polygon';
+import { createLotMask } from '../../../domain/grid/lotMask';
 import type { Lot } from '../../../domain/records';
 import { MAX_ACCURACY_M } from '../../../domain/sample';
 import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
@@ -46,11 +46,10 @@ const BANNER_APPEARANCES: Record<BannerKind, CabBannerAppearance> = {
 
 function useIsOutsideLot(lot: Lot): boolean {
   const { geometry, locateRoller } = useRollerLocator(lot);
+  const mask = useMemo(() => createLotMask(lot, geometry), [lot, geometry]);
   const isOutside = useLiveState(state => {
     const pose = locateRoller(state);
-    return (
-      pose !== null && geometry.outline !== null && !isPointInPolygon(pose.point, geometry.outline)
-    );
+    return pose !== null && !mask.containsPoint(pose.point);
   });
   return useDelayedFlag(isOutside, OUTSIDE_LOT_DELAY_MS);
 }
