@@ -1,11 +1,13 @@
+import { NavigationContext } from '@react-navigation/native';
 import throttle from 'lodash.throttle';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 import { useAppServices } from './useAppServices';
 
 /**
- * Reads a store that changes throughout a recording, and causes no render in the background.
- * Android queues the view updates of a paused activity without limit and applies all on resume.
+ * Reads a store that changes throughout a recording, and causes no render in the background or on
+ * a covered screen. Android queues the view updates of a paused activity without limit and applies
+ * all on resume. The `freezeOnBlur` option is no alternative: it can loop without end.
  */
 export function useForegroundStore<S, T>(
   store: Pick<StoreApi<S>, 'getState' | 'subscribe'>,
@@ -13,10 +15,13 @@ export function useForegroundStore<S, T>(
   throttleIntervalMs = 0,
 ): T {
   const { device } = useAppServices();
+  const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (listener: () => void) => {
       let isForeground = true;
-      const notifyListener = throttle(() => isForeground && listener(), throttleIntervalMs);
+      const isVisible = (): boolean => isForeground && (navigation?.isFocused() ?? true);
+      const notifyListener = throttle(() => isVisible() && listener(), throttleIntervalMs);
+      const stopFocusWatch = navigation?.addListener('focus', listener);
       const stopStoreWatch = store.subscribe(notifyListener);
       const stopForegroundWatch = device.watchForeground(isNowForeground => {
         isForeground = isNowForeground;
@@ -25,10 +30,11 @@ export function useForegroundStore<S, T>(
       return () => {
         stopStoreWatch();
         stopForegroundWatch();
+        stopFocusWatch?.();
         notifyListener.cancel();
       };
     },
-    [device, store, throttleIntervalMs],
+    [device, navigation, store, throttleIntervalMs],
   );
   return useSyncExternalStore(subscribe, () => selectValue(store.getState()));
 }

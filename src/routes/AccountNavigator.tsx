@@ -30,7 +30,6 @@ const Stack = createNativeStackNavigator<RouteParameters>();
 
 const SCREEN_OPTIONS = {
   headerShown: false,
-  freezeOnBlur: true,
   // iOS 26 would otherwise treat a pan on a map or slider as the back gesture.
   fullScreenGestureEnabled: false,
 };
