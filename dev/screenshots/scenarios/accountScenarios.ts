@@ -71,4 +71,13 @@ export const accountScenarios: Scenario[] = [
     return pressControl('Sign out');
   }),
   createAccountScenario('deletion', ({ pressControl }) => pressControl('Delete account')),
+  {
+    name: 'account-discard',
+    async prepareState({ openRoute, pressControl, typeText }) {
+      await openRoute('Account');
+      await pressControl('Display name');
+      await typeText('Your name', 'Night shift');
+      await pressControl('Close');
+    },
+  },
 ];

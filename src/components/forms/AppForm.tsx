@@ -1,7 +1,8 @@
 import { setIn } from 'final-form';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Form } from 'react-final-form';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Form, FormSpy } from 'react-final-form';
 import type { Violation } from '../../domain/fieldSchemas';
+import { DirtyListenerContext } from './DirtyListenerContext';
 import { FocusOrder } from './focusOrder';
 
 /** Maps a field path to a violation or to a translated message. */
@@ -44,6 +45,7 @@ export function AppForm<V extends object>({
   onSubmit,
   children,
 }: AppFormProps<V>): ReactElement {
+  const reportDirty = useContext(DirtyListenerContext);
   const [firstValues] = useState(initialValues);
   const [failedSubmitCount, setFailedSubmitCount] = useState(0);
 
@@ -67,6 +69,7 @@ export function AppForm<V extends object>({
         }
         return (
           <FocusOrder failedSubmitCount={failedSubmitCount}>
+            {reportDirty && <FormSpy onChange={state => reportDirty(state.dirty ?? false)} />}
             {children({ values, isDirty: dirty, submitForm })}
           </FocusOrder>
         );

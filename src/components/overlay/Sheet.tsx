@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,9 @@ import { useTheme } from '../../theme/themes';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { IconButton } from '../Button';
+import { DirtyListenerContext } from '../forms/DirtyListenerContext';
 import { FieldScrollView } from '../layout/FieldScrollView';
 import { KeyboardFrame } from '../layout/KeyboardFrame';
 import { Overlay } from './Overlay';
@@ -70,11 +72,39 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   );
 }
 
-/** Open while mounted: at the bottom edge on phones, centred on tablets. */
-export function Sheet(props: SheetProps): ReactElement {
+/**
+ * Open while mounted: at the bottom edge on phones, centred on tablets. It asks before it discards
+ * the changes of a form in `children`.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useLocalization();
+  const isDirtyRef = useRef(false);
+  const [isDiscardPending, setIsDiscardPending] = useState(false);
+
+  function updateDirty(isDirty: boolean): void {
+    isDirtyRef.current = isDirty;
+  }
+
+  function requestClose(): void {
+    if (isDirtyRef.current) {
+      setIsDiscardPending(true);
+    } else {
+      onClose();
+    }
+  }
+
   return (
-    <Overlay onClose={props.onClose}>
-      <SheetPanel {...props} />
+    <Overlay onClose={requestClose}>
+      <SheetPanel title={title} onClose={requestClose}>
+        {isDiscardPending && (
+          <Banner
+            tone="warning"
+            message={t('common.discard.title')}
+            action={{ label: t('common.discard.confirm'), onPress: onClose }}
+          />
+        )}
+        <DirtyListenerContext value={updateDirty}>{children}</DirtyListenerContext>
+      </SheetPanel>
     </Overlay>
   );
 }
