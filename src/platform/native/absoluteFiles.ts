@@ -8,10 +8,10 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
+import { toByteArray } from 'react-native-quick-base64';
 
-/** Limits how long one base64 conversion blocks the JavaScript thread. */
+/** Limits the size of the base64 string of one native call. */
 export const CHUNK_BYTE_COUNT = 128 * 1024;
 
 export function resolveDocumentPath(path: string): string {

@@ -1,5 +1,5 @@
 import { appendFile, exists, readdir } from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'base64-js';
+import { fromByteArray } from 'react-native-quick-base64';
 import type { FileSystem } from '../fileSystem';
 import { createTaskQueue } from '../taskQueue';
 import {

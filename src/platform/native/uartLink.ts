@@ -1,5 +1,5 @@
-import { toByteArray } from 'base64-js';
 import { type BleManager, State, type Subscription } from 'react-native-ble-plx';
+import { toByteArray } from 'react-native-quick-base64';
 import type { BluetoothLink, LinkListener } from '../bluetoothClient';
 
 export const UART_SERVICE_UUID = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';

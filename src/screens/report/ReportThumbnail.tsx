@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { IconPlate } from '../../components/IconPlate';
@@ -25,7 +25,7 @@ export function ReportThumbnail({ report }: { report: Report }): ReactElement {
       await syncService.downloadReport(report, 'png');
       const path = getReportFilePath(storage.accountDirectory, report.id, 'png');
       const bytes = await fileSystem.readBytes(path, 0, MAX_REPORT_FILE_BYTE_COUNT);
-      return `data:image/png;base64,${fromByteArray(bytes)}`;
+      return `data:image/png;base64,${Buffer.from(bytes).toString('base64')}`;
     },
   });
 

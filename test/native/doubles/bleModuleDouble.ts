@@ -1,4 +1,5 @@
 // Replaces the native module under react-native-ble-plx. Import it before the library.
+import './base64ModuleDouble';
 import { Buffer } from 'node:buffer';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 

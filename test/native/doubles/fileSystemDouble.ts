@@ -1,4 +1,5 @@
 // Replaces @dr.pogodin/react-native-fs, with the platform differences of its native code.
+import './base64ModuleDouble';
 import { Buffer } from 'node:buffer';
 import { posix } from 'node:path';
 import { Platform } from 'react-native';
