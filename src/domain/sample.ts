@@ -36,7 +36,9 @@ export interface Sample {
 }
 
 /** Rollers report 0 while the exciter starts and a stale value in static mode. */
-export function getValidStiffness(sample: Pick<Sample, 'stiffness' | 'vibMode'>): number | null {
-  const { stiffness, vibMode } = sample;
+export function getValidStiffness(
+  stiffness: number | null,
+  vibMode: VibrationMode | null,
+): number | null {
   return stiffness !== null && stiffness > 0 && vibMode !== 'static' ? stiffness : null;
 }

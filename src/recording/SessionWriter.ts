@@ -1,4 +1,4 @@
-import { MAX_SAMPLE_INTERVAL_MS } from '../domain/grid/SessionSweep';
+import { MAX_SAMPLE_INTERVAL_MS } from '../domain/sampleRun';
 import type { LaneLocation, RecordingMode, Session } from '../domain/records';
 import type { Sample } from '../domain/sample';
 import type { CancelTimer, Clock } from '../platform/clock';

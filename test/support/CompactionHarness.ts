@@ -4,7 +4,7 @@ import { createFakeStoragePlatform, openTestStorage } from '../../dev/fixtures/s
 import { encodeBlock } from '../../src/storage/blocks/blockFormat';
 import { concatBytes } from '../../src/storage/blocks/concatBytes';
 import { getGridCachePath } from '../../src/storage/compaction/gridCache';
-import { encodeSamples } from '../../src/storage/samples/sampleCodec';
+import { encodeSamples } from '../../src/storage/samples/encodeSamples';
 
 /** With in-memory fakes, all background work is microtasks. */
 export function waitUntilIdle() {
@@ -94,7 +94,7 @@ export class CompactionHarness {
     let sampleCount = 0;
     sampleStore.readSamples = async (sessionId, cursor) => {
       const batch = await readSamples(sessionId, cursor);
-      sampleCount += batch.samples.length;
+      sampleCount += batch.table.sampleCount;
       return batch;
     };
     return () => sampleCount;

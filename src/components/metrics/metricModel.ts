@@ -62,7 +62,7 @@ function describeState(cellClass: CellClass, { t }: MetricContext): MetricState 
 
 function createStiffnessMetric(context: MetricContext): Metric {
   const { sample, stiffnessUnit, lot, thresholds, formatter } = context;
-  const stiffness = sample && getValidStiffness(sample);
+  const stiffness = sample && getValidStiffness(sample.stiffness, sample.vibMode);
   // Rounded down, so that a value below the target never appears to reach it.
   const value = formatter.formatNumber(stiffness && Math.floor(stiffness));
   const unit = stiffnessUnit ?? lot?.stiffnessUnit ?? '';

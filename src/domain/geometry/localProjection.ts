@@ -1,4 +1,4 @@
-import type { LatLng, Point } from './types';
+import type { LatLng, Point, PointColumns } from './types';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -6,9 +6,13 @@ const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 const INVERSE_ITERATION_COUNT = 4;
 
+type CodeColumn = readonly (number | null)[];
+
 /** Converts between WGS 84 and metres east (x) and north (y) of an origin. */
 export interface LocalProjection {
   projectPosition(position: LatLng): Point;
+  /** For many positions, given in units of 1 / `codesPerDegree` degrees. */
+  projectColumns(latCodes: CodeColumn, lngCodes: CodeColumn, codesPerDegree: number): PointColumns;
   unprojectPoint(point: Point): LatLng;
 }
 
@@ -36,16 +40,39 @@ export function createLocalProjection(origin: LatLng): LocalProjection {
   const meridianFlattening =
     (1.5 * WGS84_ECCENTRICITY_SQUARED * meridianConvergence * cosLat) / radiusDivisor;
 
+  function calculateX(latOffset: number, lngOffset: number): number {
+    return lngOffset * (lngDegreeM - meridianConvergence * latOffset);
+  }
+
+  function calculateY(latOffset: number, lngOffset: number): number {
+    return (
+      latOffset * (latDegreeM + meridianFlattening * latOffset) +
+      parallelCurvature * lngOffset * lngOffset
+    );
+  }
+
   return {
     projectPosition({ lat, lng }) {
       const latOffset = lat - origin.lat;
       const lngOffset = wrapLongitude(lng - origin.lng);
-      return {
-        x: lngOffset * (lngDegreeM - meridianConvergence * latOffset),
-        y:
-          latOffset * (latDegreeM + meridianFlattening * latOffset) +
-          parallelCurvature * lngOffset * lngOffset,
-      };
+      return { x: calculateX(latOffset, lngOffset), y: calculateY(latOffset, lngOffset) };
+    },
+    projectColumns(latCodes, lngCodes, codesPerDegree) {
+      const { lat: originLat, lng: originLng } = origin;
+      const pointCount = latCodes.length;
+      const xs = new Array(pointCount).fill(0);
+      const ys = new Array(pointCount).fill(null);
+      for (let index = 0; index < pointCount; index++) {
+        const latCode = latCodes[index];
+        const lngCode = lngCodes[index];
+        if (latCode !== null && lngCode !== null) {
+          const latOffset = latCode / codesPerDegree - originLat;
+          const lngOffset = wrapLongitude(lngCode / codesPerDegree - originLng);
+          xs[index] = calculateX(latOffset, lngOffset);
+          ys[index] = calculateY(latOffset, lngOffset);
+        }
+      }
+      return { xs, ys };
     },
     unprojectPoint({ x, y }) {
       let latOffset = y / latDegreeM;

@@ -13,6 +13,12 @@ export interface Point {
   y: number;
 }
 
+/** One point per index. A missing point has a y of null and any x. */
+export interface PointColumns {
+  xs: number[];
+  ys: (number | null)[];
+}
+
 export interface Bounds {
   minX: number;
   minY: number;

@@ -16,11 +16,18 @@ export const TILE_SIZE = 1 << TILE_SIZE_LOG2;
 export const TILE_CELL_COUNT = TILE_SIZE * TILE_SIZE;
 
 /** The values that one pass gives to a cell, as codes of `cellEncoding`. */
-export interface Pass {
+export interface PassValues {
+  timestampMs: number;
   stiffnessCode: number;
   temperatureCode: number;
   speedCode: number;
   unrolledWidthMm: number;
+}
+
+export interface Pass {
+  column: number;
+  row: number;
+  values: PassValues;
 }
 
 let latestRevision = 0;
@@ -65,6 +72,17 @@ export class Tile implements CellTile {
     ];
   }
 
+  listCoveredCellIndices(): number[] {
+    const { passCounts } = this;
+    const cellIndices: number[] = [];
+    for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex++) {
+      if (passCounts[cellIndex] > 0) {
+        cellIndices.push(cellIndex);
+      }
+    }
+    return cellIndices;
+  }
+
   cloneTile(): Tile {
     const tile = new Tile(this.tileColumn, this.tileRow, this.cellWidthM);
     const arrays = this.listArrays();
@@ -72,15 +90,30 @@ export class Tile implements CellTile {
     return tile;
   }
 
-  /** Returns the pass count of the cell, including `pass`. */
-  addPass(cellIndex: number, pass: Pass, targets: CellTargets): number {
+  /** Returns the pass count of the cell, including this pass. */
+  addPass(cellIndex: number, values: PassValues, targets: CellTargets): number {
+    const { stiffnessCode, temperatureCode, speedCode, unrolledWidthMm } = values;
     const passCount = ++this.passCounts[cellIndex];
-    if (pass.stiffnessCode !== NOT_MEASURED) {
-      this.addStiffness(cellIndex, pass.stiffnessCode);
+    if (stiffnessCode !== NOT_MEASURED) {
+      const { lastStiffnessCodes } = this;
+      const previousCode = lastStiffnessCodes[cellIndex];
+      lastStiffnessCodes[cellIndex] = stiffnessCode;
+      if (previousCode === NOT_MEASURED) {
+        this.firstStiffnessCodes[cellIndex] = stiffnessCode;
+      } else {
+        this.previousStiffnessCodes[cellIndex] = previousCode;
+      }
     }
-    this.addTemperature(cellIndex, pass.temperatureCode, passCount, targets);
-    this.speedCodeSums[cellIndex] += pass.speedCode;
-    const { unrolledWidthMm } = pass;
+    if (temperatureCode !== NOT_MEASURED) {
+      this.lastTemperatureCodes[cellIndex] = temperatureCode;
+      if (passCount <= targets.passCount || !this.isTemperatureFinal(cellIndex, targets)) {
+        this.evaluatedTemperatureCodes[cellIndex] = temperatureCode;
+      }
+    } else if (targets.hasTemperatureTarget && passCount === targets.passCount) {
+      // A temperature from before the target pass cannot meet the target.
+      this.evaluatedTemperatureCodes[cellIndex] = NOT_MEASURED;
+    }
+    this.speedCodeSums[cellIndex] += speedCode;
     if (passCount === 1 || unrolledWidthMm < this.minUnrolledWidthsMm[cellIndex]) {
       this.minUnrolledWidthsMm[cellIndex] = unrolledWidthMm;
     }
@@ -131,38 +164,12 @@ export class Tile implements CellTile {
     };
   }
 
-  private addStiffness(cellIndex: number, code: number): void {
-    const previousCode = this.lastStiffnessCodes[cellIndex];
-    if (previousCode === NOT_MEASURED) {
-      this.firstStiffnessCodes[cellIndex] = code;
-    }
-    this.previousStiffnessCodes[cellIndex] = previousCode;
-    this.lastStiffnessCodes[cellIndex] = code;
-  }
-
   /** From the target pass on, the first temperature in the window is final. */
-  private addTemperature(
-    cellIndex: number,
-    code: number,
-    passCount: number,
-    targets: CellTargets,
-  ): void {
-    const evaluatedCodes = this.evaluatedTemperatureCodes;
-    if (code === NOT_MEASURED) {
-      // A temperature from before the target pass cannot meet the target.
-      if (targets.hasTemperatureTarget && passCount === targets.passCount) {
-        evaluatedCodes[cellIndex] = NOT_MEASURED;
-      }
-      return;
-    }
-    this.lastTemperatureCodes[cellIndex] = code;
-    const isFinal =
+  private isTemperatureFinal(cellIndex: number, targets: CellTargets): boolean {
+    return (
       targets.hasTemperatureTarget &&
-      passCount > targets.passCount &&
-      meetsTemperatureTarget(evaluatedCodes[cellIndex], targets);
-    if (!isFinal) {
-      evaluatedCodes[cellIndex] = code;
-    }
+      meetsTemperatureTarget(this.evaluatedTemperatureCodes[cellIndex], targets)
+    );
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Bounds } from '../geometry/types';
-import type { CellTargets } from './cellTargets';
+import type { LotContext } from './lotContext';
 import { CELL_SIZE_M } from './lotGeometry';
-import { assertTile, Tile, TILE_CELL_COUNT, TILE_SIZE, TILE_SIZE_LOG2, type Pass } from './Tile';
+import { assertTile, Tile, TILE_SIZE, TILE_SIZE_LOG2, type Pass } from './Tile';
 import type { Cell, CellGrid, CellTile } from './types';
 
 /** More than the tile columns of the widest lot on both sides of its origin. */
@@ -38,13 +38,7 @@ export class TiledGrid implements CellGrid {
 
   listTileCells(tile: CellTile): Cell[] {
     assertTile(tile);
-    const cells: Cell[] = [];
-    for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex++) {
-      if (tile.passCounts[cellIndex] > 0) {
-        cells.push(tile.readCell(cellIndex));
-      }
-    }
-    return cells;
+    return tile.listCoveredCellIndices().map(cellIndex => tile.readCell(cellIndex));
   }
 
   getCell(column: number, row: number): Cell | null {
@@ -65,20 +59,26 @@ export class TiledGrid implements CellGrid {
     );
   }
 
-  /** Returns the pass count of the cell, including `pass`. */
-  addPass(column: number, row: number, pass: Pass, targets: CellTargets): number {
-    let tile = this.tilesByKey.get(getTileKey(column, row));
-    if (tile === undefined || tile.isShared) {
-      tile =
-        tile?.cloneTile() ??
-        new Tile(column >> TILE_SIZE_LOG2, row >> TILE_SIZE_LOG2, this.cellWidthM);
-      this.putTile(tile);
-    }
-    const passCount = tile.addPass(getCellIndex(column, row), pass, targets);
-    if (passCount === 1) {
-      this.extendCoveredRange(column, row);
-    }
-    return passCount;
+  /** Returns the pass count of each cell after its pass. It is 0 for a cell outside the lot. */
+  addPasses(passes: readonly Pass[], { mask, targets }: LotContext): number[] {
+    const { tilesByKey } = this;
+    return passes.map(({ column, row, values }) => {
+      const cellIndex = getCellIndex(column, row);
+      let tile = tilesByKey.get(getTileKey(column, row));
+      if (!tile?.passCounts[cellIndex]) {
+        if (!mask.containsCell(column, row)) {
+          return 0;
+        }
+        this.extendCoveredRange(column, row);
+      }
+      if (tile === undefined || tile.isShared) {
+        tile =
+          tile?.cloneTile() ??
+          new Tile(column >> TILE_SIZE_LOG2, row >> TILE_SIZE_LOG2, this.cellWidthM);
+        this.putTile(tile);
+      }
+      return tile.addPass(cellIndex, values, targets);
+    });
   }
 
   putTile(tile: Tile): void {

@@ -9,7 +9,8 @@ export const CELL_SIZE_M = 0.5;
 export type LotLayout = Pick<Lot, 'mode' | 'boundary' | 'laneCount' | 'laneWidthM' | 'laneLengthM'>;
 
 function createAreaGeometry(boundary: LatLng[]): LotGeometry {
-  const { projectPosition, unprojectPoint } = createLocalProjection(boundary[0]);
+  const projection = createLocalProjection(boundary[0]);
+  const { projectPosition, unprojectPoint } = projection;
   const outline = boundary.map(projectPosition);
   return {
     mode: 'area',
@@ -18,6 +19,7 @@ function createAreaGeometry(boundary: LatLng[]): LotGeometry {
     outline,
     bounds: calculateBounds(outline),
     areaM2: calculatePolygonArea(outline),
+    projection,
     projectLocation(location) {
       if (!('lat' in location)) {
         throw new Error('location on an area lot must have lat and lng');
@@ -48,6 +50,7 @@ function createLaneGeometry(
     outline,
     bounds: outline && calculateBounds(outline),
     areaM2: outline && calculatePolygonArea(outline),
+    projection: null,
     projectLocation(location) {
       if (!('laneIndex' in location)) {
         throw new Error('location on a lane lot must have laneIndex and laneDistanceM');

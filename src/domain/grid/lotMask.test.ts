@@ -48,7 +48,7 @@ it('counts the cells that it contains', () => {
 it('contains the points that are in the boundary', () => {
   const points = CELL_POSITIONS.map(({ column, row }) => ({ x: column * 0.47, y: row * 0.29 }));
   assertForStarShapedLots(({ geometry, mask }) => {
-    expect(points.filter(mask.containsPoint)).toEqual(
+    expect(points.filter(({ x, y }) => mask.findRegion(x, y).isInside)).toEqual(
       points.filter(point => isPointInPolygon(point, listEdges(geometry.outline))),
     );
   });

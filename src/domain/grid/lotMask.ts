@@ -1,30 +1,19 @@
-import {
-  interpolateX,
-  isPointInPolygon,
-  listCrossings,
-  listEdges,
-  type Edge,
-} from '../geometry/polygon';
-import type { Point } from '../geometry/types';
+import { interpolateX, isPointInPolygon, listEdges, type Edge } from '../geometry/polygon';
+import type { Bounds, Point } from '../geometry/types';
 import { CELL_SIZE_M, type LotLayout } from './lotGeometry';
+import { createMaskRow, type MaskRegion, type MaskRow } from './maskRow';
 import { getFirstCellIndex } from './rasterizeSwath';
 import type { LotGeometry } from './types';
+
+export const EMPTY_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
 
 /** Constant-time membership tests. A cell belongs to the lot when its centre does. */
 export interface LotMask {
   /** Null on a lane lot without `laneLengthM`. */
   cellCount: number | null;
   containsCell(column: number, row: number): boolean;
-  containsPoint(point: Point): boolean;
-}
-
-interface MaskRow {
-  /** The edges that reach the row. */
-  edges: Edge[];
-  /** Ascending. Each pair is the first column of a range inside the lot and the one after it. */
-  rangeColumns: number[];
-  /** Columns of the cells that the outline passes through. */
-  outlineColumns: Set<number>;
+  /** Its `isInside` applies to the point. Next to the outline, its bounds are empty. */
+  findRegion(x: number, y: number): MaskRegion;
 }
 
 /** Each row adds the end column and subtracts the start column of each of its ranges. */
@@ -41,79 +30,51 @@ function countCells(edges: Edge[]): number {
   return Math.abs(signedCount);
 }
 
-function listRowEdges(edges: Edge[], row: number): Edge[] {
-  const minY = row * CELL_SIZE_M;
-  const maxY = minY + CELL_SIZE_M;
-  return edges.filter(
-    ({ start, end }) => (start.y >= minY || end.y >= minY) && (start.y <= maxY || end.y <= maxY),
-  );
-}
-
-function findOutlineColumns(edges: Edge[], row: number): Set<number> {
-  const columns = new Set<number>();
-  const minY = row * CELL_SIZE_M;
-  const maxY = minY + CELL_SIZE_M;
-  function getClippedColumn({ start, end }: Edge, { x, y }: Point): number {
-    const clippedY = Math.min(Math.max(y, minY), maxY);
-    return Math.floor((clippedY === y ? x : interpolateX(start, end, clippedY)) / CELL_SIZE_M);
-  }
-  edges.forEach(edge => {
-    const endColumns = [getClippedColumn(edge, edge.start), getClippedColumn(edge, edge.end)];
-    const lastColumn = Math.max(...endColumns);
-    for (let column = Math.min(...endColumns); column <= lastColumn; column++) {
-      columns.add(column);
-    }
-  });
-  return columns;
-}
-
 function createAreaMask(outline: Point[]): LotMask {
-  const edges = listEdges(outline);
+  const outlineEdges = listEdges(outline);
   const maskRows = new Map<number, MaskRow>();
 
   function createRow(row: number): MaskRow {
-    const rowEdges = listRowEdges(edges, row);
-    const rangeColumns = listCrossings(rowEdges, (row + 0.5) * CELL_SIZE_M)
-      .map(x => getFirstCellIndex(x, CELL_SIZE_M))
-      .sort((first, second) => first - second);
-    const maskRow = {
-      edges: rowEdges,
-      rangeColumns,
-      outlineColumns: findOutlineColumns(rowEdges, row),
-    };
+    const maskRow = createMaskRow(outlineEdges, row);
     maskRows.set(row, maskRow);
     return maskRow;
   }
 
-  function containsColumn({ rangeColumns }: MaskRow, column: number): boolean {
-    let index = 0;
-    while (index < rangeColumns.length && rangeColumns[index] <= column) {
-      index++;
-    }
-    return index % 2 === 1;
-  }
-
   return {
-    cellCount: countCells(edges),
-    containsCell: (column, row) => containsColumn(maskRows.get(row) ?? createRow(row), column),
-    containsPoint(point) {
-      const column = Math.floor(point.x / CELL_SIZE_M);
-      const row = Math.floor(point.y / CELL_SIZE_M);
-      const maskRow = maskRows.get(row) ?? createRow(row);
-      return maskRow.outlineColumns.has(column)
-        ? isPointInPolygon(point, maskRow.edges)
-        : containsColumn(maskRow, column);
+    cellCount: countCells(outlineEdges),
+    containsCell(column, row) {
+      const { rangeColumns } = maskRows.get(row) ?? createRow(row);
+      let index = 0;
+      while (index < rangeColumns.length && rangeColumns[index] <= column) {
+        index++;
+      }
+      return index % 2 === 1;
+    },
+    findRegion(x, y) {
+      const row = Math.floor(y / CELL_SIZE_M);
+      const { regions, edges } = maskRows.get(row) ?? createRow(row);
+      let index = 0;
+      while (regions[index].maxX <= x) {
+        index++;
+      }
+      const region = regions[index];
+      return x > region.minX
+        ? region
+        : { ...EMPTY_BOUNDS, isInside: isPointInPolygon({ x, y }, edges) };
     },
   };
 }
 
 function createLaneMask(laneCount: number, laneLengthM: number | null): LotMask {
   const rowCount = laneLengthM === null ? null : getFirstCellIndex(laneLengthM, CELL_SIZE_M);
+  const [minY, maxY] = laneLengthM === null ? [-Infinity, Infinity] : [0, laneLengthM];
+  const insideRegion = { minX: -Infinity, minY, maxX: Infinity, maxY, isInside: true };
+  const outsideRegion = { ...EMPTY_BOUNDS, isInside: false };
   return {
     cellCount: rowCount === null ? null : laneCount * rowCount,
     containsCell: (column, row) =>
       column >= 0 && column < laneCount && (rowCount === null || (row >= 0 && row < rowCount)),
-    containsPoint: ({ y }) => laneLengthM === null || (y >= 0 && y <= laneLengthM),
+    findRegion: (_x, y) => (y >= minY && y <= maxY ? insideRegion : outsideRegion),
   };
 }
 

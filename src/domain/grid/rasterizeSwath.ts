@@ -1,58 +1,98 @@
-import type { Point } from '../geometry/types';
 import { CELL_SIZE_M } from './lotGeometry';
 
-/** A power of two above the row count of the longest step. */
-const MAX_ROW_COUNT = 512;
+const { ceil } = Math;
+
+/** One less than a power of two above the row count of the longest step. */
+const ROW_INDEX_MASK = 511;
 
 /** The first column or row whose centre is at or above `coordinateM`. */
 export function getFirstCellIndex(coordinateM: number, cellSizeM: number): number {
   // The bitwise operator converts -0 to 0.
-  return Math.ceil(coordinateM / cellSizeM - 0.5) | 0;
+  return ceil(coordinateM / cellSizeM - 0.5) | 0;
 }
 
-/**
- * The returned function visits each cell whose centre is in a convex polygon. A swath that noise
- * has made concave is filled at most to its convex hull.
- */
+export type SetDrumEnds = (leftX: number, leftY: number, rightX: number, rightY: number) => void;
+
+export interface SwathRasterizer {
+  /** Starts a new sequence of swaths. It visits no cell. */
+  moveDrum: SetDrumEnds;
+  /**
+   * Visits each cell whose centre is in the quadrilateral between the previous ends and these.
+   * A swath that noise has made concave is filled at most to its convex hull.
+   */
+  sweepDrum: SetDrumEnds;
+}
+
 export function createSwathRasterizer(
   cellWidthM: number,
-  visitCell: (column: number, row: number) => void,
-): (swath: readonly Point[]) => void {
+  visitCells: (row: number, startColumn: number, endColumn: number) => void,
+): SwathRasterizer {
   // Two edges cross each row. The first one leaves its column here for the second one.
-  const openColumnsByRow = new Array<number | null>(MAX_ROW_COUNT).fill(null);
+  const openColumnsByRow = new Array<number | null>(ROW_INDEX_MASK + 1);
+  let previousLeftX = 0;
+  let previousLeftY = 0;
+  let previousLeftRow = 0;
+  let previousRightX = 0;
+  let previousRightY = 0;
+  let previousRightRow = 0;
 
-  function traceEdge({ x, y }: Point, upper: Point, firstRow: number, endRow: number): void {
-    const slope = (upper.x - x) / (upper.y - y);
-    for (let row = firstRow; row < endRow; row++) {
-      const edgeColumn = getFirstCellIndex(x + slope * ((row + 0.5) * CELL_SIZE_M - y), cellWidthM);
-      const rowIndex = row & (MAX_ROW_COUNT - 1);
+  /** The drum closes one swath and opens the next, so rounding leaves no hole between them. */
+  function traceEdge(
+    startX: number,
+    startY: number,
+    startRow: number,
+    endX: number,
+    endY: number,
+    endRow: number,
+    isDrum: boolean,
+  ): void {
+    const slope = (endX - startX) / (endY - startY);
+    const isRising = startRow < endRow;
+    const x = isRising ? startX : endX;
+    const y = isRising ? startY : endY;
+    const upperRow = isRising ? endRow : startRow;
+    for (let row = isRising ? startRow : endRow; row < upperRow; row++) {
+      const column = ceil((x + slope * ((row + 0.5) * CELL_SIZE_M - y)) / cellWidthM - 0.5) | 0;
+      const rowIndex = row & ROW_INDEX_MASK;
       const openColumn = openColumnsByRow[rowIndex];
-      openColumnsByRow[rowIndex] = openColumn === null ? edgeColumn : null;
-      if (openColumn !== null) {
-        for (let column = openColumn; column < edgeColumn; column++) {
-          visitCell(column, row);
-        }
-        for (let column = edgeColumn; column < openColumn; column++) {
-          visitCell(column, row);
+      openColumnsByRow[rowIndex] = isDrum || openColumn === null ? column : null;
+      if (openColumn !== null && openColumn !== column) {
+        if (openColumn < column) {
+          visitCells(row, openColumn, column);
+        } else {
+          visitCells(row, column, openColumn);
         }
       }
     }
   }
 
-  return swath => {
-    let start = swath[swath.length - 1];
-    let startRow = getFirstCellIndex(start.y, CELL_SIZE_M);
-    for (let index = 0; index < swath.length; index++) {
-      const end = swath[index];
-      const endRow = getFirstCellIndex(end.y, CELL_SIZE_M);
-      // Adjacent swaths trace their common edge from the same end, so rounding leaves no hole.
-      if (startRow < endRow) {
-        traceEdge(start, end, startRow, endRow);
-      } else if (endRow < startRow) {
-        traceEdge(end, start, endRow, startRow);
-      }
-      start = end;
-      startRow = endRow;
+  const sweepDrum: SetDrumEnds = (leftX, leftY, rightX, rightY) => {
+    const leftRow = getFirstCellIndex(leftY, CELL_SIZE_M);
+    const rightRow = getFirstCellIndex(rightY, CELL_SIZE_M);
+    if (leftRow !== previousLeftRow) {
+      traceEdge(previousLeftX, previousLeftY, previousLeftRow, leftX, leftY, leftRow, false);
     }
+    if (rightRow !== previousRightRow) {
+      traceEdge(previousRightX, previousRightY, previousRightRow, rightX, rightY, rightRow, false);
+    }
+    if (leftRow !== rightRow) {
+      traceEdge(leftX, leftY, leftRow, rightX, rightY, rightRow, true);
+    }
+    previousLeftX = leftX;
+    previousLeftY = leftY;
+    previousLeftRow = leftRow;
+    previousRightX = rightX;
+    previousRightY = rightY;
+    previousRightRow = rightRow;
+  };
+
+  return {
+    moveDrum(leftX, leftY, rightX, rightY) {
+      openColumnsByRow.fill(null);
+      previousLeftRow = getFirstCellIndex(leftY, CELL_SIZE_M);
+      previousRightRow = getFirstCellIndex(rightY, CELL_SIZE_M);
+      sweepDrum(leftX, leftY, rightX, rightY);
+    },
+    sweepDrum,
   };
 }

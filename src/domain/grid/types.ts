@@ -1,3 +1,4 @@
+import type { LocalProjection } from '../geometry/localProjection';
 import type { Bounds, Point } from '../geometry/types';
 import type { LotLocation, RecordingMode } from '../records';
 
@@ -11,6 +12,8 @@ export interface LotGeometry {
   outline: Point[] | null;
   bounds: Bounds | null;
   areaM2: number | null;
+  /** Null on a lane lot. */
+  projection: LocalProjection | null;
   projectLocation(location: LotLocation): Point;
   unprojectPoint(point: Point): LotLocation;
 }

@@ -1,18 +1,15 @@
+import { locateSamples } from '../grid/locateSamples';
 import type { LotContext } from '../grid/lotContext';
-import {
-  createSweepState,
-  SessionSweep,
-  type SweepSettings,
-  type SweepState,
-} from '../grid/SessionSweep';
+import { createSweepState, sweepRun, type SweepSettings, type SweepState } from '../grid/sweepRun';
 import type { Pass } from '../grid/Tile';
 import { TiledGrid } from '../grid/TiledGrid';
 import { isSameStiffnessUnit } from '../lotRules';
 import type { Lot, MachineSettings } from '../records';
-import type { Sample } from '../sample';
+import type { SampleRun } from '../sampleRun';
 import { createGridTotalsCalculator } from './gridTotals';
-import { addPassToTotals, listPassEvaluations, type PassTotals } from './passTotals';
-import { addSampleToTotals, createSampleTotals, type SampleTotals } from './sampleTotals';
+import { addPassesToTotals, listPassEvaluations, type PassTotals } from './passTotals';
+import { listReadingRanges } from './readingRanges';
+import { addRunToTotals, createSampleTotals, type SampleTotals } from './sampleTotals';
 import { summarizeCells } from './summarizeCells';
 import { summarizeSessions } from './summarizeSessions';
 import type { LotSummary } from './types';
@@ -30,7 +27,8 @@ export interface AccumulatorState {
 }
 
 export interface SessionAccumulator {
-  addSample(sample: Sample): void;
+  /** Adds the run to the totals. Returns its passes in time order, for `addPasses`. */
+  sweepRun(run: SampleRun): Pass[];
   setDamagedBlockCount(damagedBlockCount: number): void;
 }
 
@@ -43,7 +41,7 @@ export function getSweepSettings(
   return { drumWidthM, antennaOffsetM, isStiffnessIgnored };
 }
 
-/** Builds the grid and summary of a lot. The caller adds the samples in time order. */
+/** Builds the grid and summary of a lot. */
 export class LotAccumulator {
   private readonly calculateGridTotals;
 
@@ -63,17 +61,21 @@ export class LotAccumulator {
       damagedBlockCount: 0,
     });
     const { geometry, mask } = this.context;
-    const sweep = new SessionSweep(session.sweep, geometry, this.addPass);
     return {
-      addSample(sample) {
-        const point = sweep.locateSample(sample);
-        addSampleToTotals(session.totals, sample, point !== null && mask.containsPoint(point));
-        sweep.addSample(sample, point);
+      sweepRun(run) {
+        const points = locateSamples(run, geometry);
+        addRunToTotals(session.totals, run, listReadingRanges(run, points, mask));
+        return sweepRun(session.sweep, run, points, geometry);
       },
       setDamagedBlockCount(damagedBlockCount) {
         session.damagedBlockCount = damagedBlockCount;
       },
     };
+  }
+
+  /** The caller merges the passes of all sessions in time order. */
+  addPasses(passes: readonly Pass[]): void {
+    addPassesToTotals(this.state.passTotals, passes, this.grid.addPasses(passes, this.context));
   }
 
   getSampleCount(sessionId: string): number {
@@ -104,12 +106,4 @@ export class LotAccumulator {
     const state = JSON.parse(JSON.stringify(this.state));
     return new LotAccumulator(this.context, this.grid.cloneGrid(), state);
   }
-
-  private readonly addPass = (column: number, row: number, pass: Pass): void => {
-    const { mask, targets } = this.context;
-    if (mask.containsCell(column, row)) {
-      const passCount = this.grid.addPass(column, row, pass, targets);
-      addPassToTotals(this.state.passTotals, passCount, pass);
-    }
-  };
 }

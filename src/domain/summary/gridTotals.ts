@@ -1,6 +1,7 @@
 import type { CellTargets } from '../grid/cellTargets';
 import type { Tile } from '../grid/Tile';
-import { getTileTotals, mergeCellTotals, type CellTotals } from './cellTotals';
+import { mergeCellTotals, type CellTotals } from './cellTotals';
+import { getTileTotals } from './tileTotals';
 
 const RECENT_TILE_COUNT = 8;
 

@@ -9,13 +9,26 @@ export type PassTotals = Record<
   { cellCount: number; stiffnessCodeSum: number; unrolledWidthMm: number }
 >;
 
-export function addPassToTotals(passTotals: PassTotals, passNumber: number, pass: Pass): void {
-  if (pass.stiffnessCode !== NOT_MEASURED) {
-    passTotals[passNumber] ??= { cellCount: 0, stiffnessCodeSum: 0, unrolledWidthMm: 0 };
-    const totals = passTotals[passNumber];
-    totals.cellCount++;
-    totals.stiffnessCodeSum += pass.stiffnessCode;
-    totals.unrolledWidthMm += pass.unrolledWidthMm;
+/** `passNumbers` is the result of `TiledGrid.addPasses`. */
+export function addPassesToTotals(
+  passTotals: PassTotals,
+  passes: readonly Pass[],
+  passNumbers: number[],
+): void {
+  const passCount = passes.length;
+  for (let index = 0; index < passCount; index++) {
+    const passNumber = passNumbers[index];
+    const { stiffnessCode, unrolledWidthMm } = passes[index].values;
+    if (passNumber > 0 && stiffnessCode !== NOT_MEASURED) {
+      const totals = (passTotals[passNumber] ??= {
+        cellCount: 0,
+        stiffnessCodeSum: 0,
+        unrolledWidthMm: 0,
+      });
+      totals.cellCount++;
+      totals.stiffnessCodeSum += stiffnessCode;
+      totals.unrolledWidthMm += unrolledWidthMm;
+    }
   }
 }
 

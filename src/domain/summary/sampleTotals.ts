@@ -1,15 +1,22 @@
-import { isGap } from '../grid/SessionSweep';
-import { MIN_MOVING_SPEED_KMH, type Sample } from '../sample';
+import { hasGapBefore, type SampleRun } from '../sampleRun';
+import { decodeMode, type SampleColumn } from '../sampleTable';
+import type { SampleRange } from './readingRanges';
 import {
-  addValue,
   calculateMedian,
+  calculateValueTotals,
   createValueTotals,
+  mergeValueTotals,
   type Histogram,
   type ValueTotals,
 } from './valueTotals';
 
 /** Worse accuracies are rounded up to centimetres, which bounds the size of the histogram. */
 const MAX_EXACT_ACCURACY_MM = 100;
+
+const READING_FIELDS = ['speedKmh', 'frequencyHz', 'amplitudeMm', 'jumpPct'] as const;
+const STATIC_FIELDS = ['speedKmh'] as const;
+
+export type ReadingField = (typeof READING_FIELDS)[number];
 
 /** Sums over the samples of one session. */
 export interface SampleTotals {
@@ -20,10 +27,8 @@ export interface SampleTotals {
   gapCount: number;
   gapTimeMs: number;
   sampleCountByAccuracyMm: Histogram;
-  speedKmh: ValueTotals;
-  frequencyHz: ValueTotals;
-  amplitudeMm: ValueTotals;
-  jumpPct: ValueTotals;
+  /** Of the moving samples inside the lot. */
+  codeTotals: Record<ReadingField, ValueTotals>;
 }
 
 export function createSampleTotals(): SampleTotals {
@@ -35,48 +40,67 @@ export function createSampleTotals(): SampleTotals {
     gapCount: 0,
     gapTimeMs: 0,
     sampleCountByAccuracyMm: {},
-    speedKmh: createValueTotals(),
-    frequencyHz: createValueTotals(),
-    amplitudeMm: createValueTotals(),
-    jumpPct: createValueTotals(),
+    codeTotals: {
+      speedKmh: createValueTotals(),
+      frequencyHz: createValueTotals(),
+      amplitudeMm: createValueTotals(),
+      jumpPct: createValueTotals(),
+    },
   };
 }
 
-function addInterval(totals: SampleTotals, sample: Sample, intervalMs: number): void {
-  if (isGap(sample, intervalMs)) {
-    totals.gapCount++;
-    totals.gapTimeMs += Math.max(intervalMs, 0);
-  } else {
-    totals.recordingTimeMs += intervalMs;
-  }
-}
-
-function addAccuracy(histogram: Histogram, accuracyM: number): void {
-  const exactMm = Math.round(accuracyM * 1000);
-  const accuracyMm = exactMm > MAX_EXACT_ACCURACY_MM ? Math.ceil(exactMm / 10) * 10 : exactMm;
-  histogram[accuracyMm] = (histogram[accuracyMm] ?? 0) + 1;
-}
-
-export function addSampleToTotals(totals: SampleTotals, sample: Sample, isInLot: boolean): void {
-  const { timestampMs, accuracyM, speedKmh } = sample;
+function addIntervals(totals: SampleTotals, run: SampleRun): void {
+  const startMs = run.timestampsMs[0];
+  const endMs = run.timestampsMs[run.sampleCount - 1];
   if (totals.lastSampleMs === null) {
-    totals.firstSampleMs = timestampMs;
+    totals.firstSampleMs = startMs;
+  } else if (hasGapBefore(run, totals.lastSampleMs)) {
+    totals.gapCount++;
+    totals.gapTimeMs += Math.max(startMs - totals.lastSampleMs, 0);
   } else {
-    addInterval(totals, sample, timestampMs - totals.lastSampleMs);
+    totals.recordingTimeMs += startMs - totals.lastSampleMs;
   }
-  totals.lastSampleMs = timestampMs;
-  totals.sampleCount++;
-  if (accuracyM !== null && sample.lat !== null) {
-    addAccuracy(totals.sampleCountByAccuracyMm, accuracyM);
-  }
-  if (isInLot && speedKmh !== null && speedKmh >= MIN_MOVING_SPEED_KMH) {
-    addValue(totals.speedKmh, speedKmh);
-    if (sample.vibMode !== 'static') {
-      addValue(totals.frequencyHz, sample.frequencyHz);
-      addValue(totals.amplitudeMm, sample.amplitudeMm);
-      addValue(totals.jumpPct, sample.jumpPct);
+  totals.recordingTimeMs += endMs - startMs;
+  totals.lastSampleMs = endMs;
+}
+
+function addAccuracies(histogram: Histogram, { sampleCount, codes }: SampleRun): void {
+  const { lat, accuracyM: accuraciesMm } = codes;
+  for (let index = 0; index < sampleCount; index++) {
+    const exactMm = accuraciesMm[index];
+    if (exactMm !== null && lat[index] !== null) {
+      const accuracyMm = exactMm > MAX_EXACT_ACCURACY_MM ? Math.ceil(exactMm / 10) * 10 : exactMm;
+      histogram[accuracyMm] = (histogram[accuracyMm] ?? 0) + 1;
     }
   }
+}
+
+/** Most columns have no null, and the search for one needs no call per value. */
+function omitNulls(column: SampleColumn): number[] {
+  return column.includes(null) ? column.filter(code => code !== null) : (column as number[]);
+}
+
+function addReadings(
+  { codeTotals }: SampleTotals,
+  { flags, codes }: SampleRun,
+  { startIndex, endIndex }: SampleRange,
+): void {
+  const fields = decodeMode(flags[startIndex]) === 'static' ? STATIC_FIELDS : READING_FIELDS;
+  for (const field of fields) {
+    const rangeTotals = calculateValueTotals(omitNulls(codes[field].slice(startIndex, endIndex)));
+    codeTotals[field] = mergeValueTotals([codeTotals[field], rangeTotals]);
+  }
+}
+
+export function addRunToTotals(
+  totals: SampleTotals,
+  run: SampleRun,
+  readingRanges: SampleRange[],
+): void {
+  totals.sampleCount += run.sampleCount;
+  addIntervals(totals, run);
+  addAccuracies(totals.sampleCountByAccuracyMm, run);
+  readingRanges.forEach(range => addReadings(totals, run, range));
 }
 
 export function calculateMedianAccuracyM(sampleCountByAccuracyMm: Histogram): number | null {

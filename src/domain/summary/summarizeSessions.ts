@@ -1,11 +1,7 @@
-import { calculateMedianAccuracyM, type SampleTotals } from './sampleTotals';
+import { SAMPLE_SCALES } from '../sampleTable';
+import { calculateMedianAccuracyM, type ReadingField, type SampleTotals } from './sampleTotals';
 import type { SampleSummary, SessionSummary, Statistics } from './types';
-import {
-  calculateStatistics,
-  mergeHistograms,
-  mergeValueTotals,
-  type ValueTotals,
-} from './valueTotals';
+import { calculateStatistics, mergeHistograms, mergeValueTotals } from './valueTotals';
 
 export interface SessionTotals extends Pick<
   SessionSummary,
@@ -37,14 +33,15 @@ function compareSessions(first: SessionTotals, second: SessionTotals): number {
 export function summarizeSessions(sessions: readonly SessionTotals[]): SampleSummary {
   const sortedSessions = sessions.slice().sort(compareSessions);
   const parts = sortedSessions.map(session => session.totals);
-  function mergeStatistics(selectTotals: (part: SampleTotals) => ValueTotals): Statistics | null {
-    return calculateStatistics(mergeValueTotals(parts.map(selectTotals)));
+  function mergeStatistics(field: ReadingField): Statistics | null {
+    const codeTotals = mergeValueTotals(parts.map(part => part.codeTotals[field]));
+    return calculateStatistics(codeTotals, code => code / SAMPLE_SCALES[field]);
   }
   return {
-    speedKmh: mergeStatistics(part => part.speedKmh),
-    frequencyHz: mergeStatistics(part => part.frequencyHz),
-    amplitudeMm: mergeStatistics(part => part.amplitudeMm),
-    jumpPct: mergeStatistics(part => part.jumpPct),
+    speedKmh: mergeStatistics('speedKmh'),
+    frequencyHz: mergeStatistics('frequencyHz'),
+    amplitudeMm: mergeStatistics('amplitudeMm'),
+    jumpPct: mergeStatistics('jumpPct'),
     sampleCount: parts.reduce((sum, part) => sum + part.sampleCount, 0),
     recordingTimeS: parts.reduce((sum, part) => sum + part.recordingTimeMs, 0) / 1000,
     medianAccuracyM: calculateMedianAccuracyM(

@@ -15,19 +15,17 @@ export function createValueTotals(): ValueTotals {
   return { count: 0, sum: 0, min: 0, max: 0 };
 }
 
-export function addValue(totals: ValueTotals, value: number | null): void {
-  if (value === null) {
-    return;
+/** For at most a few thousand values: they become the arguments of a call. */
+export function calculateValueTotals(values: readonly number[]): ValueTotals {
+  const count = values.length;
+  if (count === 0) {
+    return createValueTotals();
   }
-  if (totals.count++ === 0) {
-    totals.min = value;
-    totals.max = value;
-  } else if (value < totals.min) {
-    totals.min = value;
-  } else if (value > totals.max) {
-    totals.max = value;
+  let sum = 0;
+  for (let index = 0; index < count; index++) {
+    sum += values[index];
   }
-  totals.sum += value;
+  return { count, sum, min: Math.min(...values), max: Math.max(...values) };
 }
 
 export function mergeValueTotals(parts: readonly ValueTotals[]): ValueTotals {

@@ -29,17 +29,19 @@ function findInPattern(rows, minWeakAreaM2 = 0.25, yieldWhenDue = jest.fn()) {
   const lot = { ...EARTHWORK_LOT_FIELDS, ...overrideRules({ minWeakAreaM2 }) };
   const { geometry, targets } = createLotContext(lot);
   const grid = new TiledGrid(geometry.cellWidthM);
-  rows.forEach((digits, rowOffset) =>
-    [...digits].forEach((digit, columnOffset) => {
-      const pass = {
+  const passes = rows.flatMap((digits, rowOffset) =>
+    [...digits].map((digit, columnOffset) => ({
+      column: FIRST_CELL_INDEX + columnOffset,
+      row: FIRST_CELL_INDEX + rowOffset,
+      values: {
         stiffnessCode: encodeStiffness(10 * digit || null),
         temperatureCode: 0,
         speedCode: 0,
         unrolledWidthMm: 0,
-      };
-      grid.addPass(FIRST_CELL_INDEX + columnOffset, FIRST_CELL_INDEX + rowOffset, pass, targets);
-    }),
+      },
+    })),
   );
+  grid.addPasses(passes, { targets, mask: { containsCell: () => true } });
   return findWeakAreas({ lot, geometry, grid, summary: { stiffness: {} } }, yieldWhenDue);
 }
 

@@ -1,8 +1,9 @@
-import { MAX_SAMPLE_INTERVAL_MS } from '../../domain/grid/SessionSweep';
-import { getTileTotals } from '../../domain/summary/cellTotals';
+import { MAX_SAMPLE_INTERVAL_MS } from '../../domain/sampleRun';
 import { getSweepSettings, type LotAccumulator } from '../../domain/summary/LotAccumulator';
+import { getTileTotals } from '../../domain/summary/tileTotals';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { SampleStore } from '../samples/types';
+import { mergePasses, sweepConcurrentRuns } from './concurrentRuns';
 import type { LotInputs } from './lotInputs';
 import {
   compareKeys,
@@ -14,7 +15,6 @@ import {
 import { SampleSource } from './SampleSource';
 import type { LotCompaction } from './types';
 
-const SLICE_SAMPLE_COUNT = 250;
 /** Not 0, so that a seek can stop between the two samples around a gap. */
 export const GAP_TIMELINE_MS = 1;
 
@@ -93,33 +93,29 @@ export class SampleMerger {
   }
 
   /**
-   * Adds a few milliseconds' worth of samples. A slice ends with the last sample of a batch.
-   * Returns false when the next sample is after `maxTimelineMs`.
+   * Adds the samples of all sessions until the first of their runs ends. The earliest run spans
+   * that period, so it has no gap. Returns false when the next sample is after `maxTimelineMs`.
    */
   applySlice(maxTimelineMs = Infinity): boolean {
     const sources = this.listReadySources();
-    let remainingCount = SLICE_SAMPLE_COUNT;
-    while (remainingCount > 0 && sources[0]?.hasSample()) {
-      const [source, nextSource] = sources.sort(compareKeys);
-      const timelineMs = this.getTimelineMs(source);
-      if (timelineMs > maxTimelineMs) {
-        return false;
-      }
-      const offsetMs = source.timestampMs - timelineMs;
-      if (offsetMs !== this.timelineSegments.at(-1)?.offsetMs) {
-        this.timelineSegments.push({ timelineMs, offsetMs });
-      }
-      const endMs = Math.min(nextSource?.timestampMs ?? Infinity, maxTimelineMs + offsetMs);
-      const { sampleCount, lastSample, timestampMs } = source.applyRun(endMs, remainingCount);
-      const { sessionId } = source;
-      this.position = {
-        timestampMs,
-        sessionId,
-        sample: lastSample,
-        timelineMs: timestampMs - offsetMs,
-      };
-      remainingCount -= sampleCount;
+    const [startKey] = sources.slice().sort(compareKeys);
+    const timelineMs = this.getTimelineMs(startKey);
+    if (timelineMs > maxTimelineMs) {
+      return false;
     }
+    const offsetMs = startKey.timestampMs - timelineMs;
+    if (offsetMs !== this.timelineSegments.at(-1)?.offsetMs) {
+      this.timelineSegments.push({ timelineMs, offsetMs });
+    }
+    const runs = sweepConcurrentRuns(sources, maxTimelineMs + offsetMs);
+    this.accumulator.addPasses(mergePasses(runs));
+    const { timestampMs, sessionId, lastSample } = runs.sort(compareKeys)[runs.length - 1];
+    this.position = {
+      timestampMs,
+      sessionId,
+      sample: lastSample,
+      timelineMs: timestampMs - offsetMs,
+    };
     return true;
   }
 

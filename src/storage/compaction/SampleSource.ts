@@ -1,15 +1,20 @@
-import { MAX_SAMPLE_INTERVAL_MS } from '../../domain/grid/SessionSweep';
+import type { Pass } from '../../domain/grid/Tile';
 import type { Sample } from '../../domain/sample';
+import { findGapIndex } from '../../domain/sampleRun';
+import { createSampleTable, getSample, sliceTable } from '../../domain/sampleTable';
 import type { SessionAccumulator } from '../../domain/summary/LotAccumulator';
 import { FIRST_SAMPLE_CURSOR } from '../samples/sampleStore';
 import type { SampleCursor, SampleStore } from '../samples/types';
 import type { MergeKey, SourcePosition } from './mergeSnapshot';
 
-interface SampleRun {
-  sampleCount: number;
+/** Bounds the time for which one run blocks the thread. */
+const MAX_RUN_SAMPLE_COUNT = 500;
+
+/** As a `MergeKey` it stands for `lastSample`. */
+export interface SweptRun extends MergeKey {
   lastSample: Sample;
-  /** Of the merge key of `lastSample`. */
-  timestampMs: number;
+  /** Each has the timestamp of its sample's merge key. */
+  passes: Pass[];
 }
 
 /** One session in a merge. As a `MergeKey` it stands for its next sample. */
@@ -17,8 +22,10 @@ export class SampleSource implements MergeKey {
   timestampMs: number;
   /** True from a read that found no sample until the owner resets it. */
   isAtEnd = false;
-  private samples: Sample[] = [];
+  private table = createSampleTable([]);
   private sampleIndex = 0;
+  /** The samples from `sampleIndex` to this index, exclusive, have no gap between them. */
+  private runEndIndex = 0;
   private batchCursor: SampleCursor;
   private nextCursor: SampleCursor;
 
@@ -34,7 +41,7 @@ export class SampleSource implements MergeKey {
   }
 
   hasSample(): boolean {
-    return this.sampleIndex < this.samples.length;
+    return this.sampleIndex < this.table.sampleCount;
   }
 
   needsRead(): boolean {
@@ -50,36 +57,37 @@ export class SampleSource implements MergeKey {
         this.isAtEnd = false;
         throw error;
       });
-    this.samples = batch.samples;
-    this.sampleIndex = 0;
+    this.table = batch.table;
+    this.runEndIndex = 0;
     this.batchCursor = this.nextCursor;
     this.nextCursor = batch.nextCursor;
     this.accumulator.setDamagedBlockCount(batch.damagedBlockCount);
+    this.setSampleIndex(0);
     if (this.hasSample()) {
       this.isAtEnd = false;
-      this.timestampMs = Math.max(this.timestampMs, this.samples[0].timestampMs);
     }
   }
 
-  /** Adds the next sample, which must exist, and those that follow it without a gap before `endMs`. */
-  applyRun(endMs: number, maxSampleCount: number): SampleRun {
-    const { samples, sampleIndex: startIndex } = this;
-    const { addSample } = this.accumulator;
-    const endIndex = Math.min(samples.length, startIndex + maxSampleCount);
-    let { timestampMs } = this;
-    let index = startIndex;
-    addSample(samples[index++]);
-    for (; index < endIndex; index++) {
-      const sampleMs = samples[index].timestampMs;
-      if (sampleMs >= endMs || sampleMs - timestampMs > MAX_SAMPLE_INTERVAL_MS) {
-        break;
-      }
-      timestampMs = Math.max(timestampMs, sampleMs);
-      addSample(samples[index]);
+  /** The key of the last sample that `sweepRun` can add. Requires `hasSample`. */
+  getRunEndKey(): MergeKey {
+    return { sessionId: this.sessionId, timestampMs: this.getKeyTimestampMs(this.runEndIndex - 1) };
+  }
+
+  /** Sweeps the rest of the current run, up to `maxTimestampMs`. That must include a sample. */
+  sweepRun(maxTimestampMs: number): SweptRun {
+    let endIndex = this.runEndIndex;
+    while (this.table.timestampsMs[endIndex - 1] > maxTimestampMs) {
+      endIndex--;
     }
-    this.sampleIndex = index;
-    this.timestampMs = Math.max(timestampMs, samples[index]?.timestampMs ?? 0);
-    return { sampleCount: index - startIndex, lastSample: samples[index - 1], timestampMs };
+    const passes = this.accumulator.sweepRun(sliceTable(this.table, this.sampleIndex, endIndex));
+    for (let index = 0; passes[index]?.values.timestampMs <= this.timestampMs; index++) {
+      passes[index].values.timestampMs = this.timestampMs;
+    }
+    const timestampMs = this.getKeyTimestampMs(endIndex - 1);
+    const lastSample = getSample(this.table, endIndex - 1);
+    this.timestampMs = timestampMs;
+    this.setSampleIndex(endIndex);
+    return { sessionId: this.sessionId, timestampMs, lastSample, passes };
   }
 
   getPosition(): SourcePosition {
@@ -88,5 +96,21 @@ export class SampleSource implements MergeKey {
       ? { block, sampleOffset: sampleOffset + this.sampleIndex }
       : this.nextCursor;
     return { cursor, timestampMs: this.timestampMs };
+  }
+
+  private getKeyTimestampMs(sampleIndex: number): number {
+    return Math.max(this.timestampMs, this.table.timestampsMs[sampleIndex]);
+  }
+
+  private setSampleIndex(sampleIndex: number): void {
+    this.sampleIndex = sampleIndex;
+    if (!this.hasSample()) {
+      return;
+    }
+    this.timestampMs = this.getKeyTimestampMs(sampleIndex);
+    if (sampleIndex === this.runEndIndex) {
+      const endIndex = Math.min(sampleIndex + MAX_RUN_SAMPLE_COUNT, this.table.sampleCount);
+      this.runEndIndex = findGapIndex(this.table, sampleIndex + 1, endIndex);
+    }
   }
 }

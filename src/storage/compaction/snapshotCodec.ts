@@ -11,7 +11,7 @@ import { decodeTile, encodeTile } from './tileCodec';
 // Blocks: the header, one per session, then two per tile (JSON and cell values).
 
 /** Increment it when the encoding or any rule that determines a cell or a total changes. */
-const SNAPSHOT_FORMAT_VERSION = 1;
+const SNAPSHOT_FORMAT_VERSION = 2;
 
 interface SnapshotHeader extends Pick<MergeSnapshot, 'lotDigest' | 'position'> {
   formatVersion: number;

@@ -57,7 +57,7 @@ function packArray(
   return new Uint8Array(values.buffer);
 }
 
-/** Stores only covered cells, in the narrowest type: every byte read costs base64 decoding. */
+/** Stores only covered cells, in the narrowest type. */
 export function encodeTile(tile: Tile): { header: TileHeader; bytes: Uint8Array } {
   const { tileColumn, tileRow, totals } = tile;
   const cellRuns = findCellRuns(tile);

@@ -3,11 +3,9 @@ import type { FileSystem } from '../../platform/fileSystem';
 import { createTaskQueue } from '../../platform/taskQueue';
 import { encodeBlock } from '../blocks/blockFormat';
 import { concatBytes } from '../blocks/concatBytes';
-import { encodeSamples } from './sampleCodec';
+import { encodeSamples, MAX_BLOCK_SAMPLE_COUNT } from './encodeSamples';
 import type { SampleWriter } from './types';
 
-/** Keeps a block below 2 KiB. */
-const MAX_BLOCK_SAMPLE_COUNT = 20;
 /** Bounds the time for which encoding blocks the thread. */
 const MAX_APPEND_SAMPLE_COUNT = 1000;
 

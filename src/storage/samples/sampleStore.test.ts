@@ -5,9 +5,10 @@ import { ASPHALT_LOT_OVERRIDES, seedLot } from '../../../dev/fixtures/recordFixt
 import { BASE_SAMPLE } from '../../../dev/fixtures/sessionFixtures';
 import { openTestStorage } from '../../../dev/fixtures/storageFixtures';
 import { generateSimulatedSamples } from '../../../dev/simulator/seedSimulatedSession';
+import { listSamples } from '../../domain/sampleTable';
 import { BLOCK_MARKER, encodeBlock } from '../blocks/blockFormat';
 import { concatBytes } from '../blocks/concatBytes';
-import { encodeSamples } from './sampleCodec';
+import { encodeSamples } from './encodeSamples';
 import { createSampleStore, FIRST_SAMPLE_CURSOR, getSampleFilePath } from './sampleStore';
 
 const SEED = 20270512;
@@ -195,7 +196,7 @@ it('yields each sample once to a cursor, however reads and flushes interleave', 
       for (const newSamples of [...[...SECOND, ...THIRD].map(sample => [sample]), [], []]) {
         writeSamples(store, newSamples);
         const batch = await scheduler.waitFor(store.readSamples(SESSION_ID, cursor));
-        samples.push(...batch.samples);
+        samples.push(...listSamples(batch.table));
         cursor = batch.nextCursor;
       }
       expect(samples).toEqual([...FIRST, ...SECOND, ...THIRD]);

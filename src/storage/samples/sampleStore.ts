@@ -1,3 +1,4 @@
+import { createSampleTable, listSamples, sliceTable } from '../../domain/sampleTable';
 import type { FileSystem } from '../../platform/fileSystem';
 import { createEmitter } from '../../platform/subscription';
 import {
@@ -6,7 +7,7 @@ import {
   readBlocks,
   type BlockFile,
 } from '../blocks/blockReader';
-import { decodeSamples, encodeSamples } from './sampleCodec';
+import { decodeSamples } from './decodeSamples';
 import { createSampleFileWriter, type SampleFileWriter } from './sampleFileWriter';
 import type { SampleBatch, SampleCursor, SampleReader, SampleStore } from './types';
 
@@ -38,14 +39,14 @@ async function readFileSamples(
     nextCursor: block,
     tail,
   } = await readBlocks(file, cursor.block, chunkByteCount);
-  const samples = decodeSamples(payloads);
-  const nextCursor = { block, sampleOffset: Math.max(0, cursor.sampleOffset - samples.length) };
-  if (payloads.length > 0 && samples.length <= cursor.sampleOffset) {
+  const table = decodeSamples(payloads);
+  const nextCursor = { block, sampleOffset: Math.max(0, cursor.sampleOffset - table.sampleCount) };
+  if (payloads.length > 0 && table.sampleCount <= cursor.sampleOffset) {
     return readFileSamples(file, nextCursor, isFileComplete);
   }
   const isTailDamaged = tail === 'damaged' || (tail === 'incomplete' && isFileComplete);
   return {
-    samples: samples.slice(cursor.sampleOffset),
+    table: sliceTable(table, cursor.sampleOffset),
     nextCursor,
     damagedBlockCount: block.damagedBlockCount + (isTailDamaged ? 1 : 0),
   };
@@ -84,27 +85,28 @@ export function createSampleStore(options: SampleStoreOptions): SampleStore {
     const batch = await readFileSamples(file, cursor, isLocalSession(sessionId));
     const { samples, byteOffset } = openWriter(sessionId).buffer;
     const { block, sampleOffset } = batch.nextCursor;
-    if (batch.samples.length > 0) {
+    if (batch.table.sampleCount > 0) {
       return batch;
     }
     if (byteOffset !== null && byteOffset !== file.byteCount) {
       return readSamples(sessionId, batch.nextCursor);
     }
-    // Encoding quantizes the buffered samples, so that the live grid equals a rebuild.
-    const bufferedSamples = decodeSamples([encodeSamples(samples.slice(sampleOffset))]);
-    const nextCursor = { block, sampleOffset: sampleOffset + bufferedSamples.length };
-    return { ...batch, samples: bufferedSamples, nextCursor };
+    const table = createSampleTable(samples.slice(sampleOffset));
+    const nextCursor = { block, sampleOffset: sampleOffset + table.sampleCount };
+    return { ...batch, table, nextCursor };
   }
 
   function openReader(sessionId: string): SampleReader {
-    let batch: SampleBatch = { samples: [], nextCursor: FIRST_SAMPLE_CURSOR, damagedBlockCount: 0 };
+    let cursor = FIRST_SAMPLE_CURSOR;
+    let damagedBlockCount = 0;
     return {
       async readBatch() {
         const file = await getFile(sessionId);
-        batch = await readFileSamples(file, batch.nextCursor, isLocalSession(sessionId));
-        return batch.samples.length > 0 ? batch.samples : null;
+        const batch = await readFileSamples(file, cursor, isLocalSession(sessionId));
+        ({ nextCursor: cursor, damagedBlockCount } = batch);
+        return batch.table.sampleCount > 0 ? listSamples(batch.table) : null;
       },
-      getDamagedBlockCount: () => batch.damagedBlockCount,
+      getDamagedBlockCount: () => damagedBlockCount,
     };
   }
 
@@ -119,7 +121,7 @@ export function createSampleStore(options: SampleStoreOptions): SampleStore {
       const previousCursor = { ...cursor, sampleOffset: cursor.sampleOffset - 1 };
       return (
         cursor.sampleOffset === 0 ||
-        (await readSamples(sessionId, previousCursor)).samples.length > 0
+        (await readSamples(sessionId, previousCursor)).table.sampleCount > 0
       );
     },
     getByteCount,

@@ -1,4 +1,5 @@
 import type { Sample } from '../../domain/sample';
+import type { SampleTable } from '../../domain/sampleTable';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { BlockCursor } from '../blocks/blockReader';
 
@@ -23,7 +24,7 @@ export interface SampleCursor {
 
 export interface SampleBatch {
   /** Empty when the session has no further sample yet. */
-  samples: Sample[];
+  table: SampleTable;
   nextCursor: SampleCursor;
   /** From the start of the file. */
   damagedBlockCount: number;

@@ -49,7 +49,7 @@ function useIsOutsideLot(lot: Lot): boolean {
   const mask = useMemo(() => createLotMask(lot, geometry), [lot, geometry]);
   const isOutside = useLiveState(state => {
     const pose = locateRoller(state);
-    return pose !== null && !mask.containsPoint(pose.point);
+    return pose !== null && !mask.findRegion(pose.point.x, pose.point.y).isInside;
   });
   return useDelayedFlag(isOutside, OUTSIDE_LOT_DELAY_MS);
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { BASE_SAMPLE } from '../../../dev/fixtures/sessionFixtures';
-import { decodeSamples, encodeSamples } from './sampleCodec';
+import { listSamples } from '../../domain/sampleTable';
+import { decodeSamples } from './decodeSamples';
+import { encodeSamples, MAX_BLOCK_SAMPLE_COUNT } from './encodeSamples';
 
 const SEED = 20270512;
 
@@ -28,14 +30,17 @@ const sampleArbitrary = fc.record({
 });
 
 function encodeAndDecode(samples) {
-  return decodeSamples([encodeSamples(samples)]);
+  return listSamples(decodeSamples([encodeSamples(samples)]));
 }
 
 it('keeps every value that has the stored resolution', () => {
   fc.assert(
-    fc.property(fc.array(sampleArbitrary), samples => {
-      expect(encodeAndDecode(samples)).toEqual(samples);
-    }),
+    fc.property(
+      fc.array(sampleArbitrary, { maxLength: MAX_BLOCK_SAMPLE_COUNT, size: 'max' }),
+      samples => {
+        expect(encodeAndDecode(samples)).toEqual(samples);
+      },
+    ),
     { seed: SEED },
   );
 });
