@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE } from '../geometry/localProjection';
 import type { MachineSettings } from '../records';
 import type { SampleRun } from '../sampleRun';
 import { decodeGear, SAMPLE_SCALES } from '../sampleTable';
+import { CELL_SIZE_M } from './lotGeometry';
 import type { SetDrumEnds, SwathRasterizer } from './rasterizeSwath';
 import type { SweepStep } from './stepBuilder';
 import { createTurnFilter, INITIAL_TURN_FILTER_STATE, type TurnFilterState } from './turnFilter';
@@ -46,7 +47,7 @@ export function createDrumSweep(
   { moveDrum, sweepDrum }: SwathRasterizer,
 ): DrumSweep {
   const headingCodes = codes.headingDeg;
-  const halfWidthM = drumWidthM / 2;
+  const halfWidthCells = drumWidthM / 2 / CELL_SIZE_M;
   let { bearingRad, gearMismatchM } = state;
   let turnFilter = createTurnFilter(state.turnFilter);
   let isFirstStep = true;
@@ -54,10 +55,10 @@ export function createDrumSweep(
   function locateDrum(x: number, y: number, smoothedRad: number, setEnds: SetDrumEnds): void {
     const east = sin(smoothedRad);
     const north = cos(smoothedRad);
-    const centerX = x + antennaOffsetM * east;
-    const centerY = y + antennaOffsetM * north;
-    const offsetX = halfWidthM * north;
-    const offsetY = halfWidthM * east;
+    const centerX = (x + antennaOffsetM * east) / CELL_SIZE_M;
+    const centerY = (y + antennaOffsetM * north) / CELL_SIZE_M;
+    const offsetX = halfWidthCells * north;
+    const offsetY = halfWidthCells * east;
     setEnds(centerX - offsetX, centerY + offsetY, centerX + offsetX, centerY - offsetY);
   }
 

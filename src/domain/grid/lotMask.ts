@@ -1,9 +1,12 @@
 import { interpolateX, isPointInPolygon, listEdges, type Edge } from '../geometry/polygon';
 import type { Bounds, Point } from '../geometry/types';
 import { CELL_SIZE_M, type LotLayout } from './lotGeometry';
-import { createMaskRow, type MaskRegion, type MaskRow } from './maskRow';
+import { createMaskRow, listRowEdges, type MaskRegion, type MaskRow } from './maskRow';
 import { getFirstCellIndex } from './rasterizeSwath';
 import type { LotGeometry } from './types';
+
+/** The rows of a band share one search through all edges of the outline. */
+const BAND_ROW_COUNT = 64;
 
 export const EMPTY_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
 
@@ -21,10 +24,10 @@ function countCells(edges: Edge[]): number {
   let signedCount = 0;
   for (const { start, end } of edges) {
     const [lower, upper, sign] = start.y < end.y ? [start, end, 1] : [end, start, -1];
-    const endRow = getFirstCellIndex(upper.y, CELL_SIZE_M);
-    for (let row = getFirstCellIndex(lower.y, CELL_SIZE_M); row < endRow; row++) {
+    const endRow = getFirstCellIndex(upper.y / CELL_SIZE_M);
+    for (let row = getFirstCellIndex(lower.y / CELL_SIZE_M); row < endRow; row++) {
       const x = interpolateX(lower, upper, (row + 0.5) * CELL_SIZE_M);
-      signedCount += sign * getFirstCellIndex(x, CELL_SIZE_M);
+      signedCount += sign * getFirstCellIndex(x / CELL_SIZE_M);
     }
   }
   return Math.abs(signedCount);
@@ -32,10 +35,16 @@ function countCells(edges: Edge[]): number {
 
 function createAreaMask(outline: Point[]): LotMask {
   const outlineEdges = listEdges(outline);
+  const edgesByBandIndex = new Map<number, Edge[]>();
   const maskRows = new Map<number, MaskRow>();
 
   function createRow(row: number): MaskRow {
-    const maskRow = createMaskRow(outlineEdges, row);
+    const bandIndex = Math.floor(row / BAND_ROW_COUNT);
+    const bandEdges =
+      edgesByBandIndex.get(bandIndex) ??
+      listRowEdges(outlineEdges, bandIndex * BAND_ROW_COUNT, BAND_ROW_COUNT);
+    edgesByBandIndex.set(bandIndex, bandEdges);
+    const maskRow = createMaskRow(bandEdges, row);
     maskRows.set(row, maskRow);
     return maskRow;
   }
@@ -66,7 +75,7 @@ function createAreaMask(outline: Point[]): LotMask {
 }
 
 function createLaneMask(laneCount: number, laneLengthM: number | null): LotMask {
-  const rowCount = laneLengthM === null ? null : getFirstCellIndex(laneLengthM, CELL_SIZE_M);
+  const rowCount = laneLengthM === null ? null : getFirstCellIndex(laneLengthM / CELL_SIZE_M);
   const [minY, maxY] = laneLengthM === null ? [-Infinity, Infinity] : [0, laneLengthM];
   const insideRegion = { minX: -Infinity, minY, maxX: Infinity, maxY, isInside: true };
   const outsideRegion = { ...EMPTY_BOUNDS, isInside: false };

@@ -48,14 +48,24 @@ function listRegions(edges: Edge[], minY: number, maxY: number): MaskRegion[] {
   return [...regions, { minX, minY, maxX: Infinity, maxY, isInside: false }];
 }
 
-export function createMaskRow(outlineEdges: Edge[], row: number): MaskRow {
-  const minY = row * CELL_SIZE_M;
-  const maxY = minY + CELL_SIZE_M;
-  const edges = outlineEdges.filter(
+/** The edges that reach one of `rowCount` rows. */
+export function listRowEdges(edges: Edge[], firstRow: number, rowCount: number): Edge[] {
+  const minY = firstRow * CELL_SIZE_M;
+  const maxY = (firstRow + rowCount) * CELL_SIZE_M;
+  return edges.filter(
     ({ start, end }) => (start.y >= minY || end.y >= minY) && (start.y <= maxY || end.y <= maxY),
   );
+}
+
+/** `bandEdges` must include each edge that reaches the row. */
+export function createMaskRow(bandEdges: Edge[], row: number): MaskRow {
+  const edges = listRowEdges(bandEdges, row, 1);
   const rangeColumns = listCrossings(edges, (row + 0.5) * CELL_SIZE_M)
-    .map(x => getFirstCellIndex(x, CELL_SIZE_M))
+    .map(x => getFirstCellIndex(x / CELL_SIZE_M))
     .sort((first, second) => first - second);
-  return { edges, rangeColumns, regions: listRegions(edges, minY, maxY) };
+  return {
+    edges,
+    rangeColumns,
+    regions: listRegions(edges, row * CELL_SIZE_M, (row + 1) * CELL_SIZE_M),
+  };
 }

@@ -1,16 +1,15 @@
-import { CELL_SIZE_M } from './lotGeometry';
-
 const { ceil } = Math;
 
 /** One less than a power of two above the row count of the longest step. */
 const ROW_INDEX_MASK = 511;
 
-/** The first column or row whose centre is at or above `coordinateM`. */
-export function getFirstCellIndex(coordinateM: number, cellSizeM: number): number {
+/** The first column or row whose centre is at or above `coordinate`, which is in cells. */
+export function getFirstCellIndex(coordinate: number): number {
   // The bitwise operator converts -0 to 0.
-  return ceil(coordinateM / cellSizeM - 0.5) | 0;
+  return ceil(coordinate - 0.5) | 0;
 }
 
+/** The coordinates are in cells: the centre of cell (0, 0) is at (0.5, 0.5). */
 export type SetDrumEnds = (leftX: number, leftY: number, rightX: number, rightY: number) => void;
 
 export interface SwathRasterizer {
@@ -24,7 +23,6 @@ export interface SwathRasterizer {
 }
 
 export function createSwathRasterizer(
-  cellWidthM: number,
   visitCells: (row: number, startColumn: number, endColumn: number) => void,
 ): SwathRasterizer {
   // Two edges cross each row. The first one leaves its column here for the second one.
@@ -52,7 +50,7 @@ export function createSwathRasterizer(
     const y = isRising ? startY : endY;
     const upperRow = isRising ? endRow : startRow;
     for (let row = isRising ? startRow : endRow; row < upperRow; row++) {
-      const column = ceil((x + slope * ((row + 0.5) * CELL_SIZE_M - y)) / cellWidthM - 0.5) | 0;
+      const column = getFirstCellIndex(x + slope * (row + 0.5 - y));
       const rowIndex = row & ROW_INDEX_MASK;
       const openColumn = openColumnsByRow[rowIndex];
       openColumnsByRow[rowIndex] = isDrum || openColumn === null ? column : null;
@@ -67,8 +65,8 @@ export function createSwathRasterizer(
   }
 
   const sweepDrum: SetDrumEnds = (leftX, leftY, rightX, rightY) => {
-    const leftRow = getFirstCellIndex(leftY, CELL_SIZE_M);
-    const rightRow = getFirstCellIndex(rightY, CELL_SIZE_M);
+    const leftRow = getFirstCellIndex(leftY);
+    const rightRow = getFirstCellIndex(rightY);
     if (leftRow !== previousLeftRow) {
       traceEdge(previousLeftX, previousLeftY, previousLeftRow, leftX, leftY, leftRow, false);
     }
@@ -89,8 +87,8 @@ export function createSwathRasterizer(
   return {
     moveDrum(leftX, leftY, rightX, rightY) {
       openColumnsByRow.fill(null);
-      previousLeftRow = getFirstCellIndex(leftY, CELL_SIZE_M);
-      previousRightRow = getFirstCellIndex(rightY, CELL_SIZE_M);
+      previousLeftRow = getFirstCellIndex(leftY);
+      previousRightRow = getFirstCellIndex(rightY);
       sweepDrum(leftX, leftY, rightX, rightY);
     },
     sweepDrum,

@@ -1,8 +1,9 @@
 import type { PointColumns } from '../geometry/types';
 import type { SampleRun } from '../sampleRun';
 import { createDrumSweep, INITIAL_DRUM_STATE, type DrumLayout, type DrumState } from './drumSweep';
+import { CELL_SIZE_M } from './lotGeometry';
 import { createPassCollector, INITIAL_RECENT_CELLS, type RecentCells } from './passCollector';
-import { createSwathRasterizer } from './rasterizeSwath';
+import { createSwathRasterizer, type SwathRasterizer } from './rasterizeSwath';
 import type { SweepStep } from './stepBuilder';
 import type { Pass } from './Tile';
 import { INITIAL_TRAVEL_STATE, traceTravel, type TravelState } from './traceTravel';
@@ -29,6 +30,15 @@ export function createSweepState(settings: SweepSettings): SweepState {
   };
 }
 
+/** On a lane lot, the drum spans the column of its lane. */
+function createLaneSweep(run: SampleRun, { moveDrum, sweepDrum }: SwathRasterizer): SweepStep {
+  return (sampleIndex, _startX, startY, _endX, endY) => {
+    const column = run.codes.laneIndex[sampleIndex] ?? 0;
+    moveDrum(column, startY / CELL_SIZE_M, column + 1, startY / CELL_SIZE_M);
+    sweepDrum(column, endY / CELL_SIZE_M, column + 1, endY / CELL_SIZE_M);
+  };
+}
+
 /** Converts the next samples of a session to passes over cells. It updates `state` in place. */
 export function sweepRun(
   state: SweepState,
@@ -36,21 +46,13 @@ export function sweepRun(
   points: PointColumns,
   geometry: LotGeometry,
 ): Pass[] {
-  const { mode, cellWidthM } = geometry;
   const collector = createPassCollector(state.recentCells, run, state.settings, geometry);
-  const rasterizer = createSwathRasterizer(cellWidthM, collector.coverCells);
+  const rasterizer = createSwathRasterizer(collector.coverCells);
   const drum = createDrumSweep(state.drum, run, state.settings, rasterizer);
-
-  const sweepLane: SweepStep = (sampleIndex, _startX, startY, _endX, endY) => {
-    const leftX = (run.codes.laneIndex[sampleIndex] ?? 0) * cellWidthM;
-    rasterizer.moveDrum(leftX, startY, leftX + cellWidthM, startY);
-    rasterizer.sweepDrum(leftX, endY, leftX + cellWidthM, endY);
-  };
-
   state.travel = traceTravel(state.travel, run, points, {
     addGap: collector.addGap,
     startStep: collector.startStep,
-    sweepStep: mode === 'area' ? drum.sweepStep : sweepLane,
+    sweepStep: geometry.mode === 'area' ? drum.sweepStep : createLaneSweep(run, rasterizer),
   });
   state.drum = drum.getState();
   state.recentCells = collector.getState();

@@ -1,14 +1,8 @@
 import type { PointColumns } from '../geometry/types';
 import { getMinRunLengthM, MAX_NOISE_RUN_LENGTH_M } from '../minRunLength';
 import { KMH_PER_METRE_PER_MS } from '../sample';
-import { MAX_SAMPLE_INTERVAL_MS, type SampleRun } from '../sampleRun';
-import {
-  decodeMode,
-  getValue,
-  MIN_MOVING_SPEED_CODE,
-  SAMPLE_SCALES,
-  SEGMENT_START_FLAG,
-} from '../sampleTable';
+import { isGap, MAX_SAMPLE_INTERVAL_MS, type SampleRun } from '../sampleRun';
+import { decodeMode, getValue, MIN_MOVING_SPEED_CODE, SAMPLE_SCALES } from '../sampleTable';
 import {
   createStepBuilder,
   INITIAL_STEP_STATE,
@@ -71,18 +65,19 @@ export function traceTravel(
     listener,
   );
   let { previousPositionMs, previousSpeedCode, odometerM, startOdometerM, stopOdometerM } = state;
-  let isSegmentStart = (run.flags[0] & SEGMENT_START_FLAG) !== 0;
+  // Within a run, only missing positions can cause a gap.
+  let followsPosition = false;
 
   for (let index = 0; index < sampleCount; index++) {
     const timestampMs = timestampsMs[index];
     let intervalMs = timestampMs - previousPositionMs;
-    if (isSegmentStart || intervalMs > MAX_SAMPLE_INTERVAL_MS || intervalMs < 0) {
+    if (!followsPosition && isGap(run.flags[index], intervalMs)) {
       listener.addGap(min(abs(intervalMs), MAX_SAMPLE_INTERVAL_MS));
-      isSegmentStart = false;
       startOdometerM = null;
       intervalMs = 0;
     }
     const y = ys[index];
+    followsPosition = y !== null;
     if (y === null) {
       continue;
     }

@@ -1,4 +1,4 @@
-import { hasGapBefore, type SampleRun } from '../sampleRun';
+import { isGap, type SampleRun } from '../sampleRun';
 import { decodeMode, type SampleColumn } from '../sampleTable';
 import type { SampleRange } from './readingRanges';
 import {
@@ -54,7 +54,7 @@ function addIntervals(totals: SampleTotals, run: SampleRun): void {
   const endMs = run.timestampsMs[run.sampleCount - 1];
   if (totals.lastSampleMs === null) {
     totals.firstSampleMs = startMs;
-  } else if (hasGapBefore(run, totals.lastSampleMs)) {
+  } else if (isGap(run.flags[0], startMs - totals.lastSampleMs)) {
     totals.gapCount++;
     totals.gapTimeMs += Math.max(startMs - totals.lastSampleMs, 0);
   } else {

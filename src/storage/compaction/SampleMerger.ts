@@ -7,6 +7,7 @@ import { mergePasses, sweepConcurrentRuns } from './concurrentRuns';
 import type { LotInputs } from './lotInputs';
 import {
   compareKeys,
+  findFirstKey,
   isKeyBefore,
   type MergeKey,
   type MergePosition,
@@ -15,6 +16,8 @@ import {
 import { SampleSource } from './SampleSource';
 import type { LotCompaction } from './types';
 
+/** Of all sessions together. The work of a slice grows with the time for which they roll. */
+const SLICE_RECORDING_TIME_MS = 60_000;
 /** Not 0, so that a seek can stop between the two samples around a gap. */
 export const GAP_TIMELINE_MS = 1;
 
@@ -93,21 +96,28 @@ export class SampleMerger {
   }
 
   /**
-   * Adds the samples of all sessions until the first of their runs ends. The earliest run spans
-   * that period, so it has no gap. Returns false when the next sample is after `maxTimelineMs`.
+   * Requires a sample to add. A slice ends when the first run does, so the earliest run spans it
+   * and it has no gap. Returns false when the next sample is after `maxTimelineMs`.
    */
   applySlice(maxTimelineMs = Infinity): boolean {
     const sources = this.listReadySources();
-    const [startKey] = sources.slice().sort(compareKeys);
-    const timelineMs = this.getTimelineMs(startKey);
+    const startMs = findFirstKey(sources).timestampMs;
+    const timelineMs = this.getTimelineMs(startMs);
     if (timelineMs > maxTimelineMs) {
       return false;
     }
-    const offsetMs = startKey.timestampMs - timelineMs;
+    const offsetMs = startMs - timelineMs;
     if (offsetMs !== this.timelineSegments.at(-1)?.offsetMs) {
       this.timelineSegments.push({ timelineMs, offsetMs });
     }
-    const runs = sweepConcurrentRuns(sources, maxTimelineMs + offsetMs);
+    const activeSources = sources.filter(
+      source => source.timestampMs <= startMs + SLICE_RECORDING_TIME_MS,
+    );
+    const durationMs = Math.min(
+      SLICE_RECORDING_TIME_MS / activeSources.length,
+      maxTimelineMs - timelineMs,
+    );
+    const runs = sweepConcurrentRuns(activeSources, startMs + durationMs);
     this.accumulator.addPasses(mergePasses(runs));
     const { timestampMs, sessionId, lastSample } = runs.sort(compareKeys)[runs.length - 1];
     this.position = {
@@ -150,7 +160,7 @@ export class SampleMerger {
     return this.sources.filter(source => source.hasSample() && !isKeyBefore(source, this.position));
   }
 
-  private getTimelineMs({ timestampMs }: MergeKey): number {
+  private getTimelineMs(timestampMs: number): number {
     if (this.position === null) {
       return 0;
     }

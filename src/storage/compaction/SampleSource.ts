@@ -1,14 +1,11 @@
 import type { Pass } from '../../domain/grid/Tile';
 import type { Sample } from '../../domain/sample';
-import { findGapIndex } from '../../domain/sampleRun';
+import { findRunEndIndex } from '../../domain/sampleRun';
 import { createSampleTable, getSample, sliceTable } from '../../domain/sampleTable';
 import type { SessionAccumulator } from '../../domain/summary/LotAccumulator';
 import { FIRST_SAMPLE_CURSOR } from '../samples/sampleStore';
 import type { SampleCursor, SampleStore } from '../samples/types';
 import type { MergeKey, SourcePosition } from './mergeSnapshot';
-
-/** Bounds the time for which one run blocks the thread. */
-const MAX_RUN_SAMPLE_COUNT = 500;
 
 /** As a `MergeKey` it stands for `lastSample`. */
 export interface SweptRun extends MergeKey {
@@ -80,6 +77,7 @@ export class SampleSource implements MergeKey {
       endIndex--;
     }
     const passes = this.accumulator.sweepRun(sliceTable(this.table, this.sampleIndex, endIndex));
+    // After the clock went back, the key is later than the sample.
     for (let index = 0; passes[index]?.values.timestampMs <= this.timestampMs; index++) {
       passes[index].values.timestampMs = this.timestampMs;
     }
@@ -109,8 +107,7 @@ export class SampleSource implements MergeKey {
     }
     this.timestampMs = this.getKeyTimestampMs(sampleIndex);
     if (sampleIndex === this.runEndIndex) {
-      const endIndex = Math.min(sampleIndex + MAX_RUN_SAMPLE_COUNT, this.table.sampleCount);
-      this.runEndIndex = findGapIndex(this.table, sampleIndex + 1, endIndex);
+      this.runEndIndex = findRunEndIndex(this.table, sampleIndex);
     }
   }
 }

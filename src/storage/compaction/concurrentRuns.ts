@@ -1,10 +1,10 @@
 import type { Pass } from '../../domain/grid/Tile';
-import { compareKeys } from './mergeSnapshot';
+import { findFirstKey } from './mergeSnapshot';
 import type { SampleSource, SweptRun } from './SampleSource';
 
 /** Sweeps each source until the first of their runs ends, and at most until `maxTimestampMs`. */
 export function sweepConcurrentRuns(sources: SampleSource[], maxTimestampMs: number): SweptRun[] {
-  const [endKey] = sources.map(source => source.getRunEndKey()).sort(compareKeys);
+  const endKey = findFirstKey(sources.map(source => source.getRunEndKey()));
   return sources.flatMap(source => {
     // The session id orders the samples of one millisecond.
     const endMs = endKey.timestampMs - (source.sessionId > endKey.sessionId ? 1 : 0);

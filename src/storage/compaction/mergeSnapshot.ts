@@ -44,6 +44,11 @@ export function compareKeys(first: MergeKey | null, second: MergeKey | null): nu
   return isKeyBefore(first, second) ? -1 : 1;
 }
 
+/** `keys` must not be empty. */
+export function findFirstKey(keys: readonly MergeKey[]): MergeKey {
+  return keys.reduce((firstKey, key) => (isKeyBefore(key, firstKey) ? key : firstKey));
+}
+
 export function createEmptySnapshot({ lot, lotDigest }: LotInputs): MergeSnapshot {
   const accumulator = new LotAccumulator(createLotContext(lot));
   return { lotDigest, accumulator, position: null, sourcePositionsById: {} };

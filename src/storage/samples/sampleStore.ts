@@ -46,7 +46,7 @@ async function readFileSamples(
   }
   const isTailDamaged = tail === 'damaged' || (tail === 'incomplete' && isFileComplete);
   return {
-    table: sliceTable(table, cursor.sampleOffset),
+    table: cursor.sampleOffset === 0 ? table : sliceTable(table, cursor.sampleOffset),
     nextCursor,
     damagedBlockCount: block.damagedBlockCount + (isTailDamaged ? 1 : 0),
   };
