@@ -1,4 +1,9 @@
-import type { Commit, RecordDatabase, StoredRecord } from '../../functions/src/sync/types';
+import type {
+  Commit,
+  RecordDatabase,
+  SequenceGap,
+  StoredRecord,
+} from '../../functions/src/sync/types';
 import type { FeedPosition } from '../../src/domain/api/syncRequests';
 import { formatRecordKey } from '../../src/domain/recordKey';
 import { createTaskQueue } from '../../src/platform/taskQueue';
@@ -7,6 +12,7 @@ export class FakeRecordDatabase implements RecordDatabase {
   /** In ascending order of `sequence`. */
   private readonly recordsByKey = new Map<string, StoredRecord>();
   private readonly obsoleteFileIds = new Set<string>();
+  private readonly sequenceGaps: SequenceGap[] = [];
   private readonly enqueueCommit = createTaskQueue();
   private lastSequence = 0;
   private epoch = 0;
@@ -17,6 +23,12 @@ export class FakeRecordDatabase implements RecordDatabase {
 
   async setEpoch(epoch: number): Promise<void> {
     this.epoch = epoch;
+  }
+
+  async isInSequenceGap(sequence: number): Promise<boolean> {
+    return this.sequenceGaps.some(
+      gap => gap.firstSequence <= sequence && sequence <= gap.lastSequence,
+    );
   }
 
   async getRecords(keys: string[]): Promise<StoredRecord[]> {
@@ -38,6 +50,12 @@ export class FakeRecordDatabase implements RecordDatabase {
   commitRecords<T extends Commit>(prepareCommit: (lastSequence: number) => Promise<T>): Promise<T> {
     return this.enqueueCommit(async () => {
       const commit = await prepareCommit(this.lastSequence);
+      if (commit.records.length === 0) {
+        return commit;
+      }
+      if (commit.sequenceGap !== undefined) {
+        this.sequenceGaps.push(commit.sequenceGap);
+      }
       this.lastSequence = commit.lastSequence;
       for (const record of commit.records) {
         this.recordsByKey.delete(formatRecordKey(record));
@@ -60,6 +78,7 @@ export class FakeRecordDatabase implements RecordDatabase {
     const copy = new FakeRecordDatabase();
     this.recordsByKey.forEach((record, key) => copy.recordsByKey.set(key, record));
     this.obsoleteFileIds.forEach(fileId => copy.obsoleteFileIds.add(fileId));
+    copy.sequenceGaps.push(...this.sequenceGaps);
     copy.lastSequence = this.lastSequence;
     copy.epoch = this.epoch;
     return copy;

@@ -6,6 +6,8 @@ import type { SyncRoute } from '../../src/domain/api/syncRequests';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeRecordDatabase } from './FakeRecordDatabase';
 
+const RESTORE_DURATION_MS = 5 * 60_000;
+
 interface FakeUserData {
   database: FakeRecordDatabase;
   fileStore: FakeFileStore;
@@ -39,6 +41,8 @@ function copyUserData({ database, fileStore }: FakeUserData): FakeUserData {
 
 /** Runs the handlers of the sync functions on in-memory data. */
 export class FakeServer {
+  /** Unix time of the server. Only a restore advances it. */
+  private nowMs = Date.UTC(2027, 0);
   private readonly dataByUserId = new Map<string, FakeUserData>();
 
   getUserData(userId: string): FakeUserData {
@@ -53,7 +57,10 @@ export class FakeServer {
   /** The returned function restores the data that the user has now. */
   createBackup(userId: string): () => void {
     const backup = copyUserData(this.getUserData(userId));
-    return () => this.dataByUserId.set(userId, copyUserData(backup));
+    return () => {
+      this.dataByUserId.set(userId, copyUserData(backup));
+      this.nowMs += RESTORE_DURATION_MS;
+    };
   }
 
   async handleRequest({ route, userId, query, body }: FakeRequest): Promise<FakeResponse> {
@@ -62,7 +69,13 @@ export class FakeServer {
     try {
       const input = inputSchema.validateSync(isJson ? JSON.parse(body) : query, { strict: isJson });
       const bodyBytes = isJson || body === undefined ? new Uint8Array() : new Uint8Array(body);
-      const result = await handleRequest({ ...this.getUserData(userId), userId, input, bodyBytes });
+      const result = await handleRequest({
+        ...this.getUserData(userId),
+        userId,
+        nowMs: this.nowMs,
+        input,
+        bodyBytes,
+      });
       const data = result instanceof Uint8Array ? result.slice().buffer : JSON.stringify(result);
       return { status: 200, data };
     } catch (error) {

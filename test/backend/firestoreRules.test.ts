@@ -17,6 +17,7 @@ const USER_PATHS = [
   ...COLLECTION_NAMES.map(collection => `${PROFILE_PATH}/records/${collection}.record-1`),
   `${PROFILE_PATH}/sync/head`,
   `${PROFILE_PATH}/obsoleteFiles/file-1`,
+  `${PROFILE_PATH}/sequenceGaps/gap-1`,
   `${PROFILE_PATH}/files/file-1`,
   `${PROFILE_PATH}/files/file-1/parts/0`,
 ];

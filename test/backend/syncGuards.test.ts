@@ -20,6 +20,7 @@ let owner;
 let ownerToken;
 let otherToken;
 let project;
+let projectRevision;
 let validRequests;
 
 function createPushRequest(operationOverrides, operationCount = 1) {
@@ -27,8 +28,8 @@ function createPushRequest(operationOverrides, operationCount = 1) {
     operationId: 'operation',
     collection: 'projects',
     id: project.id,
-    baseRevision: 1,
-    baseCursor: 1000,
+    baseRevision: projectRevision,
+    baseCursor: Number.MAX_SAFE_INTEGER,
     record: project,
     ...operationOverrides,
   };
@@ -75,6 +76,10 @@ beforeAll(async () => {
   const { fileUri: remoteKey } = await device.createReport(lot, { pdf: PDF_BYTES });
   await device.syncOnce();
   project = device.repository.getRecord('projects', lot.projectId);
+  projectRevision = device.repository.replica.journal.serverStates.getValue({
+    collection: 'projects',
+    id: project.id,
+  }).revision;
   validRequests = {
     pushRecords: createPushRequest({ baseRevision: 0 }),
     pullRecords: { body: FEED_START },

@@ -12,6 +12,7 @@ function createRouteHandler({ handleRequest, ...options }: SyncEndpoint<unknown>
     const userDocument = getUserDocument(request.userId);
     return handleRequest({
       ...request,
+      nowMs: Date.now(),
       database: createFirestoreRecordDatabase(userDocument),
       fileStore: createFirestoreFileStore(userDocument),
     });

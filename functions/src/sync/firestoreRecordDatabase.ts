@@ -31,6 +31,7 @@ export function createFirestoreRecordDatabase(userDocument: DocumentReference): 
   const { firestore } = userDocument;
   const records = userDocument.collection('records');
   const obsoleteFiles = userDocument.collection('obsoleteFiles');
+  const sequenceGaps = userDocument.collection('sequenceGaps');
   const headDocument = userDocument.collection('sync').doc('head');
 
   /**
@@ -47,6 +48,9 @@ export function createFirestoreRecordDatabase(userDocument: DocumentReference): 
     }
     commit.records.forEach(record => batch.set(records.doc(formatRecordKey(record)), record));
     commit.obsoleteFileIds.forEach(fileId => batch.set(obsoleteFiles.doc(fileId), {}));
+    if (commit.sequenceGap !== undefined) {
+      batch.create(sequenceGaps.doc(), commit.sequenceGap);
+    }
     try {
       await batch.commit();
       return true;
@@ -68,6 +72,10 @@ export function createFirestoreRecordDatabase(userDocument: DocumentReference): 
     },
     async setEpoch(epoch) {
       await headDocument.set({ epoch }, { merge: true });
+    },
+    async isInSequenceGap(sequence) {
+      const { docs } = await sequenceGaps.orderBy('lastSequence').startAt(sequence).limit(1).get();
+      return docs.some(gap => gap.get('firstSequence') <= sequence);
     },
     async getRecords(keys) {
       const documents = keys.map(key => records.doc(key));

@@ -6,6 +6,7 @@ import {
   type SyncOperation,
 } from '../../../src/domain/api/syncRequests';
 import { getParentKey, type RecordKey } from '../../../src/domain/recordKey';
+import { commitChanges } from './commitChanges';
 import { findRefusal } from './findRefusal';
 import { removeObsoleteFiles } from './recordFiles';
 import { createRecordTransaction, type RecordTransaction } from './recordTransaction';
@@ -76,7 +77,7 @@ async function pushRecords(request: SyncRequest<PushRequest>): Promise<PushRespo
   const refusals = operations.map(operation => findRefusal(operation, userId));
   const validOperations = operations.filter((_, index) => refusals[index] === null);
 
-  const { results } = await database.commitRecords(async lastSequence => {
+  const { results } = await commitChanges(request, async lastSequence => {
     const transaction = createRecordTransaction(database, lastSequence, installationId);
     await transaction.loadRecords([...validOperations, ...validOperations.flatMap(listParentKeys)]);
     const operationResults: OperationResult[] = [];

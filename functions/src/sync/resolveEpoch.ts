@@ -1,20 +1,30 @@
 import type { FeedPosition } from '../../../src/domain/api/syncRequests';
 import type { RecordDatabase } from './types';
 
+async function isUnknownPosition(
+  database: RecordDatabase,
+  { epoch, cursor }: FeedPosition,
+  feedEnd: FeedPosition,
+): Promise<boolean> {
+  if (epoch !== feedEnd.epoch) {
+    return epoch > feedEnd.epoch;
+  }
+  return cursor < feedEnd.cursor ? database.isInSequenceGap(cursor) : cursor > feedEnd.cursor;
+}
+
 /**
- * Returns the current epoch. A `devicePosition` after the end of the feed proves that the database
+ * Returns the current epoch. A `devicePosition` that the feed never had proves that the database
  * was restored to an earlier state. That starts a new epoch, which also informs the other devices.
  */
 export async function resolveEpoch(
   database: RecordDatabase,
   devicePosition: FeedPosition,
 ): Promise<number> {
-  const { epoch, cursor } = devicePosition;
   const feedEnd = await database.getFeedEnd();
-  const isRestored = epoch === feedEnd.epoch ? cursor > feedEnd.cursor : epoch > feedEnd.epoch;
-  if (!isRestored) {
+  if (!(await isUnknownPosition(database, devicePosition, feedEnd))) {
     return feedEnd.epoch;
   }
-  await database.setEpoch(epoch + 1);
-  return epoch + 1;
+  const epoch = devicePosition.epoch + 1;
+  await database.setEpoch(epoch);
+  return epoch;
 }

@@ -8,6 +8,7 @@ import {
   type UploadResponse,
 } from '../../../src/domain/api/syncRequests';
 import { HttpError } from '../http/HttpError';
+import { commitChanges } from './commitChanges';
 import { getFileId, readFileRange, reloadFileOwner, SAMPLE_FILE_EXTENSION } from './recordFiles';
 import { getLiveRecord } from './storedRecords';
 import type { SyncEndpoint, SyncRequest } from './types';
@@ -40,7 +41,7 @@ async function uploadSamples(request: SyncRequest<SampleUpload>): Promise<Upload
   const fileId = getFileId(session, SAMPLE_FILE_EXTENSION);
   const endOffset = byteOffset + bytes.length;
   await fileStore.putPart(fileId, { endOffset, bytes, isFinal: false });
-  const { records } = await database.commitRecords(async lastSequence => {
+  const { records } = await commitChanges(request, async lastSequence => {
     const currentSession = await reloadFileOwner(request, session, fileId);
     const sequence = lastSequence + 1;
     const sampleByteCount = Math.max(currentSession.sampleByteCount, endOffset);

@@ -14,10 +14,17 @@ export interface StoredRecord extends Omit<RemoteRecord, 'record'> {
   firstRevision: number;
 }
 
+/** Sequence numbers that were skipped, inclusive. */
+export interface SequenceGap {
+  firstSequence: number;
+  lastSequence: number;
+}
+
 export interface Commit {
   lastSequence: number;
   records: StoredRecord[];
   obsoleteFileIds: string[];
+  sequenceGap?: SequenceGap;
 }
 
 /** The records of one user. Keys are formatted `RecordKey`s. */
@@ -25,6 +32,7 @@ export interface RecordDatabase {
   /** The position after the latest commit. */
   getFeedEnd(): Promise<FeedPosition>;
   setEpoch(epoch: number): Promise<void>;
+  isInSequenceGap(sequence: number): Promise<boolean>;
   /** Omits the keys that have no record. */
   getRecords(keys: string[]): Promise<StoredRecord[]>;
   listChildRecords(parentKeys: string[]): Promise<StoredRecord[]>;
@@ -61,6 +69,8 @@ export interface UserData {
 
 export interface SyncRequest<Input> extends UserData {
   userId: string;
+  /** Unix time of the server. */
+  nowMs: number;
   input: Input;
   bodyBytes: Uint8Array;
 }

@@ -93,6 +93,28 @@ describe('after the server is restored from a backup', () => {
     expect(tablet.getRecordsById()).toEqual(newDevice.getRecordsById());
   });
 
+  test('devices converge when one that noticed no loss writes more than was lost', async () => {
+    seedProject(phone.storage);
+    await phone.syncOnce();
+    restoreBackup();
+    seedLot(tablet.storage);
+
+    await syncInOrder(tablet, phone, tablet, newDevice);
+
+    expect(newDevice.repository.listRecords('projects')).toHaveLength(3);
+    expect(phone.getRecordsById()).toEqual(newDevice.getRecordsById());
+    expect(tablet.getRecordsById()).toEqual(newDevice.getRecordsById());
+  });
+
+  test('the epoch stays when the backup lacks nothing', async () => {
+    restoreBackup();
+    seedProject(phone.storage);
+
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.repository.replica.journal.getEpoch()).toBe(0);
+  });
+
   test('a second restore of the same backup is detected too', async () => {
     seedProject(phone.storage);
     await phone.syncOnce();
