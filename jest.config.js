@@ -29,7 +29,7 @@ module.exports = {
   projects: [
     createPhoneProject('ios', [
       '<rootDir>/{src,dev}/**/*.test.{ts,tsx}',
-      '<rootDir>/test/{acceptance,flows,faults,native}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/{acceptance,flows,faults,native,releases}/**/*.test.{ts,tsx}',
     ]),
     createPhoneProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
     createNodeProject('backend', ['<rootDir>/{functions/src,test/backend}/**/*.test.ts']),

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { generatePasses } from '../../../dev/fixtures/sessionFixtures';
 import { accumulateSessions, generateTrack, TRACK_LOT } from '../../../dev/fixtures/trackFixtures';
+import { extractResult } from '../../../test/support/CompactionHarness';
 
 const SEED = 20270512;
 const STRAIGHT = [{ distanceM: 20.1 }];
 const THREE_PASSES = [{ distanceM: 20.1 }, { distanceM: -20.2 }, { distanceM: 20.2 }];
 const MISSING_FIELDS = [{}, { headingDeg: null }, { gear: null }, { headingDeg: null, gear: null }];
 
-function sweepSamples(samples, machineSettings = {}) {
-  return accumulateSessions(TRACK_LOT, { samples, ...machineSettings });
+function sweepSamples(samples, sessionOptions = {}) {
+  return accumulateSessions(TRACK_LOT, { samples, ...sessionOptions });
 }
 
 function countPasses(samples, machineSettings) {
@@ -192,3 +193,20 @@ describe('one invalid sample', () => {
     expect(summary.speedKmh).toEqual(expected.summary.speedKmh);
   });
 });
+
+it.each([1, 2, 7])(
+  'gives the same result in runs of %d samples as in whole runs',
+  maxRunSampleCount => {
+    const legs = THREE_PASSES.map(leg => ({ ...leg, turnDeg: 70 }));
+    const track = generateTrack(legs, { bearingDeg: 37, getPositionError: createNoise(0.1) });
+    const samples = [
+      [{ speedKmh: 0 }, 50, 60],
+      [{ lat: null }, 100, 140],
+      [{ isSegmentStart: true }, 200, 201],
+      [{ headingDeg: null }, 250, 400],
+    ].reduce((result, override) => overrideFields(result, ...override), track);
+    expect(extractResult(sweepSamples(samples, { antennaOffsetM: 2, maxRunSampleCount }))).toEqual(
+      extractResult(sweepSamples(samples, { antennaOffsetM: 2 })),
+    );
+  },
+);

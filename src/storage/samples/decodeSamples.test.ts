@@ -59,3 +59,7 @@ it.each([NaN, Infinity, -1e300])(
     ]);
   },
 );
+
+it('refuses to encode more samples than a block holds', () => {
+  expect(() => encodeSamples(Array(21).fill(BASE_SAMPLE))).toThrow('at most 20 items, received 21');
+});
