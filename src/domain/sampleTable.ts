@@ -93,7 +93,11 @@ export function sliceTable(table: SampleTable, startIndex: number, endIndex?: nu
   };
 }
 
-export function getValue(table: SampleTable, field: MeasuredField, index: number): number | null {
+export function getSampleValue(
+  table: SampleTable,
+  field: MeasuredField,
+  index: number,
+): number | null {
   const code = table.codes[field][index];
   return code === null ? null : code / SAMPLE_SCALES[field];
 }
@@ -105,18 +109,18 @@ export function getSample(table: SampleTable, index: number): Sample {
     isSegmentStart: (flags[index] & SEGMENT_START_FLAG) !== 0,
     gear: decodeGear(flags[index]),
     vibMode: decodeMode(flags[index]),
-    lat: getValue(table, 'lat', index),
-    lng: getValue(table, 'lng', index),
-    accuracyM: getValue(table, 'accuracyM', index),
-    headingDeg: getValue(table, 'headingDeg', index),
-    speedKmh: getValue(table, 'speedKmh', index),
-    stiffness: getValue(table, 'stiffness', index),
-    frequencyHz: getValue(table, 'frequencyHz', index),
-    amplitudeMm: getValue(table, 'amplitudeMm', index),
-    jumpPct: getValue(table, 'jumpPct', index),
-    tempC: getValue(table, 'tempC', index),
-    laneIndex: getValue(table, 'laneIndex', index),
-    laneDistanceM: getValue(table, 'laneDistanceM', index),
+    lat: getSampleValue(table, 'lat', index),
+    lng: getSampleValue(table, 'lng', index),
+    accuracyM: getSampleValue(table, 'accuracyM', index),
+    headingDeg: getSampleValue(table, 'headingDeg', index),
+    speedKmh: getSampleValue(table, 'speedKmh', index),
+    stiffness: getSampleValue(table, 'stiffness', index),
+    frequencyHz: getSampleValue(table, 'frequencyHz', index),
+    amplitudeMm: getSampleValue(table, 'amplitudeMm', index),
+    jumpPct: getSampleValue(table, 'jumpPct', index),
+    tempC: getSampleValue(table, 'tempC', index),
+    laneIndex: getSampleValue(table, 'laneIndex', index),
+    laneDistanceM: getSampleValue(table, 'laneDistanceM', index),
   };
 }
 

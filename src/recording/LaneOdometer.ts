@@ -1,4 +1,4 @@
-import { getMinRunLengthM } from '../domain/minRunLength';
+import { getMinMovementDistanceM } from '../domain/minMovementDistance';
 import { KMH_PER_METRE_PER_MS, MIN_MOVING_SPEED_KMH, type Sample } from '../domain/sample';
 
 /** Negative in reverse gear, and 0 while the machine is stationary. */
@@ -21,7 +21,7 @@ export class LaneOdometer {
     const stepM = (((this.previousSpeedKmh + speedKmh) / 2) * intervalMs) / KMH_PER_METRE_PER_MS;
     const previousRunM = sample.isSegmentStart ? 0 : this.unconfirmedRunM;
     const isConfirmed =
-      previousRunM === null || Math.abs(previousRunM + stepM) >= getMinRunLengthM(sample);
+      previousRunM === null || Math.abs(previousRunM + stepM) >= getMinMovementDistanceM(sample);
     this.previousSpeedKmh = speedKmh;
     if (speedKmh === 0) {
       this.unconfirmedRunM = 0;

@@ -52,6 +52,7 @@ export function createDrumSweep(
   let turnFilter = createTurnFilter(state.turnFilter);
   let isFirstStep = true;
 
+  /** Passes the ends of the drum to `setEnds`. `x` and `y` are those of the antenna. */
   function locateDrum(x: number, y: number, smoothedRad: number, setEnds: SetDrumEnds): void {
     const east = sin(smoothedRad);
     const north = cos(smoothedRad);
@@ -79,13 +80,15 @@ export function createDrumSweep(
       const isMovingBackward = cos(bearingRad - travelRad) < 0;
       const contradictsGear = gear === (isMovingBackward ? 'forward' : 'reverse');
       gearMismatchM = contradictsGear ? gearMismatchM + lengthM : 0;
-      let lagRad = 0;
-      if (
+      const isContinuous =
         isConnected &&
         abs(turnRad) <= MAX_TURN_RAD &&
-        gearMismatchM <= MAX_GEAR_MISMATCH_M + lengthM
-      ) {
+        gearMismatchM <= MAX_GEAR_MISMATCH_M + lengthM;
+
+      let lagRad = 0;
+      if (isContinuous) {
         if (isFirstStep) {
+          // This is where the previous run left the drum.
           locateDrum(startX, startY, previousBearingRad - state.turnFilter.lagRad, moveDrum);
         }
         lagRad = turnFilter.addTurn(turnRad, isMovingBackward ? -lengthM : lengthM);

@@ -34,6 +34,7 @@ export interface PassCollector extends Pick<StepListener, 'startStep'> {
   /** In time order. Each has the values of the sample that completes its step. */
   passes: Pass[];
   addGap(durationMs: number): void;
+  /** `endColumn` is exclusive. */
   coverCells(row: number, startColumn: number, endColumn: number): void;
   getState(): RecentCells;
 }
@@ -51,19 +52,21 @@ export function createPassCollector(
   const coverTimesMs = state.coverTimesMs.slice();
   let { travelTimeMs } = state;
   let stepStartMs = 0;
+  /** The cells before this index are no longer part of the current pass. */
   let expiredCount = 0;
   let stepSampleIndex = 0;
   /** Null until the current step covers a cell. */
   let values: PassValues | null = null;
 
-  function createValues(): PassValues {
+  /** From the start of the step, because the drum can reach a cell at any time during it. */
+  function expireCells(): void {
     const expiryTimeMs = stepStartMs - MIN_AWAY_TIME_MS;
-    let count = expiredCount;
-    while (coverTimesMs[count] <= expiryTimeMs) {
-      count++;
+    while (coverTimesMs[expiredCount] <= expiryTimeMs) {
+      expiredCount++;
     }
-    expiredCount = count;
-    const index = stepSampleIndex;
+  }
+
+  function createValues(index: number): PassValues {
     const validCode = getValidStiffness(stiffnessCodes[index], decodeMode(flags[index]));
     return {
       timestampMs: timestampsMs[index],
@@ -89,7 +92,10 @@ export function createPassCollector(
       values = null;
     },
     coverCells(row, startColumn, endColumn) {
-      values ??= createValues();
+      if (values === null) {
+        expireCells();
+        values = createValues(stepSampleIndex);
+      }
       for (let column = startColumn; column < endColumn; column++) {
         const cellKey = row * CELL_KEY_STRIDE + column;
         if (!cellKeys.includes(cellKey, expiredCount)) {

@@ -87,6 +87,7 @@ export function createSwathRasterizer(
   return {
     moveDrum(leftX, leftY, rightX, rightY) {
       openColumnsByRow.fill(null);
+      // With equal rows, `sweepDrum` traces only the drum, which opens its rows.
       previousLeftRow = getFirstCellIndex(leftY);
       previousRightRow = getFirstCellIndex(rightY);
       sweepDrum(leftX, leftY, rightX, rightY);

@@ -1,7 +1,7 @@
 import { calculateDistance } from '../geometry/polygon';
 import type { Point } from '../geometry/types';
 import type { SampleRun } from '../sampleRun';
-import { getValue } from '../sampleTable';
+import { getSampleValue } from '../sampleTable';
 
 const { min, sqrt } = Math;
 
@@ -72,7 +72,7 @@ export interface StepBuilder {
 function getMinDirectionLengthM(run: SampleRun, sampleIndex: number): number {
   // A lane distance does not come from the position.
   const isLaneSample = run.codes.laneDistanceM[sampleIndex] !== null;
-  const accuracyM = isLaneSample ? 0 : (getValue(run, 'accuracyM', sampleIndex) ?? 0);
+  const accuracyM = isLaneSample ? 0 : (getSampleValue(run, 'accuracyM', sampleIndex) ?? 0);
   return min(DIRECTION_ACCURACY_FACTOR * accuracyM, MAX_DIRECTION_STEP_LENGTH_M);
 }
 

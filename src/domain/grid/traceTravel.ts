@@ -1,8 +1,8 @@
 import type { PointColumns } from '../geometry/types';
-import { getMinRunLengthM, MAX_NOISE_RUN_LENGTH_M } from '../minRunLength';
+import { getMinMovementDistanceM, MAX_NOISE_DISTANCE_M } from '../minMovementDistance';
 import { KMH_PER_METRE_PER_MS } from '../sample';
 import { isGap, MAX_SAMPLE_INTERVAL_MS, type SampleRun } from '../sampleRun';
-import { decodeMode, getValue, MIN_MOVING_SPEED_CODE, SAMPLE_SCALES } from '../sampleTable';
+import { decodeMode, getSampleValue, MIN_MOVING_SPEED_CODE, SAMPLE_SCALES } from '../sampleTable';
 import {
   createStepBuilder,
   INITIAL_STEP_STATE,
@@ -13,9 +13,9 @@ import {
 
 const { abs, max, min } = Math;
 
-const SPEED_SCALE = SAMPLE_SCALES.speedKmh;
+const CODES_PER_KMH = SAMPLE_SCALES.speedKmh;
 /** Bounds the length of a step when a speed reading is invalid. */
-const MAX_SPEED_CODE = 100 * SPEED_SCALE;
+const MAX_SPEED_CODE = 100 * CODES_PER_KMH;
 /** The positions are frozen or invalid when the machine travels this far without a step. */
 const MAX_PENDING_DISTANCE_M = 5;
 
@@ -47,7 +47,10 @@ export const INITIAL_TRAVEL_STATE: TravelState = {
 /** `distanceM` is measured from the latest stop. */
 function isSpeedNoise(run: SampleRun, index: number, distanceM: number): boolean {
   const vibMode = decodeMode(run.flags[index]);
-  return distanceM < getMinRunLengthM({ vibMode, accuracyM: getValue(run, 'accuracyM', index) });
+  return (
+    distanceM <
+    getMinMovementDistanceM({ vibMode, accuracyM: getSampleValue(run, 'accuracyM', index) })
+  );
 }
 
 /** Uses the speed to select the positions that can end a step. Returns the state after `run`. */
@@ -87,7 +90,7 @@ export function traceTravel(
     const speedCode = isMoving ? min(reportedSpeedCode, MAX_SPEED_CODE) : 0;
     const previousOdometerM = odometerM;
     odometerM +=
-      ((max(speedCode, previousSpeedCode) / SPEED_SCALE) * intervalMs) / KMH_PER_METRE_PER_MS;
+      ((max(speedCode, previousSpeedCode) / CODES_PER_KMH) * intervalMs) / KMH_PER_METRE_PER_MS;
     if (!isMoving) {
       stopOdometerM = odometerM;
     }
@@ -101,7 +104,7 @@ export function traceTravel(
       startOdometerM = addStop({ x: xs[index], y, timestampMs, odometerM }, previousSpeedCode > 0);
     } else if (odometerM - startOdometerM >= MIN_STEP_LENGTH_M) {
       const distanceM = odometerM - stopOdometerM;
-      if (distanceM >= MAX_NOISE_RUN_LENGTH_M || !isSpeedNoise(run, index, distanceM)) {
+      if (distanceM >= MAX_NOISE_DISTANCE_M || !isSpeedNoise(run, index, distanceM)) {
         startOdometerM = addPosition(index, xs[index], y, odometerM);
       }
     }

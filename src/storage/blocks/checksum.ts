@@ -1,3 +1,5 @@
+const { imul } = Math;
+
 const SEED = 0x811c9dc5;
 const MULTIPLIER = 0x5bd1e995;
 
@@ -12,7 +14,6 @@ const bufferWords = new Int32Array(bufferBytes.buffer);
  * long without a JIT. It detects damage, not tampering.
  */
 export function calculateChecksum(bytes: Uint8Array): number {
-  const { imul } = Math;
   const byteCount = bytes.length;
   const wordByteCount = byteCount - (byteCount % 4);
   let hash = SEED ^ byteCount;

@@ -1,6 +1,9 @@
 import { createCodeColumns, type SampleTable } from '../../domain/sampleTable';
 import { MAX_BLOCK_SAMPLE_COUNT } from './encodeSamples';
 
+/** Each higher bit of the stored flags marks a field as null. */
+const TABLE_FLAGS_MASK = 0x1f;
+
 /** The value of each varint that consists of one byte: 0, -1, 1, -2 and so on. Null for others. */
 const SHORT_VARINTS = Array.from({ length: 256 }, (_, byte) =>
   byte & 0x80 ? null : (byte >> 1) ^ -(byte & 1),
@@ -39,7 +42,7 @@ export function decodeSamples(payloads: readonly Uint8Array[]): SampleTable {
   let index = 0;
   for (const bytes of payloads) {
     const lastOffset = bytes.length - 1;
-    let bits = 0,
+    let storedFlags = 0,
       timestampMs = 0,
       latCode = 0,
       lngCode = 0,
@@ -54,45 +57,45 @@ export function decodeSamples(payloads: readonly Uint8Array[]): SampleTable {
       laneCode = 0,
       distanceCode = 0;
     for (offset = -1; offset < lastOffset; index++) {
-      bits += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
-      flags[index] = bits & 0x1f;
+      storedFlags += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
+      flags[index] = storedFlags & TABLE_FLAGS_MASK;
       timestampsMs[index] = timestampMs += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
-      if (!(bits & (1 << 16))) {
+      if (!(storedFlags & (1 << 16))) {
         lat[index] = latCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 15))) {
+      if (!(storedFlags & (1 << 15))) {
         lng[index] = lngCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 14))) {
+      if (!(storedFlags & (1 << 14))) {
         accuracyM[index] = accuracyCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 13))) {
+      if (!(storedFlags & (1 << 13))) {
         headingDeg[index] = headingCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 12))) {
+      if (!(storedFlags & (1 << 12))) {
         speedKmh[index] = speedCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 11))) {
+      if (!(storedFlags & (1 << 11))) {
         stiffness[index] = stiffnessCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 10))) {
+      if (!(storedFlags & (1 << 10))) {
         frequencyHz[index] = frequencyCode +=
           shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 9))) {
+      if (!(storedFlags & (1 << 9))) {
         amplitudeMm[index] = amplitudeCode +=
           shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 8))) {
+      if (!(storedFlags & (1 << 8))) {
         jumpPct[index] = jumpCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 7))) {
+      if (!(storedFlags & (1 << 7))) {
         tempC[index] = tempCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 6))) {
+      if (!(storedFlags & (1 << 6))) {
         laneIndex[index] = laneCode += shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
-      if (!(bits & (1 << 5))) {
+      if (!(storedFlags & (1 << 5))) {
         laneDistanceM[index] = distanceCode +=
           shortVarints[bytes[++offset]] ?? readLongVarint(bytes);
       }
