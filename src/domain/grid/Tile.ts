@@ -38,6 +38,7 @@ export class Tile implements CellTile {
   isShared = false;
   /** Cached by `getTileTotals`; reset on each change. */
   totals: CellTotals | null = null;
+  private coveredCellIndices: Uint16Array | null = null;
 
   readonly passCounts = new Uint16Array(TILE_CELL_COUNT);
   readonly firstStiffnessCodes = new Uint32Array(TILE_CELL_COUNT);
@@ -72,15 +73,9 @@ export class Tile implements CellTile {
     ];
   }
 
-  listCoveredCellIndices(): number[] {
-    const { passCounts } = this;
-    const cellIndices: number[] = [];
-    for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex++) {
-      if (passCounts[cellIndex] > 0) {
-        cellIndices.push(cellIndex);
-      }
-    }
-    return cellIndices;
+  /** Ascending. Most cells of a tile on a road are not covered, so loops use this list. */
+  listCoveredCellIndices(): Readonly<Uint16Array> {
+    return (this.coveredCellIndices ??= new Uint16Array(this.findCoveredCellIndices()));
   }
 
   cloneTile(): Tile {
@@ -119,6 +114,9 @@ export class Tile implements CellTile {
     }
     if (passCount <= targets.passCount && unrolledWidthMm > this.maxUnrolledWidthsMm[cellIndex]) {
       this.maxUnrolledWidthsMm[cellIndex] = unrolledWidthMm;
+    }
+    if (passCount === 1) {
+      this.coveredCellIndices = null;
     }
     this.revision = ++latestRevision;
     this.totals = null;
@@ -162,6 +160,17 @@ export class Tile implements CellTile {
       evaluatedTempC: decodeValue(this.evaluatedTemperatureCodes, decodeTemperature),
       meanSpeedKmh: this.getMeanSpeedKmh(cellIndex),
     };
+  }
+
+  private findCoveredCellIndices(): number[] {
+    const { passCounts } = this;
+    const cellIndices: number[] = [];
+    for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex++) {
+      if (passCounts[cellIndex] > 0) {
+        cellIndices.push(cellIndex);
+      }
+    }
+    return cellIndices;
   }
 
   /** From the target pass on, the first temperature in the window is final. */

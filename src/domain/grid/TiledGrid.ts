@@ -38,7 +38,7 @@ export class TiledGrid implements CellGrid {
 
   listTileCells(tile: CellTile): Cell[] {
     assertTile(tile);
-    return tile.listCoveredCellIndices().map(cellIndex => tile.readCell(cellIndex));
+    return Array.from(tile.listCoveredCellIndices(), cellIndex => tile.readCell(cellIndex));
   }
 
   getCell(column: number, row: number): Cell | null {

@@ -87,20 +87,18 @@ function createCellClassifier(
 
 export function classifyTile(tile: CellTile, options: ClassificationOptions): TileClassification {
   assertTile(tile);
-  const { passCounts, minUnrolledWidthsMm, cellWidthM } = tile;
+  const { minUnrolledWidthsMm, cellWidthM } = tile;
   const classifyCell = createCellClassifier(tile, options);
   const cellClasses = CELL_CLASSES_BY_VIEW[options.view];
   const classIndices = new Uint8Array(TILE_CELL_COUNT).fill(UNCOVERED_CLASS_INDEX);
   const cellCounts = cellClasses.map(() => 0);
   const unrolledWidthsMm = cellClasses.map(() => 0);
-  for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex++) {
-    if (passCounts[cellIndex] > 0) {
-      const classIndex = cellClasses.indexOf(classifyCell(cellIndex));
-      classIndices[cellIndex] = classIndex;
-      cellCounts[classIndex]++;
-      unrolledWidthsMm[classIndex] += minUnrolledWidthsMm[cellIndex];
-    }
-  }
+  tile.listCoveredCellIndices().forEach(cellIndex => {
+    const classIndex = cellClasses.indexOf(classifyCell(cellIndex));
+    classIndices[cellIndex] = classIndex;
+    cellCounts[classIndex]++;
+    unrolledWidthsMm[classIndex] += minUnrolledWidthsMm[cellIndex];
+  });
   const areasM2 = cellCounts.map((cellCount, classIndex) =>
     calculateRolledAreaM2(cellCount, unrolledWidthsMm[classIndex], cellWidthM),
   );

@@ -1,7 +1,7 @@
 import { interpolateX, isPointInPolygon, listEdges, type Edge } from '../geometry/polygon';
 import type { Bounds, Point } from '../geometry/types';
 import { CELL_SIZE_M, type LotLayout } from './lotGeometry';
-import { createMaskRow, listRowEdges, type MaskRegion, type MaskRow } from './maskRow';
+import { createMaskRow, listRegions, listRowEdges, type MaskRegion, type MaskRow } from './maskRow';
 import { getFirstCellIndex } from './rasterizeSwath';
 import type { LotGeometry } from './types';
 
@@ -14,6 +14,7 @@ export const EMPTY_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
 export interface LotMask {
   /** Null on a lane lot without `laneLengthM`. */
   cellCount: number | null;
+  getRangeColumns(row: number): MaskRow['rangeColumns'];
   containsCell(column: number, row: number): boolean;
   /** Its `isInside` applies to the point. Next to the outline, its bounds are empty. */
   findRegion(x: number, y: number): MaskRegion;
@@ -51,6 +52,7 @@ function createAreaMask(outline: Point[]): LotMask {
 
   return {
     cellCount: countCells(outlineEdges),
+    getRangeColumns: row => (maskRows.get(row) ?? createRow(row)).rangeColumns,
     containsCell(column, row) {
       const { rangeColumns } = maskRows.get(row) ?? createRow(row);
       let index = 0;
@@ -61,7 +63,9 @@ function createAreaMask(outline: Point[]): LotMask {
     },
     findRegion(x, y) {
       const row = Math.floor(y / CELL_SIZE_M);
-      const { regions, edges } = maskRows.get(row) ?? createRow(row);
+      const maskRow = maskRows.get(row) ?? createRow(row);
+      const { edges } = maskRow;
+      const regions = (maskRow.regions ??= listRegions(edges, row));
       let index = 0;
       while (regions[index].maxX <= x) {
         index++;
@@ -79,10 +83,15 @@ function createLaneMask(laneCount: number, laneLengthM: number | null): LotMask 
   const [minY, maxY] = laneLengthM === null ? [-Infinity, Infinity] : [0, laneLengthM];
   const insideRegion = { minX: -Infinity, minY, maxX: Infinity, maxY, isInside: true };
   const outsideRegion = { ...EMPTY_BOUNDS, isInside: false };
+
+  function containsRow(row: number): boolean {
+    return rowCount === null || (row >= 0 && row < rowCount);
+  }
+
   return {
     cellCount: rowCount === null ? null : laneCount * rowCount,
-    containsCell: (column, row) =>
-      column >= 0 && column < laneCount && (rowCount === null || (row >= 0 && row < rowCount)),
+    getRangeColumns: row => (containsRow(row) ? [0, laneCount] : []),
+    containsCell: (column, row) => column >= 0 && column < laneCount && containsRow(row),
     findRegion: (_x, y) => (y >= minY && y <= maxY ? insideRegion : outsideRegion),
   };
 }

@@ -13,8 +13,8 @@ export interface MaskRow {
   edges: Edge[];
   /** Ascending. Each pair is the first column of a range inside the lot and the one after it. */
   rangeColumns: number[];
-  /** The parts of the row between its edges. */
-  regions: MaskRegion[];
+  /** The result of `listRegions`, from its first use on. A map needs none. */
+  regions: MaskRegion[] | null;
 }
 
 function clipEdge({ start, end }: Edge, minY: number, maxY: number): Pick<Bounds, 'minX' | 'maxX'> {
@@ -26,7 +26,10 @@ function clipEdge({ start, end }: Edge, minY: number, maxY: number): Pick<Bounds
   return { minX: Math.min(...xs), maxX: Math.max(...xs) };
 }
 
-function listRegions(edges: Edge[], minY: number, maxY: number): MaskRegion[] {
+/** The parts of the row between its `edges`, from left to right. */
+export function listRegions(edges: Edge[], row: number): MaskRegion[] {
+  const minY = row * CELL_SIZE_M;
+  const maxY = minY + CELL_SIZE_M;
   const extents = edges
     .map(edge => clipEdge(edge, minY, maxY))
     .sort((first, second) => first.minX - second.minX);
@@ -66,6 +69,6 @@ export function createMaskRow(bandEdges: Edge[], row: number): MaskRow {
   return {
     edges,
     rangeColumns,
-    regions: listRegions(edges, row * CELL_SIZE_M, (row + 1) * CELL_SIZE_M),
+    regions: null,
   };
 }

@@ -14,7 +14,7 @@ function encodeChange(earlierCode: number, laterCode: number): number {
   return Math.round(calculateChangePct(earlierCode, laterCode) * CHANGE_SCALE);
 }
 
-function calculateReadingTotals(tile: Tile, cellIndices: number[]): ReadingTotals {
+function calculateReadingTotals(tile: Tile): ReadingTotals {
   const passCounts: number[] = [];
   const stiffnessCodes: number[] = [];
   const temperatureCodes: number[] = [];
@@ -22,7 +22,7 @@ function calculateReadingTotals(tile: Tile, cellIndices: number[]): ReadingTotal
   const lastPassChangeCodes: number[] = [];
   const cellCountByPassCount: Histogram = {};
   let stiffnessCodeSquareSum = 0;
-  cellIndices.forEach(cellIndex => {
+  tile.listCoveredCellIndices().forEach(cellIndex => {
     const passCount = tile.passCounts[cellIndex];
     passCounts.push(passCount);
     cellCountByPassCount[passCount] = (cellCountByPassCount[passCount] ?? 0) + 1;
@@ -52,11 +52,7 @@ function calculateReadingTotals(tile: Tile, cellIndices: number[]): ReadingTotal
   };
 }
 
-function calculateComplianceTotals(
-  tile: Tile,
-  cellIndices: number[],
-  targets: CellTargets,
-): ComplianceTotals {
+function calculateComplianceTotals(tile: Tile, targets: CellTargets): ComplianceTotals {
   const { passCounts, lastStiffnessCodes, evaluatedTemperatureCodes } = tile;
   const totals: ComplianceTotals = {
     passesMetCount: 0,
@@ -66,7 +62,7 @@ function calculateComplianceTotals(
     coveredUnrolledWidthMm: 0,
     compliantUnrolledWidthMm: 0,
   };
-  cellIndices.forEach(cellIndex => {
+  tile.listCoveredCellIndices().forEach(cellIndex => {
     const meetsPasses = passCounts[cellIndex] >= targets.passCount;
     const meetsStiffness = meetsStiffnessTarget(lastStiffnessCodes[cellIndex], targets);
     const meetsTemperature = meetsTemperatureTarget(evaluatedTemperatureCodes[cellIndex], targets);
@@ -85,10 +81,9 @@ function calculateComplianceTotals(
 /** Scans the tile only when it changed since the previous call. */
 export function getTileTotals(tile: Tile, targets: CellTargets): CellTotals {
   if (tile.totals === null) {
-    const cellIndices = tile.listCoveredCellIndices();
     tile.totals = {
-      ...calculateReadingTotals(tile, cellIndices),
-      ...calculateComplianceTotals(tile, cellIndices, targets),
+      ...calculateReadingTotals(tile),
+      ...calculateComplianceTotals(tile, targets),
     };
   }
   return tile.totals;

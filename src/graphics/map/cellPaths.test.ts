@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { EARTHWORK_LOT_FIELDS, LANE_LOT_OVERRIDES } from '../../../dev/fixtures/recordFixtures';
 import { parseRectangles } from '../../../test/support/parseRectangles';
+import { createLotContext } from '../../domain/grid/lotContext';
 import { createLotGeometry } from '../../domain/grid/lotGeometry';
 import { Tile, TILE_CELL_COUNT, TILE_SIZE } from '../../domain/grid/Tile';
 import { DEFAULT_COLOR_THRESHOLDS } from '../../domain/settings';
@@ -9,6 +10,7 @@ import { buildCellPaths, createCellPathBuilder } from './cellPaths';
 import { getVisibleBounds } from './viewport';
 
 const STYLE = { view: 'passes', lot: EARTHWORK_LOT_FIELDS, thresholds: DEFAULT_COLOR_THRESHOLDS };
+const UNBOUNDED_MASK = { getRangeColumns: () => [-Infinity, Infinity] };
 const COLORS_BY_PASS_COUNT = {
   1: MAP_COLORS.farBelow,
   2: MAP_COLORS.below,
@@ -29,7 +31,11 @@ function createMillionCellTiles() {
 }
 
 function createCompaction(tiles, lot = EARTHWORK_LOT_FIELDS) {
-  return { lot, geometry: createLotGeometry(lot), grid: { listTiles: () => tiles } };
+  return {
+    geometry: createLotGeometry(lot),
+    mask: UNBOUNDED_MASK,
+    grid: { listTiles: () => tiles },
+  };
 }
 
 function createRegion(scaleY, scaleX = scaleY) {
@@ -37,11 +43,12 @@ function createRegion(scaleY, scaleX = scaleY) {
   return { scaleX, scaleY, bounds: getVisibleBounds(viewport) };
 }
 
-function buildPaths(tiles, region, lot) {
+function buildPaths(tiles, region, { lot, yieldWhenDue = async () => {} } = {}) {
   return buildCellPaths(
-    { ...STYLE, compaction: createCompaction(tiles, lot) },
+    createCellPathBuilder(STYLE),
+    createCompaction(tiles, lot),
     region,
-    async () => {},
+    yieldWhenDue,
   );
 }
 
@@ -115,10 +122,11 @@ test('the targets view keeps an unrolled gap blank and the edge of the lot green
   const tile = createTile(0, 0, index =>
     index % TILE_SIZE < 12 && index % TILE_SIZE !== 2 ? 3 : 0,
   );
-  const compaction = createCompaction([tile], { ...EARTHWORK_LOT_FIELDS, targetStiffness: null });
+  const lot = { ...EARTHWORK_LOT_FIELDS, targetStiffness: null };
 
   const paths = await buildCellPaths(
-    { ...STYLE, view: 'targets', compaction },
+    createCellPathBuilder({ ...STYLE, view: 'targets', lot }),
+    { ...createCompaction([tile]), ...createLotContext(lot) },
     createRegion(1.3),
     async () => {},
   );
@@ -133,7 +141,7 @@ test('the targets view keeps an unrolled gap blank and the edge of the lot green
 test('merges only along the lanes on a lane map', async () => {
   const lot = { ...EARTHWORK_LOT_FIELDS, ...LANE_LOT_OVERRIDES };
   const tile = createTile(0, 0, index => (index % TILE_SIZE === 1 ? 3 : 0));
-  const rectangles = parseRectangles(await buildPaths([tile], createRegion(0.1, 40), lot));
+  const rectangles = parseRectangles(await buildPaths([tile], createRegion(0.1, 40), { lot }));
   expect([0, 1, 2].map(column => findCellColor(rectangles, column, 0))).toEqual([
     undefined,
     MAP_COLORS.onTarget,
@@ -150,8 +158,8 @@ test('draws a million cells in at most 49 chunks at any scale', async () => {
 
 test('offers to yield after every tile', async () => {
   const yieldWhenDue = jest.fn();
-  const compaction = createCompaction([createTile(0, 0), createTile(1, 0), createTile(0, 1)]);
-  await buildCellPaths({ ...STYLE, compaction }, createRegion(1), yieldWhenDue);
+  const tiles = [createTile(0, 0), createTile(1, 0), createTile(0, 1)];
+  await buildPaths(tiles, createRegion(1), { yieldWhenDue });
   expect(yieldWhenDue).toHaveBeenCalledTimes(3);
 });
 

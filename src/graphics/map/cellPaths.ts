@@ -1,3 +1,4 @@
+import type { LotMask } from '../../domain/grid/lotMask';
 import { TILE_SIZE } from '../../domain/grid/Tile';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { LotCompaction } from '../../storage/compaction/types';
@@ -21,7 +22,7 @@ export interface ChunkPaths {
 export interface CellPathBuilder {
   /** Yields after each short step. A caller can abandon it: finished steps stay cached. */
   buildChunks(
-    compaction: Pick<LotCompaction, 'grid' | 'geometry'>,
+    compaction: Pick<LotCompaction, 'grid' | 'geometry' | 'mask'>,
     region: MapRegion,
   ): Generator<void, ChunkPaths[]>;
 }
@@ -53,7 +54,7 @@ export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
   const { colors, rasterizeTile } = createTileRasterizer(options);
   let cache = new Map<string, ChunkPaths>();
 
-  function* buildChunk(chunk: Chunk): Generator<void, ChunkPaths> {
+  function* buildChunk(chunk: Chunk, mask: LotMask): Generator<void, ChunkPaths> {
     const tileRevisions = chunk.tiles.map(tile => tile.revision).join();
     const cached = cache.get(chunk.key);
     if (cached?.tileRevisions === tileRevisions) {
@@ -61,7 +62,7 @@ export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
     }
     const raster = createRaster(CHUNK_SIZE, CHUNK_SIZE);
     for (const tile of chunk.tiles) {
-      mergeRaster(raster, rasterizeTile(tile, chunk.level), {
+      mergeRaster(raster, rasterizeTile(tile, chunk.level, mask), {
         x: (tile.tileColumn * TILE_SIZE - chunk.firstColumn) >> chunk.level.columnLevel,
         y: (tile.tileRow * TILE_SIZE - chunk.firstRow) >> chunk.level.rowLevel,
       });
@@ -73,10 +74,10 @@ export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
   }
 
   return {
-    *buildChunks({ grid, geometry }, region) {
+    *buildChunks({ grid, geometry, mask }, region) {
       const builtChunks: ChunkPaths[] = [];
       for (const chunk of listVisibleChunks(grid.listTiles(), geometry, region)) {
-        builtChunks.push(yield* buildChunk(chunk));
+        builtChunks.push(yield* buildChunk(chunk, mask));
       }
       cache = new Map(builtChunks.map(chunkPaths => [chunkPaths.key, chunkPaths]));
       return builtChunks;
@@ -86,11 +87,11 @@ export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
 
 /** Builds the paths of a static map. They can extend past `region.bounds`. */
 export async function buildCellPaths(
-  { compaction, view, thresholds }: Omit<MapStyle, 'lot'> & { compaction: LotCompaction },
+  builder: CellPathBuilder,
+  compaction: LotCompaction,
   region: MapRegion,
   yieldWhenDue: YieldWhenDue,
 ): Promise<CellPath[]> {
-  const builder = createCellPathBuilder({ view, lot: compaction.lot, thresholds });
   const steps = builder.buildChunks(compaction, region);
   let step = steps.next();
   while (!step.done) {

@@ -4,7 +4,7 @@ import {
   UNCOVERED_CLASS_INDEX,
   type ClassificationOptions,
 } from '../../domain/grid/classifyTile';
-import { createLotContext } from '../../domain/grid/lotContext';
+import type { LotMask } from '../../domain/grid/lotMask';
 import { TILE_SIZE } from '../../domain/grid/Tile';
 import type { CellTile } from '../../domain/grid/types';
 import type { Lot } from '../../domain/records';
@@ -31,7 +31,23 @@ export interface TileRasterizer {
   /** By raster value, which rises with the severity. Null is not drawn. */
   colors: (string | null)[];
   /** Cached until the revision of `tile` or `level` changes. */
-  rasterizeTile(tile: CellTile, level: MergeLevel): Raster;
+  rasterizeTile(tile: CellTile, level: MergeLevel, mask: LotMask): Raster;
+}
+
+/** Visits the cells of `tile` that are in the lot. Rows and columns are relative to the tile. */
+function visitLotRanges(
+  { tileColumn, tileRow }: CellTile,
+  mask: LotMask,
+  visitRange: (row: number, startColumn: number, endColumn: number) => void,
+): void {
+  const firstColumn = tileColumn * TILE_SIZE;
+  for (let row = 0; row < TILE_SIZE; row++) {
+    const rangeColumns = mask.getRangeColumns(tileRow * TILE_SIZE + row);
+    for (let index = 0; index < rangeColumns.length; index += 2) {
+      const startColumn = Math.max(rangeColumns[index] - firstColumn, 0);
+      visitRange(row, startColumn, Math.min(rangeColumns[index + 1] - firstColumn, TILE_SIZE));
+    }
+  }
 }
 
 export function createTileRasterizer(options: MapStyle): TileRasterizer {
@@ -41,16 +57,10 @@ export function createTileRasterizer(options: MapStyle): TileRasterizer {
   );
   const classesByValue = [null, bestClass, null, ...worseClasses];
   const valuesByClassIndex = cellClasses.map(cellClass => classesByValue.indexOf(cellClass));
-  const mask = options.view === 'targets' ? createLotContext(options.lot).mask : null;
   const cache = new Map<string, { version: string; raster: Raster }>();
 
-  function isGap({ tileColumn, tileRow }: CellTile, column: number, row: number): boolean {
-    return (
-      mask !== null && mask.containsCell(tileColumn * TILE_SIZE + column, tileRow * TILE_SIZE + row)
-    );
-  }
-
-  function mergeCells(tile: CellTile, { columnLevel, rowLevel }: MergeLevel): Raster {
+  function mergeCells(tile: CellTile, level: MergeLevel, mask: LotMask): Raster {
+    const { columnLevel, rowLevel } = level;
     const { classIndices } = classifyTile(tile, options);
     const raster = createRaster(
       Math.max(TILE_SIZE >> columnLevel, 1),
@@ -58,32 +68,33 @@ export function createTileRasterizer(options: MapStyle): TileRasterizer {
     );
     const { values, width } = raster;
     const isMerged = columnLevel > 0 || rowLevel > 0;
-    for (let row = 0; row < TILE_SIZE; row++) {
+    const uncoveredValue = isMerged && options.view === 'targets' ? UNROLLED_VALUE : 0;
+    visitLotRanges(tile, mask, (row, startColumn, endColumn) => {
+      const cellOffset = row * TILE_SIZE;
       const rowOffset = (row >> rowLevel) * width;
-      for (let column = 0; column < TILE_SIZE; column++) {
-        const classIndex = classIndices[row * TILE_SIZE + column];
+      for (let column = startColumn; column < endColumn; column++) {
+        const classIndex = classIndices[cellOffset + column];
+        const value =
+          classIndex === UNCOVERED_CLASS_INDEX ? uncoveredValue : valuesByClassIndex[classIndex];
         const index = rowOffset + (column >> columnLevel);
-        if (classIndex !== UNCOVERED_CLASS_INDEX) {
-          const value = valuesByClassIndex[classIndex];
-          values[index] = value > values[index] ? value : values[index];
-        } else if (isMerged && values[index] < UNROLLED_VALUE && isGap(tile, column, row)) {
-          values[index] = UNROLLED_VALUE;
+        if (value > values[index]) {
+          values[index] = value;
         }
       }
-    }
+    });
     return raster;
   }
 
   return {
     colors: classesByValue.map(cellClass => cellClass && CELL_CLASS_COLORS[cellClass]),
-    rasterizeTile(tile, level) {
+    rasterizeTile(tile, level, mask) {
       const key = `${tile.tileColumn}:${tile.tileRow}`;
       const version = `${tile.revision}:${level.columnLevel}:${level.rowLevel}`;
       const cached = cache.get(key);
       if (cached?.version === version) {
         return cached.raster;
       }
-      const raster = mergeCells(tile, level);
+      const raster = mergeCells(tile, level, mask);
       cache.set(key, { version, raster });
       return raster;
     },

@@ -1,4 +1,4 @@
-import type { Point } from '../../domain/geometry/types';
+import type { Bounds, Point } from '../../domain/geometry/types';
 import { fitViewport } from '../../graphics/map/viewport';
 import { CONTENT_WIDTH } from '../layout/styleSheet';
 import { calculatePrincipalAngle, createLotAxis, type LotAxis } from './lotAxis';
@@ -32,22 +32,33 @@ function layoutWholeLot(
   };
 }
 
-/** Each strip is rotated so that its chord is horizontal. All strips have the same scale. */
-function layoutStrips(
+interface Strip {
+  range: DistanceRange;
+  /** Makes the chord of the strip horizontal. */
+  rotationRad: number;
+  /** After the rotation. */
+  bounds: Bounds;
+}
+
+function measureStrip(axis: LotAxis, range: DistanceRange): Strip {
+  const start = axis.locatePoint(range.startM);
+  const end = axis.locatePoint(range.endM);
+  const rotationRad = -Math.atan2(end.y - start.y, end.x - start.x);
+  const corners = axis.listPartCorners(range.startM, range.endM);
+  return { range, rotationRad, bounds: calculateRotatedBounds(corners, rotationRad) };
+}
+
+/** All strips have the same scale. */
+async function layoutStrips(
   axis: LotAxis,
   ranges: DistanceRange[],
-  { formatter }: PanelOptions,
-): MapPanel[] {
-  const strips = ranges.map(range => {
-    const start = axis.locatePoint(range.startM);
-    const end = axis.locatePoint(range.endM);
-    const rotationRad = -Math.atan2(end.y - start.y, end.x - start.x);
-    const bounds = calculateRotatedBounds(
-      axis.listPartCorners(range.startM, range.endM),
-      rotationRad,
-    );
-    return { range, rotationRad, bounds };
-  });
+  { formatter, yieldWhenDue }: PanelOptions,
+): Promise<MapPanel[]> {
+  const strips: Strip[] = [];
+  for (const range of ranges) {
+    strips.push(measureStrip(axis, range));
+    await yieldWhenDue();
+  }
   const scale = STRIP_WIDTH / Math.max(...strips.map(({ bounds }) => bounds.maxX - bounds.minX));
   return strips.map(({ range, rotationRad, bounds }) => {
     const size = {

@@ -1,3 +1,4 @@
+import { createCellPathBuilder } from '../../graphics/map/cellPaths';
 import { getScaleBar } from '../../graphics/map/scaleBar';
 import type { Localization } from '../../i18n/localization';
 import { LIGHT_COLORS } from '../../theme/tokens';
@@ -84,9 +85,17 @@ export async function createMapFigure(
   content: MapContent,
   context: ReportContext,
 ): Promise<MapFigure> {
+  const { inputs, thresholds } = context;
+  // Adjacent strips have tiles in common, which the builder caches.
+  const pathBuilder = createCellPathBuilder({
+    view: content.view,
+    lot: inputs.compaction.lot,
+    thresholds,
+  });
   const panels: Layout[] = [];
   for (const panel of mapLayout.panels) {
-    panels.push(createGraphic(await renderPanel(panel, content, context), getPanelHeight(panel)));
+    const graphic = await renderPanel(panel, content, pathBuilder, context);
+    panels.push(createGraphic(graphic, getPanelHeight(panel)));
   }
   const key = createFrame(createMapKey(mapLayout, content, context), { paddingY: 7 });
   return { panels, legend: createStack([key, await createMapLegend(content.view, context)]) };

@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../domain/geometry/localProjection';
 import type { MapView } from '../../domain/grid/cellClasses';
 import type { LotGeometry } from '../../domain/grid/types';
-import { buildCellPaths } from '../../graphics/map/cellPaths';
+import { buildCellPaths, type CellPathBuilder } from '../../graphics/map/cellPaths';
 import { buildGridPath, getGridSpacing } from '../../graphics/map/gridLines';
 import type { Localization } from '../../i18n/localization';
 import type { LotCompaction } from '../../storage/compaction/types';
@@ -39,10 +39,10 @@ export interface MapContent {
 
 async function renderCells(
   panel: MapPanel,
-  view: MapView,
+  pathBuilder: CellPathBuilder,
   context: ReportContext,
 ): Promise<Markup> {
-  const { inputs, thresholds, yieldWhenDue } = context;
+  const { inputs, yieldWhenDue } = context;
   const { compaction } = inputs;
   const { cellWidthM, cellHeightM } = compaction.geometry;
   const { scaleX, scaleY } = panel.viewport;
@@ -52,7 +52,7 @@ async function renderCells(
     scaleX: scaleY * PRINT_DETAIL_FACTOR,
     scaleY: scaleX * PRINT_DETAIL_FACTOR,
   };
-  const paths = await buildCellPaths({ compaction, view, thresholds }, region, yieldWhenDue);
+  const paths = await buildCellPaths(pathBuilder, compaction, region, yieldWhenDue);
   const transform = [
     `translate(${formatPoint(toPanelPoint(panel, { x: 0, y: 0 }))})`,
     `scale(${scaleX} ${-scaleY})`,
@@ -103,13 +103,14 @@ function renderOrientation(
 export async function renderPanel(
   panel: MapPanel,
   { view, markers }: MapContent,
+  pathBuilder: CellPathBuilder,
   context: ReportContext,
 ): Promise<Markup> {
   const { inputs, localization, yieldWhenDue } = context;
   const { lot, compaction } = inputs;
   const { t } = localization;
   const label = t('map.label', { lotName: lot.name, viewName: t(`map.view.${view}`) });
-  const cells = await renderCells(panel, view, context);
+  const cells = await renderCells(panel, pathBuilder, context);
   await yieldWhenDue();
   return markup`<svg width="${CONTENT_WIDTH}" height="${getPanelHeight(panel)}"
     overflow="visible" role="img" aria-label="${label}">

@@ -50,7 +50,7 @@ function splitRange({ startM, endM }: DistanceRange, stripLengthM: number): Dist
 /** The shortest strips of a round length that fit `maxHeight`, or null when there are none. */
 export async function findStripPanels(
   range: DistanceRange,
-  layoutStrips: (ranges: DistanceRange[]) => MapPanel[],
+  layoutStrips: (ranges: DistanceRange[]) => MapPanel[] | Promise<MapPanel[]>,
   { maxHeight, maxPanelHeight, formatter, yieldWhenDue }: PanelOptions,
 ): Promise<MapPanel[] | null> {
   const candidates = ROUND_STRIP_LENGTHS.map(length =>
@@ -64,7 +64,7 @@ export async function findStripPanels(
     .filter(ranges => ranges.length * DISTANCE_AXIS_HEIGHT < maxHeight);
   for (const ranges of candidates) {
     await yieldWhenDue();
-    const panels = layoutStrips(ranges);
+    const panels = await layoutStrips(ranges);
     if (
       sumPanelHeights(panels) <= maxHeight &&
       panels.every(panel => panel.viewport.height <= maxPanelHeight)

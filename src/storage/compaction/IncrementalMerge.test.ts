@@ -8,6 +8,7 @@ import {
   getSummary,
   waitUntilIdle,
 } from '../../../test/support/CompactionHarness';
+import { SampleMerger } from './SampleMerger';
 
 const SEED = 20270512;
 const LATER = { startMs: BASE_SAMPLE.timestampMs + 3_600_000 };
@@ -64,6 +65,20 @@ describe('several rollers', () => {
     expect((await harness.loadResult()).summary.cellCountByPassCount).toEqual({ 2: 3000 });
     expect(getReadCount()).toBeLessThan(5 * samples.length);
   });
+});
+
+it('takes one snapshot for all sessions whose samples have not arrived', async () => {
+  const harness = new CompactionHarness();
+  const [downloadSamples] = Array.from({ length: 50 }, (_, index) =>
+    harness.startRemoteSession(`remote-${index}`),
+  );
+  await harness.loadResult();
+  const snapshotSpy = jest.spyOn(SampleMerger.prototype, 'createSnapshot');
+  await downloadSamples([BASE_SAMPLE]);
+  await harness.loadResult();
+  // The second one is the grid cache.
+  expect(snapshotSpy).toHaveBeenCalledTimes(2);
+  snapshotSpy.mockRestore();
 });
 
 it('gives the same result live, from its cache and from a rebuild, for any order of arrival', async () => {

@@ -55,13 +55,15 @@ export class IncrementalMerge {
 
   private updateCheckpoints(): void {
     const { merger, checkpointsBySessionId } = this;
+    let snapshot: MergeSnapshot | undefined;
     for (const { sessionId } of merger.sources.filter(source => source.isAtEnd)) {
       const checkpoint = checkpointsBySessionId.get(sessionId);
       const sampleCount = merger.accumulator.getSampleCount(sessionId);
       if (this.isSessionComplete(sessionId)) {
         checkpointsBySessionId.delete(sessionId);
       } else if (checkpoint?.accumulator.getSampleCount(sessionId) !== sampleCount) {
-        checkpointsBySessionId.set(sessionId, merger.createSnapshot());
+        snapshot ??= merger.createSnapshot();
+        checkpointsBySessionId.set(sessionId, snapshot);
       }
     }
   }

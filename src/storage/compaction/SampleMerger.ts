@@ -153,7 +153,7 @@ export class SampleMerger {
     await this.updateTileTotals(yieldWhenDue);
     const { context, grid } = this.accumulator;
     const summary = this.accumulator.createSummary();
-    return { lot: this.inputs.lot, geometry: context.geometry, grid, summary };
+    return { lot: this.inputs.lot, geometry: context.geometry, mask: context.mask, grid, summary };
   }
 
   private listReadySources(): SampleSource[] {

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { LotMask } from '../../domain/grid/lotMask';
 import type { CellGrid, LotGeometry } from '../../domain/grid/types';
 import type { Lot, Session } from '../../domain/records';
 import type { Sample } from '../../domain/sample';
@@ -9,6 +10,7 @@ import type { SampleWriter } from '../samples/types';
 export interface LotCompaction {
   lot: Lot;
   geometry: LotGeometry;
+  mask: LotMask;
   grid: CellGrid;
   summary: LotSummary;
 }
