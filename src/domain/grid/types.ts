@@ -45,6 +45,7 @@ export interface CellTile {
 }
 
 export interface CellGrid {
+  /** Returns the same array until a tile is added or replaced. */
   listTiles(): readonly CellTile[];
   listTileCells(tile: CellTile): Cell[];
   /** Returns null for a cell that is not covered or not in the lot. */

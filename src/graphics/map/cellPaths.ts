@@ -1,5 +1,6 @@
 import type { LotMask } from '../../domain/grid/lotMask';
 import { TILE_SIZE } from '../../domain/grid/Tile';
+import type { CellTile } from '../../domain/grid/types';
 import type { YieldWhenDue } from '../../platform/timeSlicer';
 import type { LotCompaction } from '../../storage/compaction/types';
 import { CHUNK_SIZE, listVisibleChunks, type Chunk, type MapRegion } from './chunkLayout';
@@ -53,6 +54,7 @@ function tracePaths(chunk: Chunk, raster: Raster, colors: (string | null)[]): Ce
 export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
   const { colors, rasterizeTile } = createTileRasterizer(options);
   let cache = new Map<string, ChunkPaths>();
+  let layout: { tiles: readonly CellTile[]; regionKey: string; chunks: Chunk[] } | null = null;
 
   function* buildChunk(chunk: Chunk, mask: LotMask): Generator<void, ChunkPaths> {
     const tileRevisions = chunk.tiles.map(tile => tile.revision).join();
@@ -75,8 +77,13 @@ export function createCellPathBuilder(options: MapStyle): CellPathBuilder {
 
   return {
     *buildChunks({ grid, geometry, mask }, region) {
+      const tiles = grid.listTiles();
+      const regionKey = JSON.stringify(region);
+      if (layout?.tiles !== tiles || layout.regionKey !== regionKey) {
+        layout = { tiles, regionKey, chunks: listVisibleChunks(tiles, geometry, region) };
+      }
       const builtChunks: ChunkPaths[] = [];
-      for (const chunk of listVisibleChunks(grid.listTiles(), geometry, region)) {
+      for (const chunk of layout.chunks) {
         builtChunks.push(yield* buildChunk(chunk, mask));
       }
       cache = new Map(builtChunks.map(chunkPaths => [chunkPaths.key, chunkPaths]));

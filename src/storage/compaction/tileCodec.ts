@@ -36,7 +36,9 @@ function countCells(cellRuns: CellRun[]): number {
   return cellRuns.reduce((count, run) => count + run.end - run.start, 0);
 }
 
-function getValueByteCount(maxValue: number): ValueByteCount {
+function getValueByteCount(array: Uint16Array | Uint32Array): ValueByteCount {
+  // Spreading a typed array runs its iterator, which is several times slower.
+  const maxValue: number = Reflect.apply(Math.max, null, array);
   return ([0, 1, 2] as const).find(byteCount => maxValue < 256 ** byteCount) ?? 4;
 }
 
@@ -62,7 +64,7 @@ export function encodeTile(tile: Tile): { header: TileHeader; bytes: Uint8Array 
   const { tileColumn, tileRow, totals } = tile;
   const cellRuns = findCellRuns(tile);
   const arrays = tile.listArrays();
-  const valueByteCounts = arrays.map(array => getValueByteCount(Math.max(...array)));
+  const valueByteCounts = arrays.map(getValueByteCount);
   return {
     header: { tileColumn, tileRow, totals, cellRuns, valueByteCounts },
     bytes: concatBytes(
