@@ -10,7 +10,6 @@ import type { MergeKey, SourcePosition } from './mergeSnapshot';
 /** As a `MergeKey` it stands for `lastSample`. */
 export interface SweptRun extends MergeKey {
   lastSample: Sample;
-  /** Each has the timestamp of its sample's merge key. */
   passes: Pass[];
 }
 
@@ -77,10 +76,6 @@ export class SampleSource implements MergeKey {
       endIndex--;
     }
     const passes = this.accumulator.sweepRun(sliceTable(this.table, this.sampleIndex, endIndex));
-    // After the clock went back, the key is later than the sample.
-    for (let index = 0; passes[index]?.values.timestampMs <= this.timestampMs; index++) {
-      passes[index].values.timestampMs = this.timestampMs;
-    }
     const timestampMs = this.getKeyTimestampMs(endIndex - 1);
     const lastSample = getSample(this.table, endIndex - 1);
     this.timestampMs = timestampMs;

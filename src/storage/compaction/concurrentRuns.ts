@@ -13,7 +13,10 @@ export function sweepConcurrentRuns(sources: SampleSource[], maxTimestampMs: num
   });
 }
 
-/** Returns the passes in the order of their merge keys. */
+/**
+ * Returns the passes in the order of their merge keys. Their timestamps give that order, because a
+ * run that follows a clock that went back is always the first of its slice.
+ */
 export function mergePasses(runs: SweptRun[]): Pass[] {
   const [firstPasses, ...otherPasses] = runs
     .slice()
